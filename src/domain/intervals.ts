@@ -1,0 +1,38 @@
+import { MINUTE_MS } from './time';
+
+/** A half-open range of epoch milliseconds. */
+export interface Interval {
+  start: number;
+  end: number;
+}
+
+/** Returns the union of `intervals`, sorted and without overlap. */
+export function mergeIntervals(intervals: readonly Interval[]): Interval[] {
+  const merged: Interval[] = [];
+  for (const { start, end } of [...intervals].sort((a, b) => a.start - b.start)) {
+    const previous = merged[merged.length - 1];
+    if (previous && start <= previous.end) previous.end = Math.max(previous.end, end);
+    else merged.push({ start, end });
+  }
+  return merged;
+}
+
+/** Returns the minutes covered by `intervals`. Overlapping time counts once. */
+export function getCoveredMinutes(intervals: readonly Interval[]): number {
+  const coveredMs = mergeIntervals(intervals).reduce((sum, { start, end }) => sum + end - start, 0);
+  return coveredMs / MINUTE_MS;
+}
+
+export function getOverlapMs(a: Interval, b: Interval): number {
+  return Math.max(0, Math.min(a.end, b.end) - Math.max(a.start, b.start));
+}
+
+/** Returns the smallest interval that contains all of the non-empty `intervals`. */
+export function getBounds(intervals: readonly Interval[]): Interval {
+  const bounds = { start: Infinity, end: -Infinity };
+  for (const { start, end } of intervals) {
+    if (start < bounds.start) bounds.start = start;
+    if (end > bounds.end) bounds.end = end;
+  }
+  return bounds;
+}

@@ -1,0 +1,13 @@
+import type { Billing, BillingResult } from './types';
+
+async function reportUnavailable(): Promise<BillingResult<never>> {
+  return { kind: 'unavailable' };
+}
+
+/** The production `Billing` while no store account is bound. It never grants the paid tier. */
+export const unavailableBilling: Billing = {
+  getProducts: reportUnavailable,
+  purchaseProduct: reportUnavailable,
+  restorePurchases: reportUnavailable,
+  getCurrentEntitlement: reportUnavailable,
+};

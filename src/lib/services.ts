@@ -1,0 +1,17 @@
+import type { Billing } from './billing/types';
+import type { Clock, Device } from './device/types';
+import type { FileAccess } from './files/types';
+import type { HealthSource } from './health/types';
+import type { Notifications } from './notifications/types';
+import type { StorageBackend } from './storage/types';
+
+/** Everything outside the app. Each entry point builds its own set. */
+export interface Services {
+  billing: Billing;
+  clock: Clock;
+  device: Device;
+  files: FileAccess;
+  health: HealthSource;
+  notifications: Notifications;
+  storage: StorageBackend;
+}

@@ -1,0 +1,1 @@
+export { createHealthConnectSource as createHealthSource } from './healthConnectSource';

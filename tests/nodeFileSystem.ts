@@ -1,0 +1,56 @@
+// The subset of expo-file-system that the app uses, implemented on a temporary directory. Like the
+// native module, it throws on a missing parent, a missing entry and a closed handle.
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' } as const;
+
+class Entry {
+  readonly uri: string;
+  protected readonly filePath: string;
+
+  constructor(base: Entry | string, ...names: string[]) {
+    this.filePath = path.join(fileURLToPath(typeof base === 'string' ? base : base.uri), ...names);
+    this.uri = pathToFileURL(this.filePath).href;
+  }
+
+  get exists(): boolean {
+    return fs.existsSync(this.filePath);
+  }
+
+  delete(): void {
+    fs.rmSync(this.filePath, { recursive: true });
+  }
+}
+
+export class Directory extends Entry {}
+
+export class File extends Entry {
+  get size(): number {
+    return fs.statSync(this.filePath).size;
+  }
+
+  create({ intermediates = false, overwrite = false } = {}): void {
+    if (intermediates) fs.mkdirSync(path.dirname(this.filePath), { recursive: true });
+    fs.writeFileSync(this.filePath, '', { flag: overwrite ? 'w' : 'wx' });
+  }
+
+  open(mode: 'r' | 'w') {
+    const { O_RDONLY, O_WRONLY } = fs.constants;
+    const descriptor = fs.openSync(this.filePath, mode === FileMode.ReadOnly ? O_RDONLY : O_WRONLY);
+    return {
+      readBytes(length: number): Uint8Array {
+        const bytes = new Uint8Array(length);
+        return bytes.subarray(0, fs.readSync(descriptor, bytes));
+      },
+      writeBytes: (bytes: Uint8Array) => fs.writeSync(descriptor, bytes),
+      close: () => fs.closeSync(descriptor),
+    };
+  }
+}
+
+export const Paths = {
+  cache: new Directory(pathToFileURL(fs.mkdtempSync(path.join(os.tmpdir(), 'cache-'))).href),
+};

@@ -1,0 +1,153 @@
+import { formatClockTime, formatDuration } from './format';
+import type { Locale } from './locale';
+import { wrapClockMinutes } from './time';
+
+export interface Metrics {
+  totalSleepMin: number | null;
+  timeInBedMin: number;
+  deepMin: number | null;
+  remMin: number | null;
+  /** In -720..720. On a phone-only night, the start of time in bed. */
+  onsetMinutesFromMidnight: number;
+  awakenings: number | null;
+  hrLowBpm: number | null;
+}
+
+export type MetricField = keyof Metrics;
+export type DurationField = 'totalSleepMin' | 'timeInBedMin';
+export type MetricUnit = 'duration' | 'clock' | 'count' | 'bpm';
+export type Tone = 'positive' | 'negative' | 'neutral';
+
+export interface MetricDefinition {
+  label: string;
+  /** The name inside a sentence. */
+  noun: string;
+  unit: MetricUnit;
+  isHigherBetter: boolean;
+  /** The smallest change between two periods that counts as one. */
+  minChange: number;
+  /** What a night needs in order to have the metric, or null when every night has it. */
+  requirement: string | null;
+}
+
+const NEEDS_WATCH = 'a watch worn to bed';
+const NEEDS_STAGES = 'a watch that records sleep stages';
+
+export const METRICS: Record<MetricField, MetricDefinition> = {
+  totalSleepMin: {
+    label: 'Total sleep',
+    noun: 'sleep',
+    unit: 'duration',
+    isHigherBetter: true,
+    minChange: 10,
+    requirement: NEEDS_WATCH,
+  },
+  timeInBedMin: {
+    label: 'Time in bed',
+    noun: 'time in bed',
+    unit: 'duration',
+    isHigherBetter: true,
+    minChange: 10,
+    requirement: null,
+  },
+  deepMin: {
+    label: 'Deep sleep',
+    noun: 'deep sleep',
+    unit: 'duration',
+    isHigherBetter: true,
+    minChange: 5,
+    requirement: NEEDS_STAGES,
+  },
+  remMin: {
+    label: 'REM sleep',
+    noun: 'REM sleep',
+    unit: 'duration',
+    isHigherBetter: true,
+    minChange: 5,
+    requirement: NEEDS_STAGES,
+  },
+  onsetMinutesFromMidnight: {
+    label: 'Fell asleep',
+    noun: 'bedtime',
+    unit: 'clock',
+    isHigherBetter: false,
+    minChange: 10,
+    requirement: null,
+  },
+  awakenings: {
+    label: 'Awakenings',
+    noun: 'awakenings',
+    unit: 'count',
+    isHigherBetter: false,
+    minChange: 1,
+    requirement: NEEDS_WATCH,
+  },
+  hrLowBpm: {
+    label: 'Lowest heart rate',
+    noun: 'lowest heart rate',
+    unit: 'bpm',
+    isHigherBetter: false,
+    minChange: 2,
+    requirement: 'a watch worn to bed, and access to heart rate',
+  },
+};
+
+export const METRIC_FIELDS = Object.keys(METRICS) as MetricField[];
+
+/** The words for an increase and a decrease. */
+const DIRECTION_WORDS: Record<MetricUnit, [string, string]> = {
+  duration: ['more', 'less'],
+  clock: ['later', 'earlier'],
+  count: ['more', 'fewer'],
+  bpm: ['higher', 'lower'],
+};
+
+export function getMetricLabel(field: MetricField, isPhoneOnly: boolean): string {
+  return isPhoneOnly && field === 'onsetMinutesFromMidnight' ? 'In bed' : METRICS[field].label;
+}
+
+/** Rounds to the displayed precision. A median of counts can end in .5. */
+export function roundMetric(field: MetricField, value: number): number {
+  return METRICS[field].unit === 'count' ? Math.round(value * 10) / 10 : Math.round(value);
+}
+
+/** Returns `value - reference`; for clock times, the shorter way round. */
+export function getDifference(field: MetricField, value: number, reference: number): number {
+  return METRICS[field].unit === 'clock' ? wrapClockMinutes(value - reference) : value - reference;
+}
+
+/** Returns the difference of the rounded values, so that displayed figures add up. */
+export function getDisplayedDifference(
+  field: MetricField,
+  value: number,
+  reference: number,
+): number {
+  return getDifference(field, roundMetric(field, value), roundMetric(field, reference));
+}
+
+export function getTone(field: MetricField, difference: number): Tone {
+  if (difference === 0) return 'neutral';
+  return difference > 0 === METRICS[field].isHigherBetter ? 'positive' : 'negative';
+}
+
+export function getDirectionWord(field: MetricField, difference: number): string {
+  return DIRECTION_WORDS[METRICS[field].unit][difference > 0 ? 0 : 1];
+}
+
+export function formatMetric(field: MetricField, value: number, locale: Locale): string {
+  return METRICS[field].unit === 'clock'
+    ? formatClockTime(value, locale)
+    : formatAmount(field, value);
+}
+
+/** "12m more", "18m later", "1 fewer", "No change". */
+export function formatChange(field: MetricField, difference: number): string {
+  if (difference === 0) return 'No change';
+  return `${formatAmount(field, Math.abs(difference))} ${getDirectionWord(field, difference)}`;
+}
+
+function formatAmount(field: MetricField, amount: number): string {
+  const { unit } = METRICS[field];
+  if (unit === 'count') return String(roundMetric(field, amount));
+  return unit === 'bpm' ? `${roundMetric(field, amount)} bpm` : formatDuration(amount);
+}

@@ -1,0 +1,48 @@
+import { compareDuration, compareMetric, type Comparison, type History } from '../baseline';
+import { describeEffect, describeNightCounts, type TagFinding } from '../findings';
+import { formatList } from '../format';
+import { getDirectionWord, METRICS, type MetricField } from '../metrics';
+import type { Tag } from '../notes';
+import { describeChange, describeValue, type PhraseContext } from './phrases';
+
+const MAX_NAMED_TAGS = 5;
+
+/** Names the night's `tags` and states `finding`, which belongs to one of them. */
+export function describeTags(tags: readonly Tag[], finding: TagFinding | undefined): string {
+  const labels = tags.slice(0, MAX_NAMED_TAGS).map(({ label }) => label);
+  if (tags.length > MAX_NAMED_TAGS) labels.push(`${tags.length - MAX_NAMED_TAGS} more`);
+  const opening = `you tagged this night ${formatList(labels)}`;
+  if (!finding) return opening;
+
+  const subject = tags.length === 1 ? 'such nights' : `${finding.tagLabel} nights`;
+  const effect = `${describeEffect(finding)} (${describeNightCounts(finding)})`;
+  return finding.strength === 'strong'
+    ? `${opening}, and ${subject} show a clear pattern of ${effect}`
+    : `${opening}, and ${subject} show an early sign of ${effect}, though this could be chance`;
+}
+
+/** Says how the metric that a tried tip targets compared with usual, without claiming a cause. */
+export function describeTriedTip(
+  tag: Tag,
+  field: MetricField,
+  history: History,
+  context: PhraseContext,
+): string {
+  const { night } = context;
+  const opening = `you tried “${tag.label}”`;
+  const comparison =
+    field === 'totalSleepMin'
+      ? compareDuration(night, history)
+      : compareMetric(night, history, field);
+  if (!comparison) return `${opening}, but there is no comparison of ${METRICS[field].noun} yet`;
+
+  const action = describeValue(comparison.field, comparison.value, context);
+  return `${opening} and ${action} (${describeOutcome(comparison)}), though one night cannot show why`;
+}
+
+function describeOutcome(comparison: Comparison): string {
+  const { field, displayedDifference } = comparison;
+  if (displayedDifference === 0) return 'the same as usual';
+  if (field !== 'awakenings') return `${describeChange(comparison)} than usual`;
+  return `${getDirectionWord(field, displayedDifference)} awakenings than usual`;
+}

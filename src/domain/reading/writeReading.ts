@@ -1,0 +1,108 @@
+import { takeRightWhile } from 'es-toolkit/array';
+import { countBaselineNights, type History } from '../baseline';
+import { findTagFindings, type TagFinding, type TaggedNight } from '../findings';
+import { formatSentence } from '../format';
+import type { Locale } from '../locale';
+import { getTone } from '../metrics';
+import type { NightSummary } from '../nights/types';
+import type { Tag, TriedTip } from '../notes';
+import { compareAspects, findPersistentAspect, rankDeviations, type Aspect } from './deviations';
+import { writeHeadline } from './headline';
+import { writeComparisonClauses, writeFormingClauses } from './metricClauses';
+import { describeTags, describeTriedTip } from './tagClauses';
+import { createFindingTip, selectDeviationTip, selectFormingTip, type Tip } from './tips';
+
+export const FINDING_NIGHT_COUNT = 90;
+const MAX_SENTENCE_COUNT = 4;
+
+const PERSISTENT_CLAUSES: Record<Aspect, string> = {
+  duration: 'most of your last seven nights were on the short side',
+  deep: 'most of your last seven nights were on the light side',
+  onset: 'most of your last seven nights started late for you',
+  awakenings: 'you woke more than usual on most of your last seven nights',
+};
+
+export interface ReadingInput {
+  night: NightSummary;
+  history: History;
+  /** The tags of the night's note. */
+  tags: readonly Tag[];
+  triedTip: TriedTip | null;
+  /** The 90 counted nights that end with `night`, oldest first. Unused when `tags` is empty. */
+  recentNights: readonly TaggedNight[];
+  locale: Locale;
+}
+
+export interface Reading {
+  headline: string;
+  paragraph: string;
+  tip: Tip;
+  /** The number of earlier nights that the night is compared with. */
+  baselineNights: number;
+}
+
+export function writeReading(input: ReadingInput): Reading {
+  const { night, history, tags, recentNights } = input;
+  const baselineNights = countBaselineNights(history, night.id);
+  const comparisons = compareAspects(night, history);
+  const usualOnset = comparisons.find(({ aspect }) => aspect === 'onset')?.baseline.median;
+
+  if (usualOnset === undefined) {
+    const tagClauses = tags.length > 0 ? [describeTags(tags, undefined)] : [];
+    return {
+      headline: 'Getting to know your sleep',
+      paragraph: joinClauses(writeFormingClauses(baselineNights + 1, input), tagClauses),
+      tip: selectFormingTip(input),
+      baselineNights,
+    };
+  }
+
+  const deviations = rankDeviations(comparisons);
+  const findings = findTagFindings(recentNights, tags);
+  const tipFinding = findings.find((finding) => shouldDriveTip(finding, recentNights));
+  const closingClauses = [
+    ...writeNoteClauses(input, tipFinding ?? findings[0]),
+    ...writeDoctorClauses(input),
+  ];
+  return {
+    headline: writeHeadline(deviations, night.id),
+    paragraph: joinClauses(writeComparisonClauses(comparisons, deviations, input), closingClauses),
+    tip: tipFinding
+      ? createFindingTip(tipFinding)
+      : selectDeviationTip(deviations, usualOnset, input),
+    baselineNights,
+  };
+}
+
+function writeNoteClauses(input: ReadingInput, finding: TagFinding | undefined): string[] {
+  const { tags, triedTip, history } = input;
+  const triedTag = tags.find(({ id }) => id === triedTip?.tagId);
+  const namedTags = tags.filter((tag) => tag !== triedTag || tag.id === finding?.tagId);
+  return [
+    ...(triedTip && triedTag ? [describeTriedTip(triedTag, triedTip.metric, history, input)] : []),
+    ...(namedTags.length > 0 ? [describeTags(namedTags, finding)] : []),
+  ];
+}
+
+function writeDoctorClauses({ night, history }: ReadingInput): string[] {
+  const aspect = findPersistentAspect(night, history);
+  if (!aspect) return [];
+  return [`${PERSISTENT_CLAUSES[aspect]}; if that continues, it is worth seeing a doctor`];
+}
+
+/** In a run of tagged nights, a finding drives every second tip, so that the tip does not repeat. */
+function shouldDriveTip(finding: TagFinding, recentNights: readonly TaggedNight[]): boolean {
+  const run = takeRightWhile(recentNights, ({ tagIds }) => tagIds.includes(finding.tagId));
+  const isNegative = getTone(finding.metric, finding.difference) === 'negative';
+  return finding.strength === 'strong' && isNegative && run.length % 2 === 1;
+}
+
+/** Gives each closing clause a sentence, and fits the metric clauses into those that remain. */
+function joinClauses(metricClauses: string[], closingClauses: string[]): string {
+  const separateCount = MAX_SENTENCE_COUNT - closingClauses.length - 1;
+  const combinedClause = metricClauses.slice(separateCount).join('; ');
+  return [...metricClauses.slice(0, separateCount), combinedClause, ...closingClauses]
+    .filter((clause) => clause !== '')
+    .map(formatSentence)
+    .join(' ');
+}

@@ -1,0 +1,17 @@
+import { getDurationField } from '../findings';
+import { METRIC_FIELDS, type DurationField, type MetricField, type Metrics } from '../metrics';
+import { getMedian, listValues } from '../statistics';
+
+/** The figures of one period. They depend on its counted nights and on nothing else. */
+export interface PeriodSummary {
+  nightCount: number;
+  durationField: DurationField;
+  medians: Record<MetricField, number | null>;
+}
+
+export function summarizeNights(nights: readonly { metrics: Metrics }[]): PeriodSummary {
+  const medians = Object.fromEntries(
+    METRIC_FIELDS.map((field) => [field, getMedian(field, listValues(nights, field))]),
+  ) as PeriodSummary['medians'];
+  return { nightCount: nights.length, durationField: getDurationField(nights), medians };
+}

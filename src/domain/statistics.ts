@@ -1,0 +1,58 @@
+import { medianSorted, probit, quantileSorted, wilcoxonRankSum } from 'simple-statistics';
+import { METRICS, type MetricField, type Metrics } from './metrics';
+import { MINUTES_PER_DAY, wrapClockMinutes } from './time';
+
+const RADIANS_PER_MINUTE = (2 * Math.PI) / MINUTES_PER_DAY;
+
+/** For clock times the three values are ordered, so they can lie outside -720..720. */
+export interface Quartiles {
+  lowerQuartile: number;
+  median: number;
+  upperQuartile: number;
+}
+
+export function listValues(nights: readonly { metrics: Metrics }[], field: MetricField): number[] {
+  return nights.map(({ metrics }) => metrics[field]).filter((value) => value !== null);
+}
+
+/** Returns the quartiles of the non-empty `values`, by linear interpolation. */
+export function getQuartiles(field: MetricField, values: readonly number[]): Quartiles {
+  const sorted = sortValues(field, values);
+  return {
+    lowerQuartile: quantileSorted(sorted, 0.25),
+    median: medianSorted(sorted),
+    upperQuartile: quantileSorted(sorted, 0.75),
+  };
+}
+
+/** Returns the median, a clock time in -720..720, or null when `values` is empty. */
+export function getMedian(field: MetricField, values: readonly number[]): number | null {
+  if (values.length === 0) return null;
+  const median = medianSorted(sortValues(field, values));
+  return METRICS[field].unit === 'clock' ? wrapClockMinutes(median) : median;
+}
+
+/** Two-sided Mann-Whitney U test by the plain normal approximation, with ties counted as half. */
+export function isDifferenceSignificant(a: number[], b: number[], significance: number): boolean {
+  const u = wilcoxonRankSum(a, b) - (a.length * (a.length + 1)) / 2;
+  const pairCount = a.length * b.length;
+  const standardDeviation = Math.sqrt((pairCount * (a.length + b.length + 1)) / 12);
+  return Math.abs(u - pairCount / 2) / standardDeviation > probit(1 - significance / 2);
+}
+
+function sortValues(field: MetricField, values: readonly number[]): number[] {
+  const linearValues = METRICS[field].unit === 'clock' ? unwrapClockTimes(values) : [...values];
+  return linearValues.sort((a, b) => a - b);
+}
+
+/** Shifts each time by whole days so that it lies within 720 minutes of the circular mean. */
+function unwrapClockTimes(times: readonly number[]): number[] {
+  let sineSum = 0;
+  let cosineSum = 0;
+  for (const time of times) {
+    sineSum += Math.sin(time * RADIANS_PER_MINUTE);
+    cosineSum += Math.cos(time * RADIANS_PER_MINUTE);
+  }
+  const mean = Math.atan2(sineSum, cosineSum) / RADIANS_PER_MINUTE;
+  return times.map((time) => time + Math.round((mean - time) / MINUTES_PER_DAY) * MINUTES_PER_DAY);
+}

@@ -1,0 +1,18 @@
+import { chunk } from 'es-toolkit/array';
+
+/** Ends the current task, so that the UI can handle input and render. */
+export function yieldToUi(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** Passes `items` to `processBatch` in batches of `batchSize`, and yields to the UI after each. */
+export async function processInBatches<Item>(
+  items: readonly Item[],
+  batchSize: number,
+  processBatch: (batch: Item[]) => void,
+): Promise<void> {
+  for (const batch of chunk(items, batchSize)) {
+    processBatch(batch);
+    await yieldToUi();
+  }
+}

@@ -1,0 +1,120 @@
+import { compareMetric, MIN_BASELINE_NIGHTS, type Comparison } from '@/domain/baseline';
+import { METRIC_FIELDS, type MetricField } from '@/domain/metrics';
+import type { Night, Timeline } from '@/domain/nights/types';
+import type { Tag } from '@/domain/notes';
+import { FINDING_NIGHT_COUNT, writeReading, type Reading } from '@/domain/reading/writeReading';
+import type { HeartSample } from '@/domain/samples';
+import { scoreNight, type Score } from '@/domain/score';
+import { listDates, shiftDate, type DateKey, type DateRange } from '@/domain/time';
+import { getHistory } from './journal/journal';
+import type { JournalView } from './journal/view';
+import { hasManualNight } from './nightEdit.service';
+import { attachTagIds, getNote, type NoteWithTags } from './note.service';
+
+const RECENT_DAY_COUNT = 7;
+
+/** A night with everything that derives from it. It is computed on read, so it is never stale. */
+export interface NightReview {
+  night: Night;
+  score: Score | null;
+  reading: Reading;
+  comparisons: Record<MetricField, Comparison | null>;
+  note: NoteWithTags | undefined;
+  /** The night's position in a baseline that is still forming, in 1..7. */
+  baselinePosition: number;
+}
+
+export interface NightDetail extends NightReview {
+  timeline: Timeline;
+  heartSamples: HeartSample[];
+  hasManualEntry: boolean;
+  previousNightId: DateKey | undefined;
+  nextNightId: DateKey | undefined;
+}
+
+export interface ScoredNight {
+  night: Night;
+  score: number | null;
+  tags: Tag[];
+}
+
+export interface CalendarDay {
+  date: DateKey;
+  scoredNight: ScoredNight | undefined;
+}
+
+export interface TodayOverview {
+  /** The newest night that is not dated after today. */
+  latest: NightReview | undefined;
+  isLastNight: boolean;
+  recentDays: CalendarDay[];
+  /** Last night's note while that night is missing. */
+  waitingNote: NoteWithTags | undefined;
+  tonightNote: NoteWithTags | undefined;
+}
+
+export function reviewNight({ journal, locale }: JournalView, night: Night): NightReview {
+  const history = getHistory(journal);
+  const note = getNote(journal, night.id);
+  const tags = note?.tags ?? [];
+  const nextId = shiftDate(night.id, 1);
+  const findingNightCount = tags.length > 0 ? FINDING_NIGHT_COUNT : 0;
+  const recentNights = attachTagIds(
+    journal,
+    journal.nights.listCountedNightsBefore(nextId, 'timeInBedMin', findingNightCount).reverse(),
+  );
+  const triedTip = note?.triedTip ?? null;
+  const reading = writeReading({ night, history, tags, triedTip, recentNights, locale });
+  const comparisons = Object.fromEntries(
+    METRIC_FIELDS.map((field) => [field, compareMetric(night, history, field)]),
+  ) as NightReview['comparisons'];
+  const baselinePosition = Math.min(reading.baselineNights + 1, MIN_BASELINE_NIGHTS);
+  return { night, score: scoreNight(night, history), reading, comparisons, note, baselinePosition };
+}
+
+export function getNightReview(view: JournalView, nightId: DateKey): NightReview | undefined {
+  const night = view.journal.nights.getNight(nightId);
+  return night && reviewNight(view, night);
+}
+
+export function getNightDetail(view: JournalView, nightId: DateKey): NightDetail | undefined {
+  const review = getNightReview(view, nightId);
+  if (!review) return undefined;
+  const { nights } = view.journal;
+  const nextNightId = nights.findNightAfter(nightId)?.id;
+  return {
+    ...review,
+    timeline: nights.getTimeline(nightId),
+    heartSamples: nights.getHeartSamples(nightId),
+    hasManualEntry: hasManualNight(view.journal, nightId),
+    previousNightId: nights.findNightBefore(nightId)?.id,
+    nextNightId: nextNightId && nextNightId <= view.today ? nextNightId : undefined,
+  };
+}
+
+export function getTodayOverview(view: JournalView): TodayOverview {
+  const { journal, lastNightId, tonightId } = view;
+  const latestNight = journal.nights.findNightBefore(tonightId);
+  const isLastNight = latestNight?.id === lastNightId;
+  const start = shiftDate(tonightId, -RECENT_DAY_COUNT);
+  return {
+    latest: latestNight && reviewNight(view, latestNight),
+    isLastNight,
+    recentDays: listCalendarDays(view, { start, end: lastNightId }),
+    waitingNote: isLastNight ? undefined : getNote(journal, lastNightId),
+    tonightNote: getNote(journal, tonightId),
+  };
+}
+
+export function listCalendarDays({ journal, today }: JournalView, range: DateRange): CalendarDay[] {
+  const history = getHistory(journal);
+  return listDates(range).map((date) => {
+    const night = date <= today ? journal.nights.getNight(date) : undefined;
+    const scoredNight = night && {
+      night,
+      score: scoreNight(night, history)?.total ?? null,
+      tags: getNote(journal, date)?.tags ?? [],
+    };
+    return { date, scoredNight };
+  });
+}

@@ -1,0 +1,38 @@
+import { getBaseline } from '@/domain/baseline';
+import { getWindDownMinute } from '@/domain/reading/tips';
+import { toMinuteOfDay } from '@/domain/time';
+import type { DailyNotification } from '@/lib/notifications/types';
+import type { Settings } from '@/lib/storage/schemas';
+import { getHistory } from './journal/journal';
+import type { JournalView } from './journal/view';
+import { getUsualBedTimes } from './nightEdit.service';
+
+/** Gives the watch time to write the night before the morning reminder. */
+const MORNING_DELAY_MIN = 30;
+
+export type ReminderKind = keyof Settings['reminders'];
+
+// Notifications show on the lock screen, so they hold no health figure.
+const REMINDER_TEXTS: Record<ReminderKind, { title: string; body: string }> = {
+  morning: { title: 'Good morning', body: 'See how last night went.' },
+  windDown: { title: 'Time to wind down', body: 'Anything to note about today?' },
+};
+
+export function listReminderNotifications({ reminders }: Settings): DailyNotification[] {
+  return (['morning', 'windDown'] as const).flatMap((kind) => {
+    const { isEnabled, minuteOfDay } = reminders[kind];
+    if (!isEnabled || minuteOfDay === null) return [];
+    return { id: kind, minuteOfDay, ...REMINDER_TEXTS[kind] };
+  });
+}
+
+/** Returns each reminder's suggested minute of the day, from the user's usual times. */
+export function suggestReminderMinutes(view: JournalView): Record<ReminderKind, number> {
+  const { journal, lastNightId, tonightId } = view;
+  const { bedMinute, wakeMinute } = getUsualBedTimes(journal, lastNightId);
+  const usualOnset = getBaseline(getHistory(journal), tonightId, 'onsetMinutesFromMidnight');
+  return {
+    morning: toMinuteOfDay(wakeMinute + MORNING_DELAY_MIN),
+    windDown: getWindDownMinute(usualOnset?.median ?? bedMinute),
+  };
+}

@@ -1,0 +1,55 @@
+import { TimeoutError } from 'es-toolkit/error';
+import { withTimeout } from 'es-toolkit/promise';
+import type { Clock } from '@/lib/device/types';
+import type { HealthAccessStatus, HealthResult, HealthSource } from '@/lib/health/types';
+import type { Journal } from '../journal/journal';
+
+export const READ_TIMEOUT_MS = 20_000;
+
+export interface SyncContext {
+  journal: Journal;
+  health: HealthSource;
+  clock: Clock;
+}
+
+export type SyncFailureReason = 'timeout' | 'read' | 'storage';
+
+export type SyncOutcome =
+  | { kind: 'completed' }
+  | { kind: 'noAccess'; status: Exclude<HealthAccessStatus, 'granted'> }
+  | { kind: 'failed'; reason: SyncFailureReason }
+  | { kind: 'erased' };
+
+/** Ends a sync early with `outcome`. */
+export class SyncInterruption extends Error {
+  constructor(readonly outcome: SyncOutcome) {
+    super(`Sync ended early with outcome "${outcome.kind}"`);
+  }
+}
+
+export async function requireAccess({ health }: SyncContext): Promise<void> {
+  const status = await callWithTimeout(() => health.getAccessStatus());
+  if (status !== 'granted') throw new SyncInterruption({ kind: 'noAccess', status });
+}
+
+/** Returns the value of `read`. Any other result, or none within the timeout, ends the sync. */
+export async function readValue<Value>(read: () => Promise<HealthResult<Value>>): Promise<Value> {
+  const result = await callWithTimeout(read);
+  switch (result.kind) {
+    case 'success':
+      return result.value;
+    case 'denied':
+      throw new SyncInterruption({ kind: 'noAccess', status: 'denied' });
+    case 'failed':
+      throw new SyncInterruption({ kind: 'failed', reason: 'read' });
+  }
+}
+
+async function callWithTimeout<Value>(call: () => Promise<Value>): Promise<Value> {
+  try {
+    return await withTimeout(call, READ_TIMEOUT_MS);
+  } catch (error) {
+    const reason = error instanceof TimeoutError ? 'timeout' : 'read';
+    throw new SyncInterruption({ kind: 'failed', reason });
+  }
+}

@@ -1,0 +1,25 @@
+import { getDisplayedDifference, type MetricField } from '@/domain/metrics';
+import { getComparisonPeriod, type Period } from '@/domain/periods';
+import { getEarlierDate } from '@/domain/time';
+import { buildTrend, type Trend } from '@/domain/trend';
+import type { JournalView } from './journal/view';
+import { getPeriodSummary } from './periodSummary.service';
+
+export interface TrendOverview extends Trend {
+  comparisonPeriod: Period;
+  /** The median's displayed change from `comparisonPeriod`, or null when either has none. */
+  change: number | null;
+}
+
+export function getTrend(view: JournalView, field: MetricField, period: Period): TrendOverview {
+  const { journal, today, locale } = view;
+  const range = { start: period.start, end: getEarlierDate(period.end, today) };
+  const trend = buildTrend(journal.nights.listNights(range), field, period);
+  const comparisonPeriod = getComparisonPeriod(period, locale);
+  const previousMedian = getPeriodSummary(journal, comparisonPeriod).medians[field];
+  const change =
+    trend.median === null || previousMedian === null
+      ? null
+      : getDisplayedDifference(field, trend.median, previousMedian);
+  return { ...trend, comparisonPeriod, change };
+}

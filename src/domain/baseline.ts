@@ -1,6 +1,6 @@
 import { getDifference, getDisplayedDifference, getTone } from './metrics';
 import type { MetricField, Tone } from './metrics';
-import type { NightSummary } from './nights/types';
+import type { Night, NightSummary } from './nights/types';
 import { getQuartiles, listValues, type Quartiles } from './statistics';
 import type { DateKey } from './time';
 
@@ -75,4 +75,10 @@ export function compareDuration(night: NightSummary, history: History): Comparis
 /** Returns the number of counted nights before `nightId`, up to the baseline window. */
 export function countBaselineNights(history: History, nightId: DateKey): number {
   return history.listNightsBefore(nightId, 'timeInBedMin', history.baselineWindow).length;
+}
+
+/** Returns how many of the 7 nights of a first baseline exist once `night` is recorded. */
+export function getBaselineProgress(history: History, night: Night): number {
+  const nightCount = countBaselineNights(history, night.id) + (night.isExcluded ? 0 : 1);
+  return Math.min(nightCount, MIN_BASELINE_NIGHTS);
 }

@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit/array';
 import { formatCount, formatDurationInWords } from './format';
 import { getDirectionWord, getDisplayedDifference, METRICS } from './metrics';
-import type { DurationField, MetricField, Metrics } from './metrics';
+import type { MetricField, Metrics } from './metrics';
 import type { Tag } from './notes';
 import { getMedian, isDifferenceSignificant, listValues } from './statistics';
 
@@ -32,11 +32,15 @@ export function findTagFindings(
   nights: readonly TaggedNight[],
   tags: readonly Tag[],
 ): TagFinding[] {
-  const fields: MetricField[] = ['deepMin', getDurationField(nights), 'awakenings'];
   return tags
     .flatMap((tag) => {
       const [tagged, untagged] = partition(nights, ({ tagIds }) => tagIds.includes(tag.id));
       if (tagged.length < MIN_FINDING_NIGHTS) return [];
+      const hasEnoughWatchNights = [tagged, untagged].every(
+        (group) => listValues(group, 'totalSleepMin').length >= MIN_FINDING_NIGHTS,
+      );
+      const durationField = hasEnoughWatchNights ? 'totalSleepMin' : 'timeInBedMin';
+      const fields: MetricField[] = ['deepMin', durationField, 'awakenings'];
       return fields.flatMap(
         (field) =>
           findTagFinding(tag, field, listValues(tagged, field), listValues(untagged, field)) ?? [],
@@ -47,12 +51,6 @@ export function findTagFindings(
         Number(b.strength === 'strong') - Number(a.strength === 'strong') ||
         getRelativeSize(b) - getRelativeSize(a),
     );
-}
-
-/** Returns total sleep, or time in bed when most of `nights` were recorded without a watch. */
-export function getDurationField(nights: readonly { metrics: Metrics }[]): DurationField {
-  const watchNightCount = listValues(nights, 'totalSleepMin').length;
-  return watchNightCount * 2 >= nights.length ? 'totalSleepMin' : 'timeInBedMin';
 }
 
 /** "15 minutes less deep sleep", "2 more awakenings". */

@@ -46,8 +46,8 @@ export function truncateLabel(label: string): string {
 
 /** Returns a key that is equal for labels that differ only in case, spacing or Unicode form. */
 export function getLabelKey(label: string): string {
-  // The round trip through upper case folds "ß" with "ss" and "ς" with "σ".
-  const folded = cleanLabel(label).normalize('NFKC').toUpperCase().toLowerCase();
+  // The round trip through upper case folds "ẞ" and "ß" with "ss", and "ς" with "σ".
+  const folded = cleanLabel(label).normalize('NFKC').toLowerCase().toUpperCase().toLowerCase();
   // Variation selectors only choose between the text and emoji style of one character.
   return folded.replace(/\uFE0E|\uFE0F/g, '').normalize('NFKC');
 }

@@ -15,6 +15,10 @@ export interface DateRange {
 /** Returns a zone's offset, in minutes east of UTC, at `time` (epoch milliseconds). */
 export type UtcOffsetLookup = (time: number) => number;
 
+export function isDateKey(text: string): boolean {
+  return /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text));
+}
+
 /** Returns the number of days from 1970-01-01 to `date`. */
 export function toDayNumber(date: DateKey): number {
   return Date.parse(date) / DAY_MS;
@@ -47,13 +51,17 @@ export function getEarlierDate(a: DateKey, b: DateKey): DateKey {
   return a < b ? a : b;
 }
 
+export function getLaterDate(a: DateKey, b: DateKey): DateKey {
+  return a > b ? a : b;
+}
+
 export function getLocalDate(time: number, utcOffsetMin: number): DateKey {
   return fromDayNumber(Math.floor((time + utcOffsetMin * MINUTE_MS) / DAY_MS));
 }
 
 /** Returns the local time of day in minutes, in 0..1440. */
 export function getMinuteOfDay(time: number, utcOffsetMin: number): number {
-  return toMinuteOfDay(time / MINUTE_MS + utcOffsetMin);
+  return toMinuteOfDay((time % DAY_MS) / MINUTE_MS + utcOffsetMin);
 }
 
 /** Wraps `minutes` into 0..1440. */

@@ -1,4 +1,4 @@
-import { compareMetric, MIN_BASELINE_NIGHTS, type Comparison } from '@/domain/baseline';
+import { compareMetric, getBaselineProgress, type Comparison } from '@/domain/baseline';
 import { METRIC_FIELDS, type MetricField } from '@/domain/metrics';
 import type { Night, Timeline } from '@/domain/nights/types';
 import type { Tag } from '@/domain/notes';
@@ -20,7 +20,7 @@ export interface NightReview {
   reading: Reading;
   comparisons: Record<MetricField, Comparison | null>;
   note: NoteWithTags | undefined;
-  /** The night's position in a baseline that is still forming, in 1..7. */
+  /** The night's position in a baseline that is still forming, up to 7. 0 if none counts yet. */
   baselinePosition: number;
 }
 
@@ -68,7 +68,7 @@ export function reviewNight({ journal, locale }: JournalView, night: Night): Nig
   const comparisons = Object.fromEntries(
     METRIC_FIELDS.map((field) => [field, compareMetric(night, history, field)]),
   ) as NightReview['comparisons'];
-  const baselinePosition = Math.min(reading.baselineNights + 1, MIN_BASELINE_NIGHTS);
+  const baselinePosition = getBaselineProgress(history, night);
   return { night, score: scoreNight(night, history), reading, comparisons, note, baselinePosition };
 }
 

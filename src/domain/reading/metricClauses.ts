@@ -8,7 +8,7 @@ import { describeDeviation, describeLargestDeviation, describeValue } from './ph
 import type { PhraseContext } from './phrases';
 import { pickVariant } from './variants';
 
-/** Returns the clauses of a night that has no baseline. `nightCount` includes the night. */
+/** Returns the clauses of a night that has no baseline. `nightCount` is its progress. */
 export function writeFormingClauses(nightCount: number, context: PhraseContext): string[] {
   const { metrics } = context.night;
   const fields: MetricField[] = [

@@ -21,7 +21,7 @@ export function describeValue(field: MetricField, value: number, context: Phrase
     case 'onsetMinutesFromMidnight':
       return `${getOnsetVerb(context)} at ${formatClockTime(value, context.locale)}`;
     case 'awakenings':
-      return value === 0 ? 'slept right through' : `woke ${formatTimes(value)}`;
+      return value === 0 ? 'stayed asleep throughout' : `woke ${formatTimes(value)}`;
     default:
       return `slept ${formatDuration(value)}`;
   }

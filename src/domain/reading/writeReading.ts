@@ -1,10 +1,10 @@
 import { takeRightWhile } from 'es-toolkit/array';
-import { countBaselineNights, type History } from '../baseline';
+import { countBaselineNights, getBaselineProgress, type History } from '../baseline';
 import { findTagFindings, type TagFinding, type TaggedNight } from '../findings';
 import { formatSentence } from '../format';
 import type { Locale } from '../locale';
 import { getTone } from '../metrics';
-import type { NightSummary } from '../nights/types';
+import type { Night } from '../nights/types';
 import type { Tag, TriedTip } from '../notes';
 import { compareAspects, findPersistentAspect, rankDeviations, type Aspect } from './deviations';
 import { writeHeadline } from './headline';
@@ -23,7 +23,7 @@ const PERSISTENT_CLAUSES: Record<Aspect, string> = {
 };
 
 export interface ReadingInput {
-  night: NightSummary;
+  night: Night;
   history: History;
   /** The tags of the night's note. */
   tags: readonly Tag[];
@@ -48,10 +48,11 @@ export function writeReading(input: ReadingInput): Reading {
   const usualOnset = comparisons.find(({ aspect }) => aspect === 'onset')?.baseline.median;
 
   if (usualOnset === undefined) {
+    const formingClauses = writeFormingClauses(getBaselineProgress(history, night), input);
     const tagClauses = tags.length > 0 ? [describeTags(tags, undefined)] : [];
     return {
       headline: 'Getting to know your sleep',
-      paragraph: joinClauses(writeFormingClauses(baselineNights + 1, input), tagClauses),
+      paragraph: joinClauses(formingClauses, tagClauses),
       tip: selectFormingTip(input),
       baselineNights,
     };
@@ -59,7 +60,7 @@ export function writeReading(input: ReadingInput): Reading {
 
   const deviations = rankDeviations(comparisons);
   const findings = findTagFindings(recentNights, tags);
-  const tipFinding = findings.find((finding) => shouldDriveTip(finding, recentNights));
+  const tipFinding = findings.find((finding) => shouldDriveTip(finding, input));
   const closingClauses = [
     ...writeNoteClauses(input, tipFinding ?? findings[0]),
     ...writeDoctorClauses(input),
@@ -91,7 +92,9 @@ function writeDoctorClauses({ night, history }: ReadingInput): string[] {
 }
 
 /** In a run of tagged nights, a finding drives every second tip, so that the tip does not repeat. */
-function shouldDriveTip(finding: TagFinding, recentNights: readonly TaggedNight[]): boolean {
+function shouldDriveTip(finding: TagFinding, { night, recentNights }: ReadingInput): boolean {
+  // An excluded night is not in `recentNights`, so it would repeat the previous night's tip.
+  if (night.isExcluded) return false;
   const run = takeRightWhile(recentNights, ({ tagIds }) => tagIds.includes(finding.tagId));
   const isNegative = getTone(finding.metric, finding.difference) === 'negative';
   return finding.strength === 'strong' && isNegative && run.length % 2 === 1;

@@ -1,4 +1,3 @@
-import { getDurationField } from '../findings';
 import { METRIC_FIELDS, type DurationField, type MetricField, type Metrics } from '../metrics';
 import { getMedian, listValues } from '../statistics';
 
@@ -14,4 +13,10 @@ export function summarizeNights(nights: readonly { metrics: Metrics }[]): Period
     METRIC_FIELDS.map((field) => [field, getMedian(field, listValues(nights, field))]),
   ) as PeriodSummary['medians'];
   return { nightCount: nights.length, durationField: getDurationField(nights), medians };
+}
+
+/** Returns total sleep, or time in bed when most of `nights` were recorded without a watch. */
+function getDurationField(nights: readonly { metrics: Metrics }[]): DurationField {
+  const watchNightCount = listValues(nights, 'totalSleepMin').length;
+  return watchNightCount * 2 >= nights.length ? 'totalSleepMin' : 'timeInBedMin';
 }

@@ -10,6 +10,7 @@ import { MINUTES_PER_DAY } from '@/domain/time';
 // These schemas define format version 1. A change that an older row fails needs a migration.
 
 const MAX_DATE_MS = 8.64e15;
+const MAX_DAY_NUMBER = 100_000;
 const MAX_UTC_OFFSET_MIN = 18 * 60;
 
 const instant = z.number().min(-MAX_DATE_MS).max(MAX_DATE_MS);
@@ -83,7 +84,7 @@ export const noteSchema = z.object({
 });
 
 export const nightIndexSchema = z.object({
-  firstDayNumber: z.int(),
+  firstDayNumber: z.int().min(-MAX_DAY_NUMBER).max(MAX_DAY_NUMBER),
   codes: z.string().regex(/^[-0-9a-v]*$/),
 });
 export type NightIndexRow = z.infer<typeof nightIndexSchema>;
@@ -101,6 +102,8 @@ export const syncStateSchema = z.object({
   lastSyncAt: instant,
   /** The health store has been read back to this night. */
   oldestReadNightId: dateKey,
+  /** The first night of a sync that has started and not finished. */
+  unfinishedNightId: dateKey.nullable(),
 });
 export type SyncState = z.infer<typeof syncStateSchema>;
 

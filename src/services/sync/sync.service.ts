@@ -1,4 +1,5 @@
-import { countDates, getEarlierDate, shiftDate, type DateKey } from '@/domain/time';
+import { countDates, getEarlierDate, getLaterDate, shiftDate, type DateKey } from '@/domain/time';
+import type { SyncState } from '@/lib/storage/schemas';
 import { ONLY_ROW } from '@/lib/storage/Table';
 import type { Journal } from '../journal/journal';
 import { getDateAt, getToday } from '../journal/view';
@@ -27,9 +28,9 @@ export async function syncHealthStore(
   try {
     await requireAccess(context);
     const readableStart = (await readValue(() => health.getReadableHistoryStart())) ?? -Infinity;
-    await syncRecentNights(context, mode, readableStart);
-    await syncHistory(context, readableStart, onProgress);
-    return { kind: 'completed' };
+    const state = await syncRecentNights(context, mode, readableStart);
+    await syncHistory(context, state, readableStart, onProgress);
+    return { kind: journal.stores.isErased ? 'erased' : 'completed' };
   } catch (error) {
     if (journal.stores.isErased) return { kind: 'erased' };
     return error instanceof SyncInterruption
@@ -38,33 +39,41 @@ export async function syncHealthStore(
   }
 }
 
+/** Reads the nights since the last sync, newest first, and writes `lastSyncAt` after all of them. */
 async function syncRecentNights(
   context: SyncContext,
   mode: SyncMode,
   readableStart: number,
-): Promise<void> {
+): Promise<SyncState> {
   const { journal, clock } = context;
+  const { syncState } = journal.tables;
   const startedAt = clock.getTime();
-  const firstId = getFirstRecentNightId(context, mode);
-  const lastId = shiftDate(getToday(clock), 1);
+  const previous = syncState.getRow(ONLY_ROW);
+  const firstId = getFirstRecentNightId(context, mode, previous);
+  const oldestReadNightId = previous && mode !== 'full' ? previous.oldestReadNightId : firstId;
+  if (previous) {
+    syncState.setRow(ONLY_ROW, { ...previous, oldestReadNightId, unfinishedNightId: firstId });
+  }
 
-  // Oldest first: after an interruption, the newest stored night marks where to resume.
-  for (let start = firstId; start <= lastId; start = shiftDate(start, CHUNK_DAY_COUNT)) {
-    const end = getEarlierDate(shiftDate(start, CHUNK_DAY_COUNT - 1), lastId);
+  const lastId = shiftDate(getToday(clock), 1);
+  for (let end = lastId; end >= firstId; end = shiftDate(end, -CHUNK_DAY_COUNT)) {
+    const start = getLaterDate(shiftDate(end, 1 - CHUNK_DAY_COUNT), firstId);
     await syncRange(context, { start, end }, readableStart);
   }
 
   journal.nights.saveRebuiltIndex();
-  const state = mode === 'full' ? undefined : journal.tables.syncState.getRow(ONLY_ROW);
-  const oldestReadNightId = getEarlierDate(state?.oldestReadNightId ?? firstId, firstId);
-  journal.tables.syncState.setRow(ONLY_ROW, { lastSyncAt: startedAt, oldestReadNightId });
+  const state = { lastSyncAt: startedAt, oldestReadNightId, unfinishedNightId: null };
+  syncState.setRow(ONLY_ROW, state);
+  return state;
 }
 
-function getFirstRecentNightId(context: SyncContext, mode: SyncMode): DateKey {
-  const { journal, clock } = context;
+function getFirstRecentNightId(
+  { journal, clock }: SyncContext,
+  mode: SyncMode,
+  state: SyncState | undefined,
+): DateKey {
   const today = getToday(clock);
   const firstSyncId = shiftDate(today, 1 - FIRST_SYNC_DAY_COUNT);
-  const state = journal.tables.syncState.getRow(ONLY_ROW);
   if (!state || mode === 'full') return firstSyncId;
 
   // `lastSyncAt` is in the future after the clock was set back.
@@ -72,8 +81,11 @@ function getFirstRecentNightId(context: SyncContext, mode: SyncMode): DateKey {
   const newestNight = journal.nights.findNightBefore(shiftDate(today, 1));
   const candidates = [
     shiftDate(lastSyncDate, -OVERLAP_DAY_COUNT),
-    // Some sources upload late, so the nights since the newest recorded one can still arrive.
-    newestNight && newestNight.origin !== 'manual' ? newestNight.id : firstSyncId,
+    state.unfinishedNightId ?? today,
+    // Some sources upload late, so the nights since the newest one can still arrive.
+    newestNight?.id ?? firstSyncId,
+    // A manual night does not show how far the sources have uploaded.
+    newestNight?.origin === 'manual' ? firstSyncId : today,
     mode === 'refresh' ? shiftDate(today, -MAX_DELETION_AGE_DAYS) : today,
   ];
   return candidates.reduce(getEarlierDate);
@@ -82,27 +94,36 @@ function getFirstRecentNightId(context: SyncContext, mode: SyncMode): DateKey {
 /** Reads older nights, newest first, back to the store's earliest sample. It resumes by itself. */
 async function syncHistory(
   context: SyncContext,
+  state: SyncState,
   readableStart: number,
   onProgress: OnSyncProgress,
 ): Promise<void> {
   const { journal, health, clock } = context;
-  let state = journal.tables.syncState.getRow(ONLY_ROW);
+  const saveOldestReadNightId = (oldestReadNightId: DateKey): void =>
+    journal.tables.syncState.setRow(ONLY_ROW, { ...state, oldestReadNightId });
+
   onProgress(1);
   const earliestTime = await readValue(() => health.getEarliestSleepTime());
-  if (!state || earliestTime === null) return;
-
-  // The sample's own zone can put its night one date earlier than the phone's zone does.
-  const earliestId = shiftDate(getDateAt(earliestTime, clock), -1);
   const today = getToday(clock);
-  while (state.oldestReadNightId > earliestId) {
-    const readDayCount = countDates({ start: state.oldestReadNightId, end: today });
-    onProgress(Math.max(readDayCount, 0) / countDates({ start: earliestId, end: today }));
-    const start = shiftDate(state.oldestReadNightId, -CHUNK_DAY_COUNT);
-    await syncRange(context, { start, end: shiftDate(state.oldestReadNightId, -1) }, readableStart);
-    // An empty chunk counts as read only if access was not revoked in the meantime.
-    await requireAccess(context);
-    state = { ...state, oldestReadNightId: start };
-    journal.tables.syncState.setRow(ONLY_ROW, state);
+  // The sample's own zone can put its night one date earlier than the phone's zone does.
+  const earliestId = earliestTime === null ? today : shiftDate(getDateAt(earliestTime, clock), -1);
+  // Dates before the earliest sample stay unread: a wider grant or a backfill can still fill them.
+  if (state.oldestReadNightId < earliestId) saveOldestReadNightId(earliestId);
+
+  let oldestReadId = state.oldestReadNightId;
+  while (oldestReadId > earliestId) {
+    const unreadDayCount = countDates({ start: earliestId, end: oldestReadId });
+    const historyDayCount = countDates({
+      start: earliestId,
+      end: getLaterDate(today, oldestReadId),
+    });
+    onProgress(1 - unreadDayCount / historyDayCount);
+    const start = getLaterDate(shiftDate(oldestReadId, -CHUNK_DAY_COUNT), earliestId);
+    // The overlap covers the night of a previously earliest sample, which may have been cut.
+    const end = shiftDate(oldestReadId, OVERLAP_DAY_COUNT);
+    await syncRange(context, { start, end }, readableStart);
+    saveOldestReadNightId(start);
+    oldestReadId = start;
   }
 }
 

@@ -40,19 +40,21 @@ export async function syncRange(
   );
   await yieldToUi();
 
-  const newNights = builtNights.filter(({ summary }) =>
-    canReplace(journal, summary, readableStart),
-  );
-  const heart = await readHeartRate(context, newNights);
+  const heart = await readHeartRate(context, builtNights);
   const samplesByDay = groupBy(heart.samples, ({ time }) => Math.floor(time / DAY_MS));
-  await processInBatches(newNights, WRITE_BATCH_SIZE, (batch) => {
-    const records = batch.map((built) => createRecord(context, built, samplesByDay));
+  // A restore can write between any two tasks, so each check is in the same task as its write.
+  await processInBatches(builtNights, WRITE_BATCH_SIZE, (batch) => {
+    const records = batch
+      .filter(({ summary }) => canReplace(journal, summary, readableStart))
+      .map((built) => createRecord(context, built, samplesByDay));
     journal.nights.saveRecords(records.filter((record) => !isRecordStored(journal, record)));
   });
 
+  // On iOS, access revoked during the sync looks like an empty read.
+  await requireAccess(context);
   const foundIds = new Set(builtNights.map(({ summary }) => summary.id));
   const missingIds = listDates(range).filter((id) => !foundIds.has(id));
-  await removeDeletedNights(context, missingIds, readableStart);
+  removeDeletedNights(context, missingIds, readableStart);
   if (heart.interruption) throw heart.interruption;
 }
 
@@ -134,11 +136,11 @@ function isRecordStored({ tables }: Journal, { night, timeline, heart }: NightRe
   );
 }
 
-async function removeDeletedNights(
+function removeDeletedNights(
   context: SyncContext,
   missingIds: readonly DateKey[],
   readableStart: number,
-): Promise<void> {
+): void {
   const { nights, tables } = context.journal;
   const oldestId = shiftDate(getToday(context.clock), -MAX_DELETION_AGE_DAYS);
   const deletedIds = missingIds.filter((id) => {
@@ -148,8 +150,5 @@ async function removeDeletedNights(
     if (!stored) return !tables.nights.hasRow(id) && tables.heart.hasRow(id);
     return stored.origin === 'healthStore' && stored.inBedStart >= readableStart;
   });
-  if (deletedIds.length === 0) return;
-  // On iOS, access revoked during the sync looks like an empty read.
-  await requireAccess(context);
   nights.removeRecords(deletedIds);
 }

@@ -4,6 +4,7 @@ import { getMedian } from '@/domain/statistics';
 import { getMinuteOfDay, shiftDate, toMinuteOfDay, type DateKey } from '@/domain/time';
 import type { Clock } from '@/lib/device/types';
 import { getSettings, type Journal } from './journal/journal';
+import { getUpdateTime } from './journal/updateTime';
 
 const DEFAULT_BED_MINUTE = 23 * 60;
 const DEFAULT_WAKE_MINUTE = 7 * 60;
@@ -59,10 +60,10 @@ export function validateManualNight(
 
 /** `input` has passed `validateManualNight`. */
 export function saveManualNight(journal: Journal, input: ManualNightInput, clock: Clock): void {
-  const manual = createManualNight(input, clock.getTime(), clock.getUtcOffsetMin);
-  journal.nights.changeNights([manual.nightId], () =>
-    journal.tables.manualNights.setRow(manual.nightId, manual),
-  );
+  const { nights, tables } = journal;
+  const updatedAt = getUpdateTime(tables.manualNights.getRow(input.nightId), clock.getTime());
+  const manual = createManualNight(input, updatedAt, clock.getUtcOffsetMin);
+  nights.changeNights([manual.nightId], () => tables.manualNights.setRow(manual.nightId, manual));
 }
 
 export function deleteManualNight({ nights, tables }: Journal, nightId: DateKey): void {
@@ -75,8 +76,9 @@ export function setNightExcluded(
   isExcluded: boolean,
   now: number,
 ): void {
+  const updatedAt = getUpdateTime(tables.exclusions.getRow(nightId), now);
   nights.changeNights([nightId], () =>
-    tables.exclusions.setRow(nightId, { isExcluded, updatedAt: now }),
+    tables.exclusions.setRow(nightId, { isExcluded, updatedAt }),
   );
 }
 

@@ -5,6 +5,7 @@ import type { TipTrial } from '@/domain/reading/tips';
 import type { DateKey } from '@/domain/time';
 import type { Journal } from './journal/journal';
 import { readNote, writeNote } from './journal/noteRows';
+import { getUpdateTime } from './journal/updateTime';
 import { findOrCreateTag } from './tag.service';
 
 export interface NoteDraft {
@@ -30,12 +31,13 @@ export function attachTagIds({ tables }: Journal, nights: readonly Night[]): Tag
 
 /** An empty `draft` removes the note. The night need not exist yet. */
 export function saveNote(journal: Journal, nightId: DateKey, draft: NoteDraft, now: number): void {
+  const note = getNote(journal, nightId);
   writeNote(journal.tables, {
     nightId,
     tagIds: draft.tagIds,
     text: noteTextSchema.parse(draft.text),
-    triedTip: getNote(journal, nightId)?.triedTip ?? null,
-    updatedAt: now,
+    triedTip: note?.triedTip ?? null,
+    updatedAt: getUpdateTime(note, now),
   });
 }
 
@@ -57,6 +59,6 @@ export function startTipTrial(
     tagIds: [...(note?.tagIds ?? []), tag.id],
     text: note?.text ?? '',
     triedTip: { tagId: tag.id, metric: trial.metric },
-    updatedAt: now,
+    updatedAt: getUpdateTime(note, now),
   });
 }

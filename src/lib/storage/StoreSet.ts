@@ -1,5 +1,4 @@
 import { range } from 'es-toolkit/math';
-import { z } from 'zod';
 import type { KeyValueStore, StorageBackend } from './types';
 
 export const FORMAT_VERSION = 1;
@@ -13,10 +12,9 @@ const FORMAT_VERSION_KEY = 'formatVersion';
 const GENERATION_KEY = 'generation';
 const MAX_PROBED_GENERATION = 100;
 
-const counterSchema = z
-  .string()
-  .regex(/^\d{1,4}$/)
-  .transform(Number);
+const FORMAT_VERSION_PATTERN = /^(\d{1,4})$/;
+/** The number twice, as in "3/3". One wrong digit would otherwise delete the current stores. */
+const GENERATION_PATTERN = /^(\d{1,4})\/\1$/;
 
 /**
  * The storage files of one generation. MMKV leaves cleared values in its files and cannot delete
@@ -36,9 +34,11 @@ export class StoreSet {
   /** Returns null, and changes nothing, when a later release wrote the data. */
   static openCurrent(backend: StorageBackend): StoreSet | null {
     const meta = backend.openStore(META_STORE_ID);
-    if ((readCounter(meta, FORMAT_VERSION_KEY) ?? FORMAT_VERSION) > FORMAT_VERSION) return null;
+    const formatVersion = readNumber(meta, FORMAT_VERSION_KEY, FORMAT_VERSION_PATTERN);
+    if (formatVersion !== undefined && formatVersion > FORMAT_VERSION) return null;
 
-    const generation = readCounter(meta, GENERATION_KEY) ?? findLatestGeneration(backend);
+    const generation =
+      readNumber(meta, GENERATION_KEY, GENERATION_PATTERN) ?? findLatestGeneration(backend);
     for (const storeId of range(generation).flatMap(listStoreIds)) {
       if (backend.hasStore(storeId)) runBestEffort(() => backend.deleteStore(storeId));
     }
@@ -63,8 +63,8 @@ export class StoreSet {
       throw new Error(`Cannot write to store "${name}" of erased generation ${this.generation}`);
     }
     if (!this.hasWrittenMeta) {
-      writeCounter(this.meta, FORMAT_VERSION_KEY, FORMAT_VERSION);
-      writeCounter(this.meta, GENERATION_KEY, this.generation);
+      writeIfChanged(this.meta, FORMAT_VERSION_KEY, String(FORMAT_VERSION));
+      writeGeneration(this.meta, this.generation);
       this.hasWrittenMeta = true;
     }
     return this.getStoreForRead(name);
@@ -72,7 +72,7 @@ export class StoreSet {
 
   /** Returns the next, empty generation. The first write commits the erase as a whole. */
   eraseStores(): StoreSet {
-    writeCounter(this.meta, GENERATION_KEY, this.generation + 1);
+    writeGeneration(this.meta, this.generation + 1);
     this.hasBeenErased = true;
     for (const name of STORE_NAMES) runBestEffort(() => this.getStoreForRead(name).clearKeys());
     return new StoreSet(this.backend, this.meta, this.generation + 1);
@@ -87,12 +87,18 @@ function listStoreIds(generation: number): string[] {
   return STORE_NAMES.map((name) => getStoreId(name, generation));
 }
 
-function readCounter(meta: KeyValueStore, key: string): number | undefined {
-  return counterSchema.safeParse(meta.getString(key)).data;
+/** Returns the first group of `pattern`, or undefined when the value is missing or unreadable. */
+function readNumber(meta: KeyValueStore, key: string, pattern: RegExp): number | undefined {
+  const match = meta.getString(key)?.match(pattern);
+  return match ? Number(match[1]) : undefined;
 }
 
-function writeCounter(meta: KeyValueStore, key: string, value: number): void {
-  if (readCounter(meta, key) !== value) meta.setString(key, String(value));
+function writeGeneration(meta: KeyValueStore, generation: number): void {
+  writeIfChanged(meta, GENERATION_KEY, `${generation}/${generation}`);
+}
+
+function writeIfChanged(meta: KeyValueStore, key: string, value: string): void {
+  if (meta.getString(key) !== value) meta.setString(key, value);
 }
 
 /** Recovers the generation from the existing files when the meta store has lost it. */

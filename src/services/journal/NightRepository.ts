@@ -3,7 +3,7 @@ import type { MetricField } from '@/domain/metrics';
 import { buildManualNight } from '@/domain/nights/manualNight';
 import type { BuiltNight, Night, Timeline } from '@/domain/nights/types';
 import type { HeartSample } from '@/domain/samples';
-import { fromDayNumber, getEarlierDate, toDayNumber } from '@/domain/time';
+import { fromDayNumber, getEarlierDate, isDateKey, toDayNumber } from '@/domain/time';
 import type { DateKey, DateRange } from '@/domain/time';
 import type { RecordedNight } from '@/lib/storage/schemas';
 import { ONLY_ROW } from '@/lib/storage/Table';
@@ -98,7 +98,9 @@ export class NightRepository {
 
   /** Returns the ids of the recorded and manual nights, sorted. Its cost grows with the journal. */
   listNightIds(): DateKey[] {
-    return uniq([...this.tables.nights.listIds(), ...this.tables.manualNights.listIds()]).sort();
+    const rowIds = [...this.tables.nights.listIds(), ...this.tables.manualNights.listIds()];
+    // A corrupt key need not be a date.
+    return uniq(rowIds).filter(isDateKey).sort();
   }
 
   /** Writes the night last, so that a visible night always has its timeline and heart rate. */

@@ -26,6 +26,7 @@ export async function assembleBackup(tables: ParsedTables): Promise<Backup> {
   requireUnique('tags', 'id', tags);
   requireUnique('notes', 'nightId', notes);
   requireUnique('manualNights', 'nightId', tables.manualNights);
+  requireUnique('exclusions', 'nightId', exclusions);
 
   const tagIds = new Set(tags.map(({ id }) => id));
   requireEach('notes', 'tagIds', notes, (note) => note.tagIds.every((id) => tagIds.has(id)));

@@ -1,11 +1,14 @@
+import { uniqBy } from 'es-toolkit/array';
 import { PERIOD_KINDS } from '@/domain/periods';
 import type { Night } from '@/domain/nights/types';
+import type { Tag } from '@/domain/notes';
 import type { ExportFile, FileAccess } from '@/lib/files/types';
 import { processInBatches } from '@/lib/scheduling';
 import type { JournalView } from '../journal/view';
+import { getNote } from '../note.service';
 import { listReportPeriods } from '../report.service';
 import { listTags } from '../tag.service';
-import { EXPORT_VERSION } from './exportFormat';
+import { EXPORT_VERSION, type FileRow } from './exportFormat';
 import * as rows from './exportRows';
 
 const NIGHT_BATCH_SIZE = 20;
@@ -54,6 +57,7 @@ async function writeJournal(
     let writtenItemCount = 0;
     file.appendText(`,\n"${name}":[`);
     await processInBatches(items, batchSize, (batch) => {
+      if (journal.stores.isErased) throw new Error('The journal was erased during the export');
       const lines = batch.flatMap(createRows).map((row) => `\n${JSON.stringify(row)}`);
       if (lines.length > 0) {
         file.appendText(separator + lines.join(','));
@@ -67,9 +71,12 @@ async function writeJournal(
   }
 
   file.appendText(`{"version":${EXPORT_VERSION},"exportedAt":"${rows.formatInstant(now)}"`);
-  // Later tables follow this list, so a night that a sync adds meanwhile leaves no stray rows.
+  // Later tables follow these lists, so a change to the journal meanwhile breaks no reference.
   const writtenNights: Night[] = [];
+  const manualNightRows: FileRow<'manualNights'>[] = [];
+  const referencedTags: Tag[] = [];
   await writeTable('nights', nights.listNightIds(), NIGHT_BATCH_SIZE, (id) => {
+    manualNightRows.push(...rows.createManualNightRows(journal, id));
     const night = nights.getNight(id);
     if (!night) return [];
     writtenNights.push(night);
@@ -81,17 +88,19 @@ async function writeJournal(
   await writeTable('heart', writtenNights, NIGHT_BATCH_SIZE, ({ id }) =>
     rows.createHeartRows(journal, id),
   );
-  await writeTable('notes', tables.notes.listIds(), ENTRY_BATCH_SIZE, (id) =>
-    rows.createNoteRows(journal, id),
-  );
-  await writeTable('tags', listTags(journal), ENTRY_BATCH_SIZE, (tag) => [rows.createTagRow(tag)]);
+  await writeTable('notes', tables.notes.listIds(), ENTRY_BATCH_SIZE, (id) => {
+    const note = getNote(journal, id);
+    if (!note) return [];
+    referencedTags.push(...note.tags);
+    return [rows.createNoteRow(note)];
+  });
+  const tags = uniqBy([...listTags(journal), ...referencedTags], ({ id }) => id);
+  await writeTable('tags', tags, ENTRY_BATCH_SIZE, (tag) => [rows.createTagRow(tag)]);
   const periods = listReportPeriods(view, PERIOD_KINDS, Infinity);
   await writeTable('reports', periods, REPORT_BATCH_SIZE, (period) => [
     rows.createReportRow(view, period),
   ]);
-  await writeTable('manualNights', tables.manualNights.listIds(), ENTRY_BATCH_SIZE, (id) =>
-    rows.createManualNightRows(journal, id),
-  );
+  await writeTable('manualNights', manualNightRows, ENTRY_BATCH_SIZE, (row) => [row]);
   await writeTable('exclusions', tables.exclusions.listIds(), ENTRY_BATCH_SIZE, (id) =>
     rows.createExclusionRows(journal, id),
   );

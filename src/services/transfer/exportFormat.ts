@@ -29,8 +29,8 @@ const nightSchema = stored.nightSchema
     sleepOnset: isoInstant.nullable(),
     finalWake: isoInstant.nullable(),
     importedAt: isoInstant,
-    isManual: z.boolean(),
-    naps: z.array(napSchema),
+    isManual: z.boolean().default(false),
+    naps: z.array(napSchema).default([]),
   })
   .refine((night) => night.inBedStart < night.inBedEnd, { path: ['inBedEnd'] });
 
@@ -49,7 +49,12 @@ export const ROW_SCHEMAS = {
   nights: nightSchema,
   segments: segmentSchema,
   heart: stored.heartSampleSchema.extend({ nightId, time: isoInstant }),
-  notes: stored.noteSchema.extend({ nightId, text: noteTextSchema, updatedAt: isoInstant }),
+  notes: stored.noteSchema.extend({
+    nightId,
+    text: noteTextSchema,
+    triedTip: stored.noteSchema.shape.triedTip.default(null),
+    updatedAt: isoInstant,
+  }),
   tags: stored.tagSchema.extend({ label: tagLabelSchema, createdAt: isoInstant }),
   manualNights: manualNightSchema,
   exclusions: z.object({ nightId, updatedAt: isoInstant }),

@@ -1,11 +1,10 @@
 import { pick } from 'es-toolkit/object';
 import type { Interval } from '@/domain/intervals';
 import type { Night, NightSummary, Timeline } from '@/domain/nights/types';
-import type { Tag } from '@/domain/notes';
+import type { NightNote, Tag } from '@/domain/notes';
 import { getPeriodId, type CalendarPeriod } from '@/domain/periods';
 import type { DateKey } from '@/domain/time';
 import type { Journal } from '../journal/journal';
-import { readNote } from '../journal/noteRows';
 import type { JournalView } from '../journal/view';
 import { getReportWithFindings, type ReportWithFindings } from '../report.service';
 import type { FileRow } from './exportFormat';
@@ -57,9 +56,11 @@ export function createHeartRows({ nights }: Journal, nightId: DateKey): FileRow<
     .map(({ time, bpm }) => ({ nightId, time: formatInstant(time), bpm }));
 }
 
-export function createNoteRows({ tables }: Journal, nightId: DateKey): FileRow<'notes'>[] {
-  const note = readNote(tables, nightId);
-  return note ? [{ ...note, updatedAt: formatInstant(note.updatedAt) }] : [];
+export function createNoteRow(note: NightNote): FileRow<'notes'> {
+  return {
+    ...pick(note, ['nightId', 'tagIds', 'text', 'triedTip']),
+    updatedAt: formatInstant(note.updatedAt),
+  };
 }
 
 export function createTagRow(tag: Tag): FileRow<'tags'> {

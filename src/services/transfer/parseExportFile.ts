@@ -9,6 +9,7 @@ import { MAX_RESTORE_MEGABYTES, RestoreFileError } from './restoreProblem';
 
 const CHUNK_BYTE_COUNT = 32 * 1024;
 const IDENTIFYING_KEYS = ['version', 'exportedAt', 'nights'];
+const OPTIONAL_TABLE_NAMES: TableName[] = ['manualNights', 'exclusions'];
 
 /** Reads and validates `file` in chunks. Throws a `RestoreFileError` that names the cause. */
 export async function parseExportFile(
@@ -71,11 +72,15 @@ class RowCollector {
     const version = this.topLevelValues.get('version');
     const path =
       version === EXPORT_VERSION
-        ? (TABLE_NAMES.find((name) => !Array.isArray(this.topLevelValues.get(name))) ??
-          this.firstInvalidPath)
+        ? (TABLE_NAMES.find((name) => !this.isTableValid(name)) ?? this.firstInvalidPath)
         : 'version';
     if (path !== null) throw new RestoreFileError({ kind: 'invalidField', path });
     return this.tables;
+  }
+
+  private isTableValid(name: TableName): boolean {
+    const value = this.topLevelValues.get(name);
+    return value === undefined ? OPTIONAL_TABLE_NAMES.includes(name) : Array.isArray(value);
   }
 
   private addTopLevelValue(key: string, value: unknown): void {

@@ -65,21 +65,24 @@ export async function restoreBackup(
 
   for (const tag of changes.tags) {
     // The file's id is in use when that tag has been renamed on this phone since the export.
-    if (tables.tags.hasRow(tag.id)) createTag(journal, tag.label, tag.createdAt);
+    if (tables.tags.getRow(tag.id)) createTag(journal, tag.label, tag.createdAt);
     else tables.tags.setRow(tag.id, tag);
   }
   const translateTagIds = createTagIdTranslator(journal, backup);
+  // A sync or an edit can write between batches, so each row is checked again as it is written.
   await processInBatches(changes.notes, ENTRY_BATCH_SIZE, (batch) => {
-    for (const note of batch) writeNote(tables, translateTagIds(note));
+    for (const note of filterNewer(batch, tables.notes)) writeNote(tables, translateTagIds(note));
   });
   await processInBatches(changes.manualNights, NIGHT_BATCH_SIZE, (batch) =>
     nights.changeNights(listNightIds(batch), () => {
-      for (const manual of batch) tables.manualNights.setRow(manual.nightId, manual);
+      for (const manual of filterNewer(batch, tables.manualNights)) {
+        tables.manualNights.setRow(manual.nightId, manual);
+      }
     }),
   );
   await processInBatches(changes.exclusions, NIGHT_BATCH_SIZE, (batch) =>
     nights.changeNights(listNightIds(batch), () => {
-      for (const { nightId, updatedAt } of batch) {
+      for (const { nightId, updatedAt } of filterNewer(batch, tables.exclusions)) {
         tables.exclusions.setRow(nightId, { isExcluded: true, updatedAt });
       }
     }),
@@ -87,8 +90,7 @@ export async function restoreBackup(
 
   let writtenCount = 0;
   await processInBatches(changes.records, NIGHT_BATCH_SIZE, (batch) => {
-    // A sync can have stored one of these nights since `changes` was selected.
-    nights.saveRecords(batch.filter((record) => isRecordNeeded(journal, record)));
+    nights.saveRecords(filterNeededRecords(batch, journal));
     writtenCount += batch.length;
     onProgress(writtenCount / changes.records.length);
   });
@@ -99,42 +101,47 @@ async function selectChanges(journal: Journal, backup: Backup): Promise<Backup> 
   const { tables } = journal;
   const presentKeys = new Set(listTags(journal).map(({ label }) => getLabelKey(label)));
   return {
-    records: await filterInBatches(backup.records, (record) => isRecordNeeded(journal, record)),
-    notes: await filterNewer(
+    records: await filterInBatches(backup.records, (batch) => filterNeededRecords(batch, journal)),
+    notes: await filterInBatches(
       backup.notes.filter(({ tagIds, text }) => tagIds.length > 0 || text !== ''),
-      tables.notes,
+      (batch) => filterNewer(batch, tables.notes),
     ),
     tags: uniqBy(backup.tags, ({ label }) => getLabelKey(label)).filter(
       ({ label }) => !presentKeys.has(getLabelKey(label)),
     ),
-    manualNights: await filterNewer(backup.manualNights, tables.manualNights),
-    exclusions: await filterNewer(backup.exclusions, tables.exclusions),
+    manualNights: await filterInBatches(backup.manualNights, (batch) =>
+      filterNewer(batch, tables.manualNights),
+    ),
+    exclusions: await filterInBatches(backup.exclusions, (batch) =>
+      filterNewer(batch, tables.exclusions),
+    ),
   };
 }
 
 /** A night on this phone stays, unless it is phone-only and the file has watch data for it. */
-function isRecordNeeded({ tables }: Journal, { night }: NightRecord): boolean {
-  const present = tables.nights.getRow(night.id);
-  return !present || (present.source === 'phoneOnly' && night.source === 'watch');
+function filterNeededRecords(records: readonly NightRecord[], { tables }: Journal): NightRecord[] {
+  return records.filter(({ night }) => {
+    const present = tables.nights.getRow(night.id);
+    return !present || (present.source === 'phoneOnly' && night.source === 'watch');
+  });
 }
 
 function filterNewer<Row extends { nightId: DateKey; updatedAt: number }, Stored>(
   rows: readonly Row[],
   table: Table<Stored & { updatedAt: number }>,
-): Promise<Row[]> {
-  return filterInBatches(
-    rows,
+): Row[] {
+  return rows.filter(
     ({ nightId, updatedAt }) => updatedAt > (table.getRow(nightId)?.updatedAt ?? -Infinity),
   );
 }
 
 async function filterInBatches<Item>(
   items: readonly Item[],
-  isSelected: (item: Item) => boolean,
+  filterBatch: (batch: Item[]) => Item[],
 ): Promise<Item[]> {
   const selected: Item[] = [];
   await processInBatches(items, ENTRY_BATCH_SIZE, (batch) => {
-    selected.push(...batch.filter(isSelected));
+    selected.push(...filterBatch(batch));
   });
   return selected;
 }

@@ -1,0 +1,82 @@
+import { getPeriodId, PERIOD_KINDS } from '@/domain/periods';
+import { listDates } from '@/domain/time';
+import { createWatchSleep } from '../../tests/logic/samples';
+import { TestPhone } from '../../tests/logic/TestPhone';
+import { setNightExcluded } from './nightEdit.service';
+import { generateReports } from './periodSummary.service';
+import { getNextReportDate, getReport, getReportDetail, listReportPeriods } from './report.service';
+
+const FEBRUARY = { kind: 'month', start: '2026-02-01', end: '2026-02-28' };
+const COFFEE_IDS = listDates({ start: '2026-02-20', end: '2026-02-25' });
+
+async function createFebruaryPhone() {
+  const phone = new TestPhone();
+  phone.setSamples(
+    listDates(FEBRUARY).flatMap((id) => createWatchSleep(id, COFFEE_IDS.includes(id) ? 400 : 480)),
+  );
+  await phone.sync();
+  for (const id of COFFEE_IDS) phone.saveNote(id, ['Coffee']);
+  phone.saveNote('2026-02-02', ['Stress']);
+  return phone;
+}
+
+test('reports exist for each completed period from the first night on', async () => {
+  const phone = await TestPhone.createWithNights(['2026-02-25']);
+  expect(listReportPeriods(phone.view, PERIOD_KINDS, 10).map(getPeriodId)).toEqual([
+    'week-2026-03-02',
+    'week-2026-02-23',
+    'month-2026-02-01',
+  ]);
+});
+
+test('an empty journal has no reports, and the first comes after this week', () => {
+  const { view } = new TestPhone();
+  expect(listReportPeriods(view, PERIOD_KINDS, 10)).toEqual([]);
+  expect(getNextReportDate(view, PERIOD_KINDS)).toBe('2026-03-16');
+});
+
+test('a report lists findings, and separately the tags that have none', async () => {
+  const phone = await createFebruaryPhone();
+  expect(getReportDetail(phone.view, FEBRUARY)).toMatchObject({
+    tagFindings: [
+      { tagLabel: 'Coffee', metric: 'totalSleepMin', difference: -80, untaggedNightCount: 22 },
+    ],
+    tagsWithoutFinding: [{ tag: { label: 'Stress' }, taggedNightCount: 1 }],
+  });
+});
+
+test('an excluded night counts for no finding and is not the hardest night', async () => {
+  const phone = await createFebruaryPhone();
+  setNightExcluded(phone.journal, '2026-02-20', true, phone.now);
+  expect(getReportDetail(phone.view, FEBRUARY)).toMatchObject({
+    tagFindings: [{ taggedNightCount: 5 }],
+    bestNight: { score: 100 },
+    hardestNight: { night: { id: '2026-02-21' }, score: 92 },
+  });
+});
+
+test('a generated report is read without its nights', async () => {
+  const phone = await createFebruaryPhone();
+  await generateReports(phone.view);
+  phone.relaunch();
+  const getRow = jest.spyOn(phone.journal.tables.nights, 'getRow');
+  expect(getReport(phone.view, FEBRUARY).nightCount).toBe(28);
+  expect(getRow).not.toHaveBeenCalled();
+});
+
+test('a generated report follows a later change to its nights', async () => {
+  const phone = await createFebruaryPhone();
+  await generateReports(phone.view);
+  setNightExcluded(phone.journal, '2026-02-03', true, phone.now);
+  phone.relaunch();
+  expect(getReport(phone.view, FEBRUARY).nightCount).toBe(27);
+});
+
+test('a change during generation is picked up by the next run', async () => {
+  const phone = await createFebruaryPhone();
+  const generation = generateReports(phone.view);
+  setNightExcluded(phone.journal, '2026-02-03', true, phone.now);
+  await generation;
+  await generateReports(phone.view);
+  expect(phone.journal.tables.periodSummaries.getRow('2026-02').nightCount).toBe(27);
+});

@@ -1,0 +1,98 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { App } from '@/App';
+import type { FakeServices } from '../createFakeServices';
+import { parseSamplesFile, type SamplesFile } from '../replay/samplesFile';
+import { browserControls, pullToRefresh } from './browserControls';
+import { chooseFileBytes } from './browserFiles';
+import { DevPanel } from './DevPanel';
+import { applyOptions, applyPlan, installApp } from './installApp';
+import { INSTALL_OPTION_NAMES, readOptions, writeOption, type OptionName } from './options';
+
+/** In a narrower window the app fills the page and the panel is hidden. */
+const MIN_PANEL_WINDOW_WIDTH = 760;
+
+/** The app at phone size, beside the panel that controls its fakes. */
+export function Preview(): ReactElement {
+  const hasPanel = useWindowDimensions().width >= MIN_PANEL_WINDOW_WIDTH;
+  const [options, setOptions] = useState(readOptions);
+  const [services, setServices] = useState<FakeServices | null>(null);
+  const [launchCount, setLaunchCount] = useState(0);
+  const [message, setMessage] = useState('');
+
+  useEffect(() => {
+    void installApp(readOptions(), null).then(setServices);
+  }, []);
+
+  async function reinstallApp(file: SamplesFile | null): Promise<void> {
+    setServices(null);
+    setMessage(file ? `Loaded ${file.sleepSamples.length} sleep samples.` : '');
+    setServices(await installApp(readOptions(), file));
+  }
+
+  function changeOption(name: OptionName, value: string): void {
+    writeOption(name, value);
+    const nextOptions = readOptions();
+    setOptions(nextOptions);
+    if (!services || INSTALL_OPTION_NAMES.includes(name)) return void reinstallApp(null);
+    if (name === 'plan') applyPlan(services, nextOptions.plan);
+    applyOptions(services, nextOptions);
+    returnToForeground();
+  }
+
+  async function loadSamplesFile(): Promise<void> {
+    const bytes = await chooseFileBytes();
+    try {
+      if (bytes) await reinstallApp(parseSamplesFile(bytes));
+    } catch (error) {
+      setMessage(String(error));
+    }
+  }
+
+  const actions = {
+    'Pull to refresh': pullToRefresh,
+    'Return to foreground': returnToForeground,
+    Relaunch: () => setLaunchCount(launchCount + 1),
+    'Load a samples file…': loadSamplesFile,
+  };
+  return (
+    <View style={[styles.page, hasPanel && styles.desktop]}>
+      <View style={hasPanel ? styles.phone : styles.page}>
+        {services && <App key={launchCount} services={services} controls={browserControls} />}
+      </View>
+      {hasPanel && (
+        <DevPanel
+          options={options}
+          onOptionChange={changeOption}
+          actions={actions}
+          message={message}
+        />
+      )}
+    </View>
+  );
+}
+
+/** react-native-web reports this event as a change of `AppState`. */
+function returnToForeground(): void {
+  document.dispatchEvent(new Event('visibilitychange'));
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, overflow: 'hidden' },
+  desktop: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 40,
+    padding: 16,
+    backgroundColor: '#52525b',
+  },
+  phone: {
+    width: 390,
+    height: '100%',
+    maxHeight: 844,
+    borderRadius: 32,
+    overflow: 'hidden',
+    backgroundColor: '#18181b',
+  },
+});

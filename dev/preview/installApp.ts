@@ -1,0 +1,97 @@
+import { NO_ENTITLEMENT } from '@/domain/entitlement';
+import { shiftDate } from '@/domain/time';
+import { systemClock } from '@/lib/device/systemClock';
+import type { HealthAccessStatus } from '@/lib/health/types';
+import { FORMAT_VERSION } from '@/lib/storage/StoreSet';
+import { updateSettings } from '@/services/journal/journal';
+import { getToday } from '@/services/journal/view';
+import { syncHealthStore } from '@/services/sync/sync.service';
+import { createStarterTags } from '@/services/tag.service';
+import { createFakeServices, type FakeServices } from '../createFakeServices';
+import { FakeClock } from '../FakeClock';
+import { UK_LOCALE, US_LOCALE } from '../FakeDevice';
+import { saveNoteFixtures } from '../fixtures/saveNoteFixtures';
+import { SCENARIOS } from '../fixtures/scenarios';
+import { openSupportedJournal } from '../openSupportedJournal';
+import type { SamplesFile } from '../replay/samplesFile';
+import { chooseFileBytes, downloadFile } from './browserFiles';
+import type { PreviewOptions } from './options';
+
+const HEALTH_DELAYS_MS: Partial<Record<PreviewOptions['health'], number>> = {
+  delay: 3000,
+  hang: 60_000,
+};
+const HEALTH_REFUSALS: Partial<Record<PreviewOptions['health'], HealthAccessStatus>> = {
+  deny: 'denied',
+  revoke: 'denied',
+  notInstalled: 'installRequired',
+};
+
+/** Returns the services of a new installation. A samples `file` replaces the scenario and the clock. */
+export async function installApp(
+  options: PreviewOptions,
+  file: SamplesFile | null,
+): Promise<FakeServices> {
+  const clock = file ? new FakeClock(file.now, file.timeZone) : systemClock;
+  const fixture = file ?? SCENARIOS[options.scenario](getToday(clock), clock.getUtcOffsetMin);
+  const services = createFakeServices(clock, fixture);
+  const { files, health, storage } = services;
+  health.storeKind = options.store;
+  files.chooseBytes = chooseFileBytes;
+  files.onShare = downloadFile;
+
+  const journal = openSupportedJournal(storage);
+  const wasEverAllowed = options.health === 'revoke' || !HEALTH_REFUSALS[options.health];
+  createStarterTags(journal, clock.getTime());
+  if (wasEverAllowed) saveNoteFixtures(journal, fixture.notes, clock.getTime());
+  if (options.start === 'today' || options.health === 'revoke') {
+    updateSettings(journal, { onboarded: true });
+    await health.requestAccess();
+    if (wasEverAllowed) await syncHealthStore({ ...services, journal }, 'incremental', () => {});
+  }
+
+  damageStorage(services, options.storage);
+  applyOptions(services, options);
+  applyPlan(services, options.plan);
+  return services;
+}
+
+export function applyOptions(services: FakeServices, options: PreviewOptions): void {
+  const { billing, device, health, notifications } = services;
+  health.requestOutcome = HEALTH_REFUSALS[options.health] ?? 'granted';
+  if (health.accessStatus !== 'notRequested') health.accessStatus = health.requestOutcome;
+  health.delayMs = HEALTH_DELAYS_MS[options.health] ?? 0;
+  health.isFailing = options.health === 'fail';
+
+  billing.mode = options.billing === 'slow' ? 'working' : options.billing;
+  billing.delayMs = options.billing === 'slow' ? 3000 : 0;
+
+  notifications.requestOutcome = options.notifications === 'allow' ? 'granted' : 'denied';
+  if (notifications.permission !== 'notRequested')
+    notifications.permission = notifications.requestOutcome;
+  device.locale = options.locale === 'uk' ? UK_LOCALE : US_LOCALE;
+}
+
+export function applyPlan({ billing }: FakeServices, plan: PreviewOptions['plan']): void {
+  billing.entitlement = NO_ENTITLEMENT;
+  billing.restorableEntitlement =
+    plan === 'restorable' ? billing.createEntitlement('lifetime') : null;
+  billing.isTrialAvailable = true;
+  if (plan === 'expired') billing.expireSubscription();
+  else if (plan !== 'none' && plan !== 'restorable')
+    billing.entitlement = billing.createEntitlement(plan);
+}
+
+function damageStorage(
+  { clock, storage }: FakeServices,
+  condition: PreviewOptions['storage'],
+): void {
+  if (condition === 'full') storage.writeLimit = storage.writeCount;
+  if (condition === 'laterVersion') {
+    storage.openStore('meta').setString('formatVersion', String(FORMAT_VERSION + 1));
+  }
+  if (condition === 'damaged') {
+    storage.openStore('entries-0').setString(`note:${getToday(clock)}`, '{');
+    storage.openStore('nights-0').setString(`night:${shiftDate(getToday(clock), -10)}`, '{');
+  }
+}

@@ -1,0 +1,52 @@
+import { Surface } from 'heroui-native/surface';
+import { cn } from 'heroui-native/utils';
+import type { LucideIcon } from 'lucide-react-native';
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+export function Card({ className, ...props }: ViewProps): ReactElement {
+  return <Surface className={cn('gap-2', className)} {...props} />;
+}
+
+/** Lays `Tile`s out two to a row, or one to a row when large text needs the width. */
+export function TileGrid({ children }: { children: ReactNode }): ReactElement {
+  return <View className="flex-row flex-wrap gap-3">{children}</View>;
+}
+
+interface TileProps {
+  icon: LucideIcon;
+  title: string;
+  accessibilityLabel: string;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+/** A half-width card with a muted title. */
+export function Tile({ icon, title, children, ...props }: TileProps): ReactElement {
+  return (
+    <Touchable className="min-w-[47%] grow gap-1.5 rounded-3xl bg-surface p-4" {...props}>
+      <View className="flex-row items-center gap-1.5">
+        <Icon icon={icon} color="muted" size={16} />
+        <AppText variant="detail" color="muted">
+          {title}
+        </AppText>
+      </View>
+      {children}
+    </Touchable>
+  );
+}
+
+/** Puts a hairline between its children. */
+export function SeparatedRows({ children }: { children: ReactNode }): ReactNode {
+  return Children.toArray(children)
+    .filter(isValidElement)
+    .map((child, index) => (
+      <Fragment key={child.key}>
+        {index > 0 && <View className="mx-4 h-px bg-separator" />}
+        {child}
+      </Fragment>
+    ));
+}

@@ -1,0 +1,16 @@
+import { PressableFeedback } from 'heroui-native/pressable-feedback';
+import type { ReactElement, ReactNode } from 'react';
+import type { AccessibilityProps } from 'react-native';
+
+interface TouchableProps extends AccessibilityProps {
+  accessibilityLabel: string;
+  onPress: () => void;
+  isDisabled?: boolean;
+  className?: string;
+  children: ReactNode;
+}
+
+/** A control that scales while it is pressed. */
+export function Touchable({ role = 'button', ...props }: TouchableProps): ReactElement {
+  return <PressableFeedback role={role} {...props} />;
+}

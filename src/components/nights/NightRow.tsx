@@ -1,0 +1,45 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { formatNightDates } from '@/domain/calendar';
+import { useOpenNight } from '@/navigation/useOpenNight';
+import type { ScoredNight } from '@/services/night.service';
+import { useLocale } from '@/stores/SessionContext';
+import { AppText } from '../AppText';
+import { ListRow } from '../List';
+import { formatNightDuration } from './nightText';
+
+const MAX_LISTED_TAGS = 3;
+
+interface NightRowProps extends ScoredNight {
+  /** Replaces the night's dates, which then move to the second line. */
+  title?: string;
+  icon?: LucideIcon;
+}
+
+/** A list row that opens a night. */
+export function NightRow({ night, score, tags, title, icon }: NightRowProps): ReactElement {
+  const openNight = useOpenNight();
+  const dates = formatNightDates(night.id, useLocale());
+  const labels = tags.slice(0, MAX_LISTED_TAGS).map(({ label }) => label);
+  if (tags.length > MAX_LISTED_TAGS) labels.push(`${tags.length - MAX_LISTED_TAGS} more`);
+  const description = [
+    title && dates,
+    formatNightDuration(night),
+    night.isExcluded && 'Left out',
+    !title && labels.join(', '),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <ListRow
+      hasChevron
+      icon={icon}
+      title={title ?? dates}
+      description={description}
+      accessibilityLabel={`${title ?? dates}, ${description}${score === null ? '' : `, score ${score}`}`}
+      onPress={() => openNight(night.id)}
+      suffix={score !== null && <AppText variant="strong">{score}</AppText>}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { formatCount } from '@/domain/format';
+import type { NightReview } from '@/services/night.service';
+import { AppText, Heading } from '../AppText';
+import { Card } from '../Card';
+
+export function ReadingCard({
+  title,
+  review,
+}: {
+  title: string;
+  review: NightReview;
+}): ReactElement {
+  const { reading, score } = review;
+  return (
+    <Card>
+      <Heading>{title}</Heading>
+      <AppText>{reading.paragraph}</AppText>
+      {score && (
+        <AppText variant="caption" color="muted">
+          Compared with your previous {formatCount(reading.baselineNights, 'night')}
+        </AppText>
+      )}
+    </Card>
+  );
+}

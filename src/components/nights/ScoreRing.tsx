@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { CircularProgress } from 'react-native-circular-progress';
+import { MIN_BASELINE_NIGHTS } from '@/domain/baseline';
+import { AppText, FIXED_SHAPE_FONT_SCALE } from '../AppText';
+import { useColor } from '../useColor';
+
+const SKY_TRACK_COLOR = 'rgba(255, 255, 255, 0.2)';
+
+interface RingProps {
+  percent: number;
+  text: string;
+  caption?: string;
+  size: number;
+  isOnSky?: boolean;
+}
+
+export function Ring({ percent, text, caption, size, isOnSky }: RingProps): ReactElement {
+  const color = isOnSky ? 'white' : 'foreground';
+  const trackColor = useColor('default');
+  const fontSize = Math.round(size * (text.length > 3 ? 0.21 : 0.33));
+  return (
+    <CircularProgress
+      size={size}
+      width={Math.round(2 + size / 16)}
+      fill={percent}
+      rotation={0}
+      lineCap="round"
+      tintColor={useColor(isOnSky ? 'white' : 'accent')}
+      backgroundColor={isOnSky ? SKY_TRACK_COLOR : trackColor}
+    >
+      {() => (
+        <>
+          <AppText
+            variant="figure"
+            color={color}
+            maxFontSizeMultiplier={1}
+            style={{ fontSize, lineHeight: Math.round(fontSize * 1.2) }}
+          >
+            {text}
+          </AppText>
+          {caption && (
+            <AppText
+              variant="caption"
+              color={isOnSky ? 'white' : 'muted'}
+              maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
+            >
+              {caption}
+            </AppText>
+          )}
+        </>
+      )}
+    </CircularProgress>
+  );
+}
+
+interface ScoreRingProps extends Pick<RingProps, 'size' | 'isOnSky' | 'caption'> {
+  score: number | undefined;
+  baselinePosition: number;
+}
+
+/** Shows the score or, while there is none, the progress of the baseline. */
+export function ScoreRing({ score, baselinePosition, ...props }: ScoreRingProps): ReactElement {
+  if (score !== undefined) return <Ring percent={score} text={String(score)} {...props} />;
+  return (
+    <Ring
+      {...props}
+      percent={(baselinePosition / MIN_BASELINE_NIGHTS) * 100}
+      text={`${baselinePosition} of ${MIN_BASELINE_NIGHTS}`}
+      caption={props.caption && 'nights'}
+    />
+  );
+}
+
+export function describeScore(score: number | undefined, baselinePosition: number): string {
+  return score === undefined
+    ? `No sleep score yet, ${baselinePosition} of ${MIN_BASELINE_NIGHTS} nights`
+    : `Sleep score ${score} of 100`;
+}

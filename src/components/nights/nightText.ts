@@ -1,0 +1,42 @@
+import type { Comparison } from '@/domain/baseline';
+import { formatLongDate } from '@/domain/calendar';
+import { formatDuration } from '@/domain/format';
+import type { Locale } from '@/domain/locale';
+import { formatChange, formatMetric } from '@/domain/metrics';
+import type { Night } from '@/domain/nights/types';
+import type { CalendarDay } from '@/services/night.service';
+
+/** "7h 22m", or "7h 40m in bed" for a phone-only night. */
+export function formatNightDuration({ metrics }: Night): string {
+  return metrics.totalSleepMin === null
+    ? `${formatDuration(metrics.timeInBedMin)} in bed`
+    : formatDuration(metrics.totalSleepMin);
+}
+
+/** "Usual 7h 05m". */
+export function formatUsual(comparison: Comparison | null, locale: Locale): string {
+  if (!comparison) return 'No usual yet';
+  return `Usual ${formatMetric(comparison.field, comparison.baseline.median, locale)}`;
+}
+
+/** "53m less than your usual 7h 05m". */
+export function describeComparison(comparison: Comparison | null, locale: Locale): string {
+  if (!comparison) return 'No usual yet';
+  const { field, baseline, displayedDifference } = comparison;
+  if (displayedDifference === 0) return 'The same as usual';
+  const usual = formatMetric(field, baseline.median, locale);
+  return `${formatChange(field, displayedDifference)} than your usual ${usual}`;
+}
+
+/** The spoken summary of one day of a calendar. */
+export function describeCalendarDay({ date, scoredNight }: CalendarDay, locale: Locale): string {
+  const dateText = formatLongDate(date, locale);
+  if (!scoredNight) return `${dateText}, no night`;
+  const scoreText = scoredNight.score === null ? 'no score yet' : `score ${scoredNight.score}`;
+  return `${dateText}, ${scoreText}${scoredNight.night.isExcluded ? ', left out' : ''}`;
+}
+
+/** A day's score, a dot for a night without one, or a dash for no night. */
+export function formatDayScore({ scoredNight }: CalendarDay): string {
+  return scoredNight ? String(scoredNight.score ?? '•') : '–';
+}

@@ -1,0 +1,86 @@
+import { cn } from 'heroui-native/utils';
+import { useId, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Defs, LinearGradient, RadialGradient, Rect, Stop } from 'react-native-svg';
+import { useAppState } from '@/stores/SessionContext';
+import { getSky, type Sky } from './skyPalette';
+
+/** Each star's x and y in percent, and its radius. They keep clear of the title and the centre. */
+const STARS = [
+  [5, 31, 1.1],
+  [11, 47, 0.8],
+  [17, 36, 0.7],
+  [22, 58, 1],
+  [4, 62, 0.7],
+  [9, 24, 0.6],
+  [79, 27, 0.8],
+  [85, 41, 1.2],
+  [92, 30, 0.7],
+  [95, 52, 0.9],
+  [81, 56, 0.6],
+  [89, 63, 0.8],
+] as const;
+
+export const SKY_PANEL_CLASSES = 'rounded-2xl border border-white/15 bg-black/25';
+
+interface SkyCardProps {
+  /** Defaults to the sky of the current time of day. */
+  sky?: Sky;
+  className?: string;
+  children: ReactNode;
+}
+
+/** The gradient card. Its content is white in both themes. */
+export function SkyCard({ sky, className, children }: SkyCardProps): ReactElement {
+  return (
+    <View className={cn('overflow-hidden rounded-3xl p-4', className)}>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        {sky ? <SkyBackground sky={sky} /> : <CurrentSkyBackground />}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+function CurrentSkyBackground(): ReactElement {
+  return <SkyBackground sky={getSky(useAppState((state) => state.minuteOfDay))} />;
+}
+
+function SkyBackground({ sky }: { sky: Sky }): ReactElement {
+  const id = useId();
+  return (
+    <Svg width="100%" height="100%">
+      <Defs>
+        <LinearGradient id={`sky${id}`} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0" stopColor={sky.top} />
+          <Stop offset="1" stopColor={sky.bottom} />
+        </LinearGradient>
+        <RadialGradient
+          id={`glow${id}`}
+          cx="50%"
+          cy={`${sky.glowY * 100}%`}
+          fx="50%"
+          fy={`${sky.glowY * 100}%`}
+          r="70%"
+        >
+          <Stop offset="0" stopColor={sky.glow} stopOpacity={1} />
+          <Stop offset="0.5" stopColor={sky.glow} stopOpacity={0.42} />
+          <Stop offset="1" stopColor={sky.glow} stopOpacity={0} />
+        </RadialGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#sky${id})`} />
+      <Rect width="100%" height="100%" fill={`url(#glow${id})`} />
+      {sky.hasStars &&
+        STARS.map(([x, y, radius]) => (
+          <Circle
+            key={x}
+            cx={`${x}%`}
+            cy={`${y}%`}
+            r={radius}
+            fill="white"
+            opacity={radius * 0.6}
+          />
+        ))}
+    </Svg>
+  );
+}

@@ -1,0 +1,53 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useColor } from '@/components/useColor';
+import { HistoryScreen } from '@/screens/history/History.screen';
+import { NightDetailScreen } from '@/screens/night/NightDetail.screen';
+import { OnboardingScreen } from '@/screens/onboarding/Onboarding.screen';
+import { ReportScreen } from '@/screens/reports/Report.screen';
+import { ScoreDetailScreen } from '@/screens/score/ScoreDetail.screen';
+import { DisclaimerScreen, PrivacyScreen } from '@/screens/settings/Statements.screen';
+import { HealthAccessScreen } from '@/screens/settings/HealthAccess.screen';
+import { ManageTagsScreen } from '@/screens/settings/ManageTags.screen';
+import { RemindersScreen } from '@/screens/settings/Reminders.screen';
+import { useAppState } from '@/stores/SessionContext';
+import type { RootParams } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<RootParams>();
+
+export function RootNavigator(): ReactElement {
+  const isOnboarded = useAppState((state) => state.settings.onboarded);
+  const isPro = useAppState((state) => state.isPro);
+  const animation = useReducedMotion() ? 'none' : 'default';
+  const background = useColor('background');
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
+
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        {isOnboarded ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="NightDetail" component={NightDetailScreen} />
+            <Stack.Screen name="ScoreDetail" component={ScoreDetailScreen} />
+            <Stack.Screen name="History" component={HistoryScreen} />
+            {isPro && <Stack.Screen name="Report" component={ReportScreen} />}
+            <Stack.Screen name="HealthAccess" component={HealthAccessScreen} />
+            <Stack.Screen name="ManageTags" component={ManageTagsScreen} />
+            <Stack.Screen name="Reminders" component={RemindersScreen} />
+            <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

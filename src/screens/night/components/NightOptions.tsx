@@ -1,0 +1,69 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { Toggle } from '@/components/forms/Toggle';
+import { ListRow, ListSection } from '@/components/List';
+import { ConfirmDialog } from '@/components/overlays/AppDialog';
+import type { Night } from '@/domain/nights/types';
+import { ManualNightSheet } from '@/screens/manual-night/ManualNight.sheet';
+import { deleteManualNight, setNightExcluded } from '@/stores/journal.actions';
+import { useSession } from '@/stores/SessionContext';
+
+interface NightOptionsProps {
+  night: Night;
+  hasManualEntry: boolean;
+}
+
+/** Leaving the night out, and editing or deleting the times that the user entered. */
+export function NightOptions({ night, hasManualEntry }: NightOptionsProps): ReactElement {
+  const session = useSession();
+  const [overlay, setOverlay] = useState<'edit' | 'delete' | null>(null);
+  const closeOverlay = (): void => setOverlay(null);
+
+  return (
+    <>
+      <ListSection>
+        <ListRow
+          title="Leave this night out"
+          description="It stays here, but won’t count towards your usual, medians or reports."
+          suffix={
+            <Toggle
+              accessibilityLabel="Leave this night out"
+              isOn={night.isExcluded}
+              onChange={(isExcluded) => setNightExcluded(session, night.id, isExcluded)}
+            />
+          }
+        />
+        {night.origin === 'manual' && (
+          <ListRow icon={Pencil} title="Edit your times" onPress={() => setOverlay('edit')} />
+        )}
+        {hasManualEntry && (
+          <ListRow
+            isDestructive
+            icon={Trash}
+            title="Delete your times"
+            description={
+              night.origin === 'manual'
+                ? undefined
+                : 'They are kept, but your watch’s record is used instead.'
+            }
+            onPress={() => setOverlay('delete')}
+          />
+        )}
+      </ListSection>
+      {overlay === 'edit' && <ManualNightSheet nightId={night.id} onClose={closeOverlay} />}
+      {overlay === 'delete' && (
+        <ConfirmDialog
+          title="Delete your times?"
+          message="The times you entered for this night are removed. Its note is kept."
+          confirmLabel="Delete times"
+          onCancel={closeOverlay}
+          onConfirm={() => {
+            closeOverlay();
+            deleteManualNight(session, night.id);
+          }}
+        />
+      )}
+    </>
+  );
+}

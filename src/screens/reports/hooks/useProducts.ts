@@ -1,0 +1,20 @@
+import { useEffect, useState } from 'react';
+import type { BillingResult, Product } from '@/lib/billing/types';
+import { loadProducts } from '@/stores/billing.actions';
+import { useSession } from '@/stores/SessionContext';
+
+export interface ProductsState {
+  /** Null while loading. */
+  result: BillingResult<Product[]> | null;
+  reloadProducts: () => void;
+}
+
+export function useProducts(): ProductsState {
+  const session = useSession();
+  const [result, setResult] = useState<ProductsState['result']>(null);
+  const isLoading = result === null;
+  useEffect(() => {
+    if (isLoading) void loadProducts(session).then(setResult);
+  }, [session, isLoading]);
+  return { result, reloadProducts: () => setResult(null) };
+}

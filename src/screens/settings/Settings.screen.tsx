@@ -1,0 +1,114 @@
+import Bell from 'lucide-react-native/icons/bell';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Receipt from 'lucide-react-native/icons/receipt';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Tags from 'lucide-react-native/icons/tags';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { SegmentedControl } from '@/components/forms/SegmentedControl';
+import { ListRow, ListSection, SectionLabel } from '@/components/List';
+import type { Entitlement } from '@/domain/entitlement';
+import { capitalize, formatCount, formatList } from '@/domain/format';
+import { Screen } from '@/layouts/Screen.layout';
+import type { Settings } from '@/lib/storage/schemas';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { setTheme } from '@/stores/app.actions';
+import { useTags } from '@/stores/queries';
+import { useAppState, useSession } from '@/stores/SessionContext';
+import { usePurchaseRestore } from '@/stores/usePurchaseRestore';
+import { DataSection } from './components/DataSection';
+import { useAccessSummary } from './useAccessSummary';
+
+const THEME_OPTIONS = (['system', 'light', 'dark'] as const).map((value) => ({
+  value,
+  label: capitalize(value),
+}));
+
+const PLAN_DESCRIPTIONS: Record<Entitlement['kind'], string | undefined> = {
+  none: undefined,
+  trial: 'Your free trial is active',
+  yearly: 'Your yearly plan is active',
+  lifetime: 'Reports are yours for life',
+};
+
+export function SettingsScreen(): ReactElement {
+  const session = useSession();
+  const navigation = useRootNavigation();
+  const settings = useAppState((state) => state.settings);
+  const planKind = useAppState(({ isPro, entitlement }) => (isPro ? entitlement.kind : 'none'));
+  const { statusLabel, lastReadText } = useAccessSummary();
+  const { isRestoring, startRestore } = usePurchaseRestore();
+
+  return (
+    <Screen isTab title="Settings">
+      <ListSection label="Journal">
+        <ListRow
+          hasChevron
+          icon={HeartPulse}
+          title="Health access"
+          description={lastReadText ? `${statusLabel} · ${lastReadText}` : statusLabel}
+          onPress={() => navigation.navigate('HealthAccess')}
+        />
+        <ListRow
+          hasChevron
+          icon={Tags}
+          title="Manage tags"
+          description={formatCount(useTags().length, 'tag')}
+          onPress={() => navigation.navigate('ManageTags')}
+        />
+        <ListRow
+          hasChevron
+          icon={Bell}
+          title="Reminders"
+          description={describeReminders(settings)}
+          onPress={() => navigation.navigate('Reminders')}
+        />
+      </ListSection>
+      <View className="gap-2">
+        <SectionLabel>Theme</SectionLabel>
+        <SegmentedControl
+          accessibilityLabel="Theme"
+          options={THEME_OPTIONS}
+          value={settings.theme}
+          onChange={(theme) => setTheme(session, theme)}
+        />
+      </View>
+      <DataSection />
+      <ListSection label="About">
+        <ListRow
+          icon={Receipt}
+          title="Restore purchases"
+          description={isRestoring ? 'Checking the store…' : PLAN_DESCRIPTIONS[planKind]}
+          onPress={startRestore}
+        />
+        <ListRow
+          hasChevron
+          icon={Stethoscope}
+          title="Not medical advice"
+          description="See a doctor about anything that persists"
+          onPress={() => navigation.navigate('Disclaimer')}
+        />
+        <ListRow
+          hasChevron
+          icon={ShieldCheck}
+          title="Privacy"
+          description="No account, server or analytics"
+          onPress={() => navigation.navigate('Privacy')}
+        />
+      </ListSection>
+      <AppText variant="caption" color="muted" className="text-center">
+        Sleep Journal {session.services.device.appVersion}
+      </AppText>
+    </Screen>
+  );
+}
+
+function describeReminders({ reminders: { morning, windDown } }: Settings): string {
+  const names = [
+    ...(morning.isEnabled ? ['morning'] : []),
+    ...(windDown.isEnabled ? ['wind down'] : []),
+  ];
+  return names.length > 0 ? capitalize(formatList(names)) : 'Off';
+}

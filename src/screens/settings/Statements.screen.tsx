@@ -1,0 +1,74 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import Share from 'lucide-react-native/icons/share';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Watch from 'lucide-react-native/icons/watch';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, Heading } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { IconTile } from '@/components/Icon';
+import { Screen } from '@/layouts/Screen.layout';
+import { useHealthWording } from '@/stores/healthWording';
+
+export function DisclaimerScreen(): ReactElement {
+  return (
+    <Screen title="Not medical advice">
+      <Statement icon={NotebookText} title="A journal, not a doctor">
+        Sleep Journal is not medical advice and makes no diagnosis. It only compares your nights
+        with your own usual.
+      </Statement>
+      <Statement icon={Watch} title="Watches estimate">
+        Sleep stages and heart rate are your watch’s estimates. Patterns with your tags show what
+        went together, not what caused what.
+      </Statement>
+      <Statement icon={Stethoscope} title="When to see a doctor">
+        See a doctor about anything that persists or worries you, whatever your score says.
+      </Statement>
+    </Screen>
+  );
+}
+
+export function PrivacyScreen(): ReactElement {
+  const { storeName } = useHealthWording();
+  return (
+    <Screen title="Privacy">
+      <Statement icon={Smartphone} title="Stays on your phone">
+        There is no account, server or analytics. Every calculation happens on this phone, and only
+        purchases use the network.
+      </Statement>
+      <Statement icon={HeartPulse} title="What is read">
+        {`Sleep and heart rate are read from ${storeName} to explain your nights. Nothing is written there.`}
+      </Statement>
+      <Statement icon={CloudOff} title="Not in cloud backups">
+        Your journal is kept out of this phone’s backups. To keep your notes or move to a new phone,
+        make an export.
+      </Statement>
+      <Statement icon={Share} title="Yours to take or erase">
+        Data leaves the app only when you share an export, which anyone who has the file can read.
+        You can erase everything in Settings.
+      </Statement>
+    </Screen>
+  );
+}
+
+interface StatementProps {
+  icon: LucideIcon;
+  title: string;
+  children: string;
+}
+
+function Statement({ icon, title, children }: StatementProps): ReactElement {
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <IconTile icon={icon} />
+        <Heading className="flex-1">{title}</Heading>
+      </View>
+      <AppText color="muted">{children}</AppText>
+    </Card>
+  );
+}

@@ -1,0 +1,134 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { useControls } from '@/components/controls';
+import { HistoryButton } from '@/components/HistoryButton';
+import { HistoryProgress, useIsReadingHistory } from '@/components/HistoryProgress';
+import { ListSection } from '@/components/List';
+import { NightRow } from '@/components/nights/NightRow';
+import { NoteCard } from '@/components/nights/NoteCard';
+import { ReadingCard } from '@/components/nights/ReadingCard';
+import { useColor } from '@/components/useColor';
+import { formatLongDate } from '@/domain/calendar';
+import type { DateKey } from '@/domain/time';
+import { Screen } from '@/layouts/Screen.layout';
+import { ManualNightSheet } from '@/screens/manual-night/ManualNight.sheet';
+import { TagSheet } from '@/screens/note/Tag.sheet';
+import { useDates, useTodayOverview } from '@/stores/queries';
+import { useAppState, useLocale, useSession } from '@/stores/SessionContext';
+import { startSync } from '@/stores/sync.actions';
+import { useAccessState } from '@/stores/useAccessState';
+import { AccessBanner, DataLossBanner } from './components/Banners';
+import { MetricChips } from './components/MetricChips';
+import { NoNight } from './components/NoNight';
+import { ScoreCard } from './components/ScoreCard';
+import { SyncSpinner } from './components/SyncSpinner';
+import { WeekStrip } from './components/WeekStrip';
+
+export function TodayScreen(): ReactElement {
+  const session = useSession();
+  const { RefreshControl } = useControls();
+  const { today, lastNightId, tonightId } = useDates();
+  const { latest, isLastNight, recentDays, waitingNote, tonightNote } = useTodayOverview();
+  const { problem, hasSyncedBefore } = useAccessState();
+  const dataLossKinds = useAppState((state) => state.dataLossKinds);
+  const isReadingHistory = useIsReadingHistory();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const [noteNightId, setNoteNightId] = useState<DateKey | null>(null);
+  const [manualNightId, setManualNightId] = useState<DateKey | null>(null);
+
+  const lastNight = isLastNight ? latest : undefined;
+  const lastNightNote = lastNight?.note ?? waitingNote;
+  // A user who never granted access and adds nights by hand is not reminded of it every day.
+  const hasAccessBanner = problem !== null && hasSyncedBefore && latest !== undefined;
+
+  async function refreshNights(): Promise<void> {
+    setIsRefreshing(true);
+    await startSync(session, 'refresh');
+    setIsRefreshing(false);
+  }
+
+  return (
+    <Screen
+      isTab
+      title="Today"
+      subtitle={formatLongDate(today, useLocale())}
+      headerActions={
+        <>
+          <SyncSpinner />
+          <HistoryButton date={latest?.night.id ?? today} />
+        </>
+      }
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refreshNights}
+          tintColor={useColor('muted')}
+          colors={[useColor('accent')]}
+          progressBackgroundColor={useColor('surface')}
+        />
+      }
+      overlays={
+        <>
+          {noteNightId && (
+            <TagSheet offersTonight nightId={noteNightId} onClose={() => setNoteNightId(null)} />
+          )}
+          {manualNightId && (
+            <ManualNightSheet
+              isNew
+              nightId={manualNightId}
+              onClose={() => setManualNightId(null)}
+            />
+          )}
+        </>
+      }
+    >
+      {dataLossKinds.length > 0 && <DataLossBanner kinds={dataLossKinds} />}
+      {hasAccessBanner && <AccessBanner problem={problem} />}
+      {isReadingHistory && <HistoryProgress />}
+      {lastNight && <ScoreCard review={lastNight} tonightNote={tonightNote} />}
+      {lastNight && <ReadingCard title="Last night" review={lastNight} />}
+      {lastNight && <MetricChips review={lastNight} />}
+      {!lastNight && (
+        <NoNight
+          accessProblem={hasAccessBanner ? null : problem}
+          onAddNight={() => setManualNightId(lastNightId)}
+        />
+      )}
+      {!lastNight && latest && (
+        <ListSection label="Your latest night">
+          <NightRow
+            night={latest.night}
+            score={latest.score?.total ?? null}
+            tags={latest.note?.tags ?? []}
+          />
+        </ListSection>
+      )}
+      {lastNightNote && (
+        <NoteCard
+          title="Last night’s note"
+          note={lastNightNote}
+          onEdit={() => setNoteNightId(lastNightId)}
+        />
+      )}
+      {tonightNote && (
+        <NoteCard
+          title="Tonight’s note"
+          note={tonightNote}
+          onEdit={() => setNoteNightId(tonightId)}
+        />
+      )}
+      {!(lastNightNote && tonightNote) && (
+        <Button
+          variant="tertiary"
+          icon={Plus}
+          label="Add note"
+          onPress={() =>
+            setNoteNightId((lastNight && !lastNightNote) || tonightNote ? lastNightId : tonightId)
+          }
+        />
+      )}
+      {latest && <WeekStrip days={recentDays} onAddNight={setManualNightId} />}
+    </Screen>
+  );
+}

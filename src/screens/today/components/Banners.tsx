@@ -1,0 +1,67 @@
+import HeartOff from 'lucide-react-native/icons/heart-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import type { DataLossKind } from '@/lib/storage/tables';
+import {
+  describeAccessProblem,
+  useHealthWording,
+  type AccessProblem,
+} from '@/stores/healthWording';
+import { dismissDataLoss } from '@/stores/session';
+import { useSession } from '@/stores/SessionContext';
+import { readAllHistory, solveAccessProblem } from '@/stores/sync.actions';
+
+const DATA_LOSS_MESSAGES: Record<DataLossKind, string> = {
+  nights: 'A saved night is damaged. Reading your history again can bring it back.',
+  entries: 'Something you entered, such as a note or tag, is damaged. An export can bring it back.',
+  settings: 'Your settings were damaged and are back to their defaults.',
+};
+
+export function AccessBanner({ problem }: { problem: AccessProblem }): ReactElement {
+  const session = useSession();
+  const { message, actionLabel } = describeAccessProblem(problem, useHealthWording());
+  return (
+    <Banner
+      icon={HeartOff}
+      title="New nights aren’t coming in"
+      message={`${message} Your saved nights are safe.`}
+    >
+      {actionLabel && (
+        <Button
+          variant="tertiary"
+          label={actionLabel}
+          onPress={() => solveAccessProblem(session)}
+        />
+      )}
+    </Banner>
+  );
+}
+
+export function DataLossBanner({ kinds }: { kinds: DataLossKind[] }): ReactElement {
+  const session = useSession();
+  const messages = kinds.map((kind) => DATA_LOSS_MESSAGES[kind]);
+  return (
+    <Banner
+      icon={TriangleAlert}
+      title="Some data couldn’t be read"
+      message={`${messages.join(' ')} The rest is safe.`}
+    >
+      <View className="gap-1">
+        {kinds.includes('nights') && (
+          <Button
+            variant="tertiary"
+            label="Read all history again"
+            onPress={() => {
+              dismissDataLoss(session);
+              void readAllHistory(session);
+            }}
+          />
+        )}
+        <Button variant="text" label="Dismiss" onPress={() => dismissDataLoss(session)} />
+      </View>
+    </Banner>
+  );
+}

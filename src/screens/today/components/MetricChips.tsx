@@ -1,0 +1,131 @@
+import { clamp } from 'es-toolkit/math';
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Clock from 'lucide-react-native/icons/clock';
+import Eye from 'lucide-react-native/icons/eye';
+import Moon from 'lucide-react-native/icons/moon';
+import Waves from 'lucide-react-native/icons/waves';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Tile, TileGrid } from '@/components/Card';
+import { Figure } from '@/components/Figure';
+import { Icon } from '@/components/Icon';
+import { TONE_COLORS } from '@/components/MetricTable';
+import { describeComparison, formatUsual } from '@/components/nights/nightText';
+import { useColor } from '@/components/useColor';
+import type { Comparison } from '@/domain/baseline';
+import { formatMetric, getMetricLabel, type MetricField } from '@/domain/metrics';
+import { useOpenNight } from '@/navigation/useOpenNight';
+import type { NightReview } from '@/services/night.service';
+import { useLocale } from '@/stores/SessionContext';
+
+export function MetricChips({ review }: { review: NightReview }): ReactElement {
+  const isPhoneOnly = review.night.source === 'phoneOnly';
+  return (
+    <TileGrid>
+      <MetricChip
+        review={review}
+        field={isPhoneOnly ? 'timeInBedMin' : 'totalSleepMin'}
+        icon={Clock}
+      />
+      <MetricChip review={review} field="deepMin" icon={Waves} />
+      <MetricChip review={review} field="onsetMinutesFromMidnight" icon={Moon} />
+      <MetricChip review={review} field="awakenings" icon={Eye} />
+    </TileGrid>
+  );
+}
+
+interface MetricChipProps {
+  review: NightReview;
+  field: MetricField;
+  icon: LucideIcon;
+}
+
+function MetricChip({
+  review: { night, comparisons },
+  field,
+  icon,
+}: MetricChipProps): ReactElement {
+  const locale = useLocale();
+  const openNight = useOpenNight();
+  const isPhoneOnly = night.source === 'phoneOnly';
+  const title = field === 'totalSleepMin' ? 'Duration' : getMetricLabel(field, isPhoneOnly);
+  const value = night.metrics[field];
+  const comparison = comparisons[field];
+  const tileProps = { icon, title, onPress: () => openNight(night.id) };
+
+  if (value === null) {
+    return (
+      <Tile {...tileProps} accessibilityLabel={`${title}, not measured`}>
+        <AppText variant="heading" color="muted" className="leading-8">
+          Not measured
+        </AppText>
+        <AppText variant="caption" color="muted" className="mt-auto">
+          {isPhoneOnly ? 'Needs a watch' : 'Needs sleep stages'}
+        </AppText>
+      </Tile>
+    );
+  }
+
+  const valueText = formatMetric(field, value, locale);
+  return (
+    <Tile
+      {...tileProps}
+      accessibilityLabel={`${title}, ${valueText}, ${describeComparison(comparison, locale)}`}
+    >
+      <View className="flex-row items-center justify-between">
+        <Figure text={valueText} />
+        {comparison && <Arrow comparison={comparison} />}
+      </View>
+      {comparison && <UsualRangeBar comparison={comparison} />}
+      <AppText variant="caption" color="muted">
+        {formatUsual(comparison, locale)}
+      </AppText>
+    </Tile>
+  );
+}
+
+function Arrow({ comparison }: { comparison: Comparison }): ReactElement {
+  const { displayedDifference } = comparison;
+  const direction = displayedDifference === 0 ? 'level' : displayedDifference > 0 ? 'up' : 'down';
+  const icon = { up: ArrowUp, level: ArrowRight, down: ArrowDown }[direction];
+  return (
+    <View testID={`arrow-${direction}`} className="-mr-1">
+      <Icon icon={icon} color={getMarkColor(comparison)} size={18} />
+    </View>
+  );
+}
+
+/** The user's 25th to 75th percentile, with a dot for the night. */
+function UsualRangeBar({ comparison }: { comparison: Comparison }): ReactElement {
+  const { lowerQuartile, median, upperQuartile } = comparison.baseline;
+  const span = 3 * Math.max(upperQuartile - lowerQuartile, 1);
+  const center = (lowerQuartile + upperQuartile) / 2;
+  const toPercent = (value: number): number => clamp(50 + ((value - center) / span) * 100, 4, 96);
+  return (
+    <View className="h-3 justify-center">
+      <View className="h-1 rounded-full bg-default" />
+      <View
+        className="absolute h-1 rounded-full bg-muted/70"
+        style={{
+          left: `${toPercent(lowerQuartile)}%`,
+          right: `${100 - toPercent(upperQuartile)}%`,
+        }}
+      />
+      <View
+        className="absolute -ml-1.5 size-3 rounded-full border-2 border-surface"
+        style={{
+          left: `${toPercent(median + comparison.difference)}%`,
+          backgroundColor: useColor(getMarkColor(comparison)),
+        }}
+      />
+    </View>
+  );
+}
+
+function getMarkColor({ tone }: Comparison): 'foreground' | 'success' | 'warning' {
+  return tone === 'neutral' ? 'foreground' : TONE_COLORS[tone];
+}

@@ -1,0 +1,116 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { describeScore, ScoreRing } from '@/components/nights/ScoreRing';
+import { SKY_PANEL_CLASSES, SkyCard } from '@/components/sky/SkyCard';
+import { Touchable } from '@/components/Touchable';
+import { formatNightTimes } from '@/domain/calendar';
+import { findTagByLabel } from '@/domain/notes';
+import type { Tip } from '@/domain/reading/tips';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+import type { NightReview } from '@/services/night.service';
+import type { NoteWithTags } from '@/services/note.service';
+import { tryTip } from '@/stores/journal.actions';
+import { useLocale, useSession } from '@/stores/SessionContext';
+
+const TRIAL_ROW_CLASSES =
+  'min-h-11 flex-row items-center justify-center gap-1.5 border-t border-white/15 px-3';
+
+interface ScoreCardProps {
+  review: NightReview;
+  tonightNote: NoteWithTags | undefined;
+}
+
+export function ScoreCard({ review, tonightNote }: ScoreCardProps): ReactElement {
+  const navigation = useRootNavigation();
+  const { night, score, reading, baselinePosition } = review;
+  const times = formatNightTimes(night, useLocale());
+  const subtitle = night.source === 'phoneOnly' ? `In bed ${times}` : times;
+
+  return (
+    <SkyCard className="gap-3">
+      <Touchable
+        accessibilityLabel={`${reading.headline}, ${subtitle}`}
+        accessibilityHint="Opens the night"
+        onPress={() => navigation.navigate('NightDetail', { nightId: night.id })}
+        className="flex-row gap-2"
+      >
+        <View className="flex-1">
+          <AppText variant="heading" color="white" className="text-[22px] leading-7">
+            {reading.headline}
+          </AppText>
+          <AppText variant="detail" color="white">
+            {night.isExcluded ? `${subtitle} · Left out` : subtitle}
+          </AppText>
+        </View>
+        <View className="pt-1">
+          <Icon icon={ChevronRight} color="white" />
+        </View>
+      </Touchable>
+      <Touchable
+        accessibilityLabel={describeScore(score?.total, baselinePosition)}
+        accessibilityHint="Shows how the score is made"
+        onPress={() => navigation.navigate('ScoreDetail', { nightId: night.id })}
+        className="self-center"
+      >
+        <ScoreRing
+          isOnSky
+          size={156}
+          score={score?.total}
+          baselinePosition={baselinePosition}
+          caption="Sleep score"
+        />
+      </Touchable>
+      <TipPanel tip={reading.tip} tonightNote={tonightNote} />
+    </SkyCard>
+  );
+}
+
+function TipPanel({
+  tip,
+  tonightNote,
+}: { tip: Tip } & Pick<ScoreCardProps, 'tonightNote'>): ReactElement {
+  const session = useSession();
+  const { trial } = tip;
+  const triedTags = tonightNote?.tags.filter(({ id }) => id === tonightNote.triedTip?.tagId) ?? [];
+  const isTried = trial !== null && findTagByLabel(triedTags, trial.tagLabel) !== undefined;
+
+  return (
+    <View className={SKY_PANEL_CLASSES}>
+      <View accessible className="flex-row items-center gap-3 p-3">
+        <Icon icon={Sparkles} color="white" size={22} />
+        <View className="flex-1">
+          <AppText variant="caption" color="white">
+            Try tonight
+          </AppText>
+          <AppText color="white" className="font-semibold leading-[22px]">
+            {tip.text}
+          </AppText>
+        </View>
+      </View>
+      {isTried && (
+        <View className={TRIAL_ROW_CLASSES}>
+          <Icon icon={Check} color="white" size={16} />
+          <AppText variant="detail" color="white" className="shrink">
+            Noted. See how it went tomorrow.
+          </AppText>
+        </View>
+      )}
+      {trial && !isTried && (
+        <Touchable
+          accessibilityLabel="I’ll try it"
+          onPress={() => tryTip(session, trial)}
+          className={TRIAL_ROW_CLASSES}
+        >
+          <AppText variant="detail" color="white" className="font-semibold">
+            I’ll try it
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useColor } from '@/components/useColor';
+import { useAppState } from '@/stores/SessionContext';
+
+/** Most syncs end sooner than this, and a spinner would only flicker. */
+const DELAY_MS = 400;
+
+export function SyncSpinner(): ReactElement | null {
+  const isSyncing = useAppState((state) => state.syncMode !== null);
+  return isSyncing ? <DelayedSpinner /> : null;
+}
+
+function DelayedSpinner(): ReactElement | null {
+  const color = useColor('muted');
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isVisible ? (
+    <ActivityIndicator accessible accessibilityLabel="Reading your sleep" color={color} />
+  ) : null;
+}

@@ -1,0 +1,53 @@
+import { attempt } from 'es-toolkit/util';
+import type { Settings } from '@/lib/storage/schemas';
+import { eraseJournal, updateSettings } from '@/services/journal/journal';
+import { createStarterTags } from '@/services/tag.service';
+import { refreshEntitlement } from './billing.actions';
+import { scheduleReminders } from './reminder.actions';
+import { commitChange, createInitialState, getJournal, refreshClock } from './session';
+import type { Session } from './session';
+import { showPermissionDialog, startSync } from './sync.actions';
+import { showError } from './toasts';
+
+export function handleLaunch(session: Session): void {
+  // The share sheet may still read an export after it closes, so the file stays until now.
+  attempt(() => session.services.files.deleteTemporaryFiles());
+  void scheduleReminders(session);
+  handleForeground(session);
+}
+
+export function handleForeground(session: Session): void {
+  refreshClock(session);
+  if (!session.store.getState().settings.onboarded) return;
+  void startSync(session, 'incremental');
+  void refreshEntitlement(session);
+}
+
+export function handleMinuteTick(session: Session): void {
+  if (refreshClock(session)) void startSync(session, 'incremental');
+}
+
+/** Leads to Today whatever the user answers in the permission dialog. */
+export async function finishOnboarding(session: Session): Promise<void> {
+  await showPermissionDialog(session);
+  commitChange(session, (journal, now) => {
+    createStarterTags(journal, now);
+    updateSettings(journal, { onboarded: true });
+  });
+  handleForeground(session);
+}
+
+export function setTheme(session: Session, theme: Settings['theme']): void {
+  commitChange(session, (journal) => updateSettings(journal, { theme }));
+}
+
+export async function eraseAllData(session: Session): Promise<void> {
+  const { services, store } = session;
+  try {
+    services.files.deleteTemporaryFiles();
+    store.setState(createInitialState(services, eraseJournal(getJournal(session))));
+  } catch {
+    showError('Couldn’t erase your data', 'Your journal is unchanged. Please try again.');
+  }
+  await scheduleReminders(session);
+}

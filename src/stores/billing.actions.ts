@@ -1,0 +1,64 @@
+import { attempt } from 'es-toolkit/util';
+import { isEntitlementActive, type Entitlement } from '@/domain/entitlement';
+import type { BillingResult, Product, ProductId } from '@/lib/billing/types';
+import { cacheEntitlement, callStore, queryStore } from '@/services/entitlement.service';
+import { getJournal, type Session } from './session';
+import { showError, showToast } from './toasts';
+
+/** Asks the store for the entitlement. Without an answer, the cached one stays in force. */
+export async function refreshEntitlement(session: Session): Promise<void> {
+  const { entitlement: entitlementAtStart } = session.store.getState();
+  const journal = getJournal(session);
+  const result = await queryStore(() => session.services.billing.getCurrentEntitlement());
+  // A purchase or an erase that finished in the meantime is newer than this answer.
+  const isStale =
+    session.store.getState().entitlement !== entitlementAtStart || journal.stores.isErased;
+  if (result.kind === 'success' && !isStale) applyEntitlement(session, result.value);
+}
+
+export function loadProducts({ services }: Session): Promise<BillingResult<Product[]>> {
+  return queryStore(() => services.billing.getProducts());
+}
+
+export async function purchaseProduct(session: Session, productId: ProductId): Promise<void> {
+  const result = await callStore(() => session.services.billing.purchaseProduct(productId));
+  if (result.kind !== 'success') return showBillingProblem(result.kind, 'Purchase');
+  if (applyEntitlement(session, result.value)) confirmUnlock(session);
+  else showToast('info', 'Purchase pending', 'Reports unlock once the store confirms it.');
+}
+
+export async function restorePurchases(session: Session): Promise<void> {
+  const result = await callStore(() => session.services.billing.restorePurchases());
+  if (result.kind !== 'success') return showBillingProblem(result.kind, 'Restore');
+  if (applyEntitlement(session, result.value)) confirmUnlock(session);
+  else showToast('info', 'No purchases found', 'This store account has no active purchase.');
+}
+
+/** Returns true when `entitlement` unlocks Reports. */
+function applyEntitlement(session: Session, entitlement: Entitlement): boolean {
+  const now = session.services.clock.getTime();
+  const isPro = isEntitlementActive(entitlement, now);
+  session.store.setState({ entitlement, isPro });
+  // A full disk must not undo a purchase. The next launch asks the store again.
+  attempt(() => cacheEntitlement(getJournal(session), entitlement, now));
+  return isPro;
+}
+
+function confirmUnlock({ services }: Session): void {
+  services.device.playHaptic('success');
+  showToast('success', 'Reports unlocked');
+}
+
+function showBillingProblem(
+  kind: Exclude<BillingResult<never>['kind'], 'success'>,
+  actionName: 'Purchase' | 'Restore',
+): void {
+  switch (kind) {
+    case 'cancelled':
+      return showToast('info', `${actionName} cancelled`, 'Nothing has changed.');
+    case 'unavailable':
+      return showToast('info', 'The store isn’t available', 'Nothing has changed.');
+    case 'failed':
+      return showError(`${actionName} didn’t go through`, 'Check your connection and try again.');
+  }
+}

@@ -1,0 +1,16 @@
+import { getLastSyncTime } from '@/services/sync/sync.service';
+import type { AccessProblem } from './healthWording';
+import { useAppState } from './SessionContext';
+
+export interface AccessState {
+  /** Null while access is granted or not yet checked. */
+  problem: AccessProblem | null;
+  hasSyncedBefore: boolean;
+}
+
+export function useAccessState(): AccessState {
+  return {
+    problem: useAppState(({ accessStatus }) => (accessStatus === 'granted' ? null : accessStatus)),
+    hasSyncedBefore: useAppState(({ view }) => getLastSyncTime(view.journal) !== null),
+  };
+}

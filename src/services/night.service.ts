@@ -20,7 +20,7 @@ export interface NightReview {
   reading: Reading;
   comparisons: Record<MetricField, Comparison | null>;
   note: NoteWithTags | undefined;
-  /** The night's position in a baseline that is still forming, up to 7. 0 if none counts yet. */
+  /** How many of the 7 nights of a first baseline exist with this night, in 0..7. */
   baselinePosition: number;
 }
 

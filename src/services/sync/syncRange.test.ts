@@ -2,6 +2,7 @@ import { readRawStorage } from '../../../tests/logic/journalContent';
 import {
   createHeartSample,
   createPhoneSleep,
+  createWatchSample,
   createWatchSleep,
 } from '../../../tests/logic/samples';
 import { getPastDate, listRecentDates, TestPhone, TODAY } from '../../../tests/logic/TestPhone';
@@ -11,6 +12,16 @@ const YESTERDAY = getPastDate(1);
 async function createWatchExport(nightIds) {
   return (await TestPhone.createWithNights(nightIds)).exportText();
 }
+
+test('a night from another zone keeps its offset when a late upload extends it', async () => {
+  const phone = new TestPhone();
+  const evening = createWatchSample('core', '09 19:00', '09 22:00');
+  phone.setSamples([evening]);
+  await phone.sync();
+  phone.setSamples([evening, createWatchSample('core', '10 01:00', '10 09:00')]);
+  await phone.sync();
+  expect(phone.getNight(TODAY)).toMatchObject({ utcOffsetMin: 60, wakeUtcOffsetMin: 60 });
+});
 
 describe('deletion', () => {
   test('a night deleted from the health store is removed with its timeline and heart rate', async () => {

@@ -4,9 +4,9 @@ import { getNightUtcOffsetMin } from '@/domain/calendar';
 import { buildNights } from '@/domain/nights/buildNights';
 import { getLowestBpm, selectHeartSamples } from '@/domain/nights/heart';
 import type { BuiltNight, NightSummary } from '@/domain/nights/types';
-import type { HeartSample } from '@/domain/samples';
+import type { HeartSample, SleepSample } from '@/domain/samples';
 import { DAY_MS, HOUR_MS, isDateInRange, listDates, shiftDate } from '@/domain/time';
-import type { DateKey, DateRange, UtcOffsetLookup } from '@/domain/time';
+import type { DateKey, DateRange } from '@/domain/time';
 import { processInBatches, yieldToUi } from '@/lib/scheduling';
 import type { Journal } from '../journal/journal';
 import type { NightRecord } from '../journal/NightRepository';
@@ -30,14 +30,15 @@ export async function syncRange(
   range: DateRange,
   readableStart: number,
 ): Promise<void> {
-  const { journal, health } = context;
+  const { journal, health, clock } = context;
   const from = Date.parse(range.start) - READ_DAYS_BEFORE * DAY_MS;
   const to = Date.parse(range.end) + READ_DAYS_AFTER * DAY_MS;
   const samples = await readValue(() => health.readSleep(from, to));
   await yieldToUi();
-  const builtNights = buildNights(samples, createOffsetLookup(context, range)).filter(
-    ({ summary }) => isDateInRange(summary.id, range),
-  );
+  const builtNights = buildNights(
+    applyStoredOffsets(context, samples, range),
+    clock.getUtcOffsetMin,
+  ).filter(({ summary }) => isDateInRange(summary.id, range));
   await yieldToUi();
 
   const heart = await readHeartRate(context, builtNights);
@@ -58,8 +59,15 @@ export async function syncRange(
   if (heart.interruption) throw heart.interruption;
 }
 
-/** Keeps the offsets of a night that was stored in another zone, so that travel never moves it. */
-function createOffsetLookup({ journal, clock }: SyncContext, range: DateRange): UtcOffsetLookup {
+/**
+ * Gives a sample without a zone the offset of its night, if that was stored in another zone than
+ * the phone's current one, so that travel never moves a night.
+ */
+function applyStoredOffsets(
+  { journal, clock }: SyncContext,
+  samples: readonly SleepSample[],
+  range: DateRange,
+): SleepSample[] {
   const foreignNights = listDates({
     start: shiftDate(range.start, -READ_DAYS_BEFORE),
     end: shiftDate(range.end, READ_DAYS_AFTER),
@@ -67,13 +75,15 @@ function createOffsetLookup({ journal, clock }: SyncContext, range: DateRange): 
     .flatMap((id) => journal.tables.nights.getRow(id) ?? [])
     .filter((night) => night.utcOffsetMin !== clock.getUtcOffsetMin(night.inBedStart));
 
-  return (time) => {
+  return samples.map((sample) => {
+    if (sample.utcOffsetMin !== null) return sample;
     const night = foreignNights.find(
       ({ inBedStart, inBedEnd }) =>
-        time >= inBedStart - TRAVEL_MARGIN_MS && time <= inBedEnd + TRAVEL_MARGIN_MS,
+        sample.start >= inBedStart - TRAVEL_MARGIN_MS &&
+        sample.start <= inBedEnd + TRAVEL_MARGIN_MS,
     );
-    return night ? getNightUtcOffsetMin(time, night) : clock.getUtcOffsetMin(time);
-  };
+    return night ? { ...sample, utcOffsetMin: getNightUtcOffsetMin(sample.start, night) } : sample;
+  });
 }
 
 function canReplace(journal: Journal, summary: NightSummary, readableStart: number): boolean {
@@ -115,9 +125,13 @@ function createRecord(
       ? readSamples
       : selectHeartSamples(journal.nights.getHeartSamples(summary.id), summary);
   const stored = journal.tables.nights.getRow(summary.id);
+  const hasSameTimes =
+    stored?.inBedEnd === summary.inBedEnd && stored.utcOffsetMin === summary.utcOffsetMin;
   return {
     night: {
       ...summary,
+      // After travel, the phone's zone no longer shows a clock change during that night.
+      wakeUtcOffsetMin: hasSameTimes ? stored.wakeUtcOffsetMin : summary.wakeUtcOffsetMin,
       metrics: { ...summary.metrics, hrLowBpm: getLowestBpm(heart) },
       // A restored night stays protected from deletion when this phone has a version of it too.
       origin: stored?.origin ?? 'healthStore',

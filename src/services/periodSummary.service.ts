@@ -1,5 +1,6 @@
 import { listCompletedPeriods, type Period } from '@/domain/periods';
 import { summarizeNights, type PeriodSummary } from '@/domain/reports/periodSummary';
+import { getLaterDate } from '@/domain/time';
 import { yieldToUi } from '@/lib/scheduling';
 import { ONLY_ROW } from '@/lib/storage/Table';
 import type { Journal } from './journal/journal';
@@ -17,9 +18,10 @@ export function getPeriodSummary(journal: Journal, period: Period): PeriodSummar
 export async function generateReports({ journal, today, locale }: JournalView): Promise<void> {
   const { nights, tables } = journal;
   const watermark = tables.summaryWatermark.getRow(ONLY_ROW)?.date;
-  const firstDate = watermark ?? nights.findFirstNightId();
-  if (firstDate === undefined || watermark === today) return;
+  const firstNightId = nights.findFirstNightId();
+  if (firstNightId === undefined || watermark === today) return;
 
+  const firstDate = getLaterDate(watermark ?? firstNightId, firstNightId);
   const { changeCount } = nights;
   const periods = listCompletedPeriods(STORED_SUMMARY_KINDS, firstDate, today, locale, Infinity);
   for (const period of periods) {

@@ -5,6 +5,8 @@ export interface TableOptions<Row> {
   /** The prefix of the table's keys in its store. */
   name: string;
   schema: ZodType<Row>;
+  /** For rows that hold their own id. A row stored under another id is unreadable. */
+  getRowId?: (row: Row) => string;
   /** Keeps parsed rows in memory. For small rows that are read often. */
   isCached: boolean;
   getStoreForRead: () => KeyValueStore;
@@ -24,7 +26,7 @@ export class Table<Row> {
   /** Returns undefined for a missing row and for an unreadable one, which stays in the store. */
   getRow(id: string): Row | undefined {
     if (this.cache.has(id)) return this.cache.get(id);
-    const row = this.parseRow(this.getText(id));
+    const row = this.readRow(id);
     if (this.options.isCached) this.cache.set(id, row);
     return row;
   }
@@ -64,12 +66,19 @@ export class Table<Row> {
     return this.options.getStoreForRead().getString(this.prefix + id);
   }
 
-  private parseRow(text: string | undefined): Row | undefined {
+  private readRow(id: string): Row | undefined {
+    const text = this.getText(id);
     if (text === undefined) return undefined;
+    const row = this.parseRow(text);
+    if (row !== undefined && (this.options.getRowId?.(row) ?? id) === id) return row;
+    this.options.onUnreadableRow();
+    return undefined;
+  }
+
+  private parseRow(text: string): Row | undefined {
     try {
       return this.options.schema.parse(JSON.parse(text));
     } catch {
-      this.options.onUnreadableRow();
       return undefined;
     }
   }

@@ -2,8 +2,10 @@ import { z } from 'zod';
 import { DEFAULT_BASELINE_WINDOW, MIN_BASELINE_NIGHTS } from '@/domain/baseline';
 import { ENTITLEMENT_KINDS } from '@/domain/entitlement';
 import { METRIC_FIELDS } from '@/domain/metrics';
+import type { Interval } from '@/domain/intervals';
 import { MAX_BPM, MIN_BPM } from '@/domain/nights/heart';
-import { NIGHT_SOURCES } from '@/domain/nights/types';
+import { buildManualNight, type ManualNight } from '@/domain/nights/manualNight';
+import { NIGHT_SOURCES, type NightSummary } from '@/domain/nights/types';
 import { SLEEP_STAGES } from '@/domain/samples';
 import { MINUTES_PER_DAY } from '@/domain/time';
 
@@ -20,6 +22,21 @@ const bpm = z.number().min(MIN_BPM).max(MAX_BPM);
 const dateKey = z.iso.date();
 const interval = z.object({ start: instant, end: instant });
 
+// An export file has to pass these checks too, so that whatever is readable can be restored.
+export const isOrdered = z.refine<Interval>(({ start, end }) => start < end, { path: ['end'] });
+export const hasTimeInBed = z.refine<Pick<NightSummary, 'inBedStart' | 'inBedEnd'>>(
+  ({ inBedStart, inBedEnd }) => inBedStart < inBedEnd,
+  { path: ['inBedEnd'] },
+);
+export const formsNight = z.refine<ManualNight>(
+  (manual) => buildManualNight(manual, []) !== undefined,
+  {
+    path: ['nightId'],
+    // `buildManualNight` needs valid times and offsets.
+    when: ({ issues }) => issues.length === 0,
+  },
+);
+
 export const metricsSchema = z.object({
   totalSleepMin: z.number().positive().nullable(),
   timeInBedMin: z.number().positive(),
@@ -30,40 +47,44 @@ export const metricsSchema = z.object({
   hrLowBpm: bpm.nullable(),
 });
 
-export const nightSchema = z.object({
-  id: dateKey,
-  inBedStart: instant,
-  inBedEnd: instant,
-  utcOffsetMin: utcOffset,
-  wakeUtcOffsetMin: utcOffset,
-  sleepOnset: instant.nullable(),
-  finalWake: instant.nullable(),
-  source: z.enum(NIGHT_SOURCES),
-  sourceName: z.string(),
-  hasStages: z.boolean(),
-  metrics: metricsSchema,
-  origin: z.enum(['healthStore', 'restore']),
-  importedAt: instant,
-});
+export const nightSchema = z
+  .object({
+    id: dateKey,
+    inBedStart: instant,
+    inBedEnd: instant,
+    utcOffsetMin: utcOffset,
+    wakeUtcOffsetMin: utcOffset,
+    sleepOnset: instant.nullable(),
+    finalWake: instant.nullable(),
+    source: z.enum(NIGHT_SOURCES),
+    sourceName: z.string(),
+    hasStages: z.boolean(),
+    metrics: metricsSchema,
+    origin: z.enum(['healthStore', 'restore']),
+    importedAt: instant,
+  })
+  .check(hasTimeInBed);
 
 /** A night that a device recorded, as opposed to one that the user entered. */
 export type RecordedNight = z.infer<typeof nightSchema>;
 
-export const segmentSchema = interval.extend({ stage: z.enum(SLEEP_STAGES) });
+export const segmentSchema = interval.extend({ stage: z.enum(SLEEP_STAGES) }).check(isOrdered);
 export const timelineSchema = z.object({
   segments: z.array(segmentSchema),
-  naps: z.array(interval),
+  naps: z.array(interval.check(isOrdered)),
 });
 
 export const heartSampleSchema = z.object({ time: instant, bpm });
 export const heartSchema = z.array(heartSampleSchema);
 
-export const manualNightSchema = interval.extend({
-  nightId: dateKey,
-  utcOffsetMin: utcOffset,
-  wakeUtcOffsetMin: utcOffset,
-  updatedAt: instant,
-});
+export const manualNightSchema = interval
+  .extend({
+    nightId: dateKey,
+    utcOffsetMin: utcOffset,
+    wakeUtcOffsetMin: utcOffset,
+    updatedAt: instant,
+  })
+  .check(formsNight);
 
 /** A row stays after the night is included again, so that an older export cannot undo that. */
 export const exclusionSchema = z.object({ isExcluded: z.boolean(), updatedAt: instant });

@@ -36,10 +36,12 @@ export function createTables(stores: StoreSet, onDataLoss: (kind: DataLossKind) 
     name: string,
     schema: ZodType<Row>,
     lossKind: DataLossKind | null,
+    getRowId?: (row: Row) => string,
   ): Table<Row> {
     return new Table({
       name,
       schema,
+      getRowId,
       isCached: storeName !== 'timelines' && storeName !== 'heart',
       getStoreForRead: () => stores.getStoreForRead(storeName),
       getStoreForWrite: () => stores.getStoreForWrite(storeName),
@@ -50,11 +52,17 @@ export function createTables(stores: StoreSet, onDataLoss: (kind: DataLossKind) 
   return {
     settings: createTable('settings', 'settings', schemas.settingsSchema, 'settings'),
     entitlement: createTable('settings', 'entitlement', schemas.entitlementSchema, null),
-    tags: createTable('settings', 'tag', schemas.tagSchema, 'entries'),
-    notes: createTable('entries', 'note', schemas.noteSchema, 'entries'),
-    manualNights: createTable('entries', 'manual', schemas.manualNightSchema, 'entries'),
+    tags: createTable('settings', 'tag', schemas.tagSchema, 'entries', getId),
+    notes: createTable('entries', 'note', schemas.noteSchema, 'entries', getNightId),
+    manualNights: createTable(
+      'entries',
+      'manual',
+      schemas.manualNightSchema,
+      'entries',
+      getNightId,
+    ),
     exclusions: createTable('entries', 'exclusion', schemas.exclusionSchema, 'entries'),
-    nights: createTable('nights', 'night', schemas.nightSchema, 'nights'),
+    nights: createTable('nights', 'night', schemas.nightSchema, 'nights', getId),
     timelines: createTable('timelines', 'timeline', schemas.timelineSchema, 'nights'),
     heart: createTable('heart', 'heart', schemas.heartSchema, 'nights'),
     nightIndex: createTable('nights', 'index', schemas.nightIndexSchema, null),
@@ -62,4 +70,12 @@ export function createTables(stores: StoreSet, onDataLoss: (kind: DataLossKind) 
     summaryWatermark: createTable('nights', 'watermark', schemas.summaryWatermarkSchema, null),
     syncState: createTable('nights', 'sync', schemas.syncStateSchema, null),
   };
+}
+
+function getId({ id }: { id: string }): string {
+  return id;
+}
+
+function getNightId({ nightId }: { nightId: DateKey }): DateKey {
+  return nightId;
 }

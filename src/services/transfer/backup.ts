@@ -1,5 +1,5 @@
 import { omit } from 'es-toolkit/object';
-import { buildManualNight, type ManualNight } from '@/domain/nights/manualNight';
+import type { ManualNight } from '@/domain/nights/manualNight';
 import type { NightNote, Tag } from '@/domain/notes';
 import type { DateKey } from '@/domain/time';
 import { processInBatches } from '@/lib/scheduling';
@@ -32,13 +32,12 @@ export async function assembleBackup(tables: ParsedTables): Promise<Backup> {
   requireEach('notes', 'tagIds', notes, (note) => note.tagIds.every((id) => tagIds.has(id)));
   const manualIds = new Set(tables.manualNights.map(({ nightId }) => nightId));
   requireEach('nights', 'isManual', tables.nights, (row) => !row.isManual || manualIds.has(row.id));
-  await processInBatches([...tables.manualNights.entries()], NIGHT_BATCH_SIZE, (batch) => {
-    for (const [index, row] of batch) {
-      const hasOwnRecord = (row.recorded?.night.id ?? row.nightId) === row.nightId;
-      if (!hasOwnRecord || !buildManualNight(row, []))
-        rejectField('manualNights', index, 'nightId');
-    }
-  });
+  requireEach(
+    'manualNights',
+    'recorded',
+    tables.manualNights,
+    ({ nightId, recorded }) => recorded === null || recorded.night.id === nightId,
+  );
 
   const manualNights = tables.manualNights.map((row) => omit(row, ['recorded']));
   return { records: await assembleRecords(tables), notes, tags, manualNights, exclusions };

@@ -10,17 +10,15 @@ const isoInstant = z.iso.datetime({ offset: true }).transform((text) => Date.par
 const nightId = z.iso.date().refine((date) => date >= '1970' && date < '2200');
 const intervalShape = { start: isoInstant, end: isoInstant };
 
-function isOrdered({ start, end }: { start: number; end: number }): boolean {
-  return start < end;
-}
+const napSchema = z.object(intervalShape).check(stored.isOrdered);
 
-const napSchema = z.object(intervalShape).refine(isOrdered, { path: ['end'] });
-
-const segmentSchema = stored.segmentSchema
+const segmentSchema = z
+  .object(stored.segmentSchema.shape)
   .extend({ ...intervalShape, nightId })
-  .refine(isOrdered, { path: ['end'] });
+  .check(stored.isOrdered);
 
-const nightSchema = stored.nightSchema
+const nightSchema = z
+  .object(stored.nightSchema.shape)
   .omit({ origin: true })
   .extend({
     id: nightId,
@@ -32,9 +30,10 @@ const nightSchema = stored.nightSchema
     isManual: z.boolean().default(false),
     naps: z.array(napSchema).default([]),
   })
-  .refine((night) => night.inBedStart < night.inBedEnd, { path: ['inBedEnd'] });
+  .check(stored.hasTimeInBed);
 
-const manualNightSchema = stored.manualNightSchema
+const manualNightSchema = z
+  .object(stored.manualNightSchema.shape)
   .extend({
     ...intervalShape,
     nightId,
@@ -42,7 +41,7 @@ const manualNightSchema = stored.manualNightSchema
     /** The phone-only night that the entry is combined with, which `nights` does not hold. */
     recorded: z.object({ night: nightSchema, segments: z.array(segmentSchema) }).nullable(),
   })
-  .refine(isOrdered, { path: ['end'] });
+  .check(stored.isOrdered, stored.formsNight);
 
 /** The tables that a restore reads. It recomputes `reports`. */
 export const ROW_SCHEMAS = {

@@ -30,8 +30,11 @@ for (const { viewport, insets } of PHONES) {
         const devTools = await page.context().newCDPSession(page);
         await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
         await openApp(page, options, now);
-        for (const step of steps) await step(page);
         await page.waitForTimeout(ANIMATION_MS);
+        for (const step of steps) {
+          await step(page);
+          await page.waitForTimeout(ANIMATION_MS);
+        }
 
         const captureThemes = async (suffix: string) => {
           for (const colorScheme of ['light', 'dark'] as const) {

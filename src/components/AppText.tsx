@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { tv, type VariantProps } from 'tailwind-variants';
+import { keepFiguresTogether } from './keepFiguresTogether';
 
 const MAX_FONT_SCALE = 2;
 /** The limit for text inside a shape of fixed size, such as a ring or a chart axis. */
@@ -36,13 +37,21 @@ const getTextClasses = tv({
 
 export type AppTextProps = TextProps & VariantProps<typeof getTextClasses>;
 
-export function AppText({ variant, color, className, ...props }: AppTextProps): ReactElement {
+export function AppText({
+  variant,
+  color,
+  className,
+  children,
+  ...props
+}: AppTextProps): ReactElement {
   return (
     <Text
       maxFontSizeMultiplier={variant === 'axis' ? FIXED_SHAPE_FONT_SCALE : MAX_FONT_SCALE}
       className={getTextClasses({ variant, color, className })}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? keepFiguresTogether(children) : children}
+    </Text>
   );
 }
 

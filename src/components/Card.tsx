@@ -13,7 +13,7 @@ export function Card({ className, ...props }: ViewProps): ReactElement {
 
 /** Lays `Tile`s out two to a row, or one to a row when large text needs the width. */
 export function TileGrid({ children }: { children: ReactNode }): ReactElement {
-  return <View className="flex-row flex-wrap gap-3">{children}</View>;
+  return <View className="-m-1.5 flex-row flex-wrap">{children}</View>;
 }
 
 interface TileProps {
@@ -27,15 +27,17 @@ interface TileProps {
 /** A half-width card with a muted title. */
 export function Tile({ icon, title, children, ...props }: TileProps): ReactElement {
   return (
-    <Touchable className="min-w-[47%] grow gap-1.5 rounded-3xl bg-surface p-4" {...props}>
-      <View className="flex-row items-center gap-1.5">
-        <Icon icon={icon} color="muted" size={16} />
-        <AppText variant="detail" color="muted">
-          {title}
-        </AppText>
-      </View>
-      {children}
-    </Touchable>
+    <View className="min-w-[49.9%] grow p-1.5">
+      <Touchable className="grow gap-1.5 rounded-3xl bg-surface p-4" {...props}>
+        <View className="flex-row items-center gap-1.5">
+          <Icon icon={icon} color="muted" size={16} />
+          <AppText variant="detail" color="muted">
+            {title}
+          </AppText>
+        </View>
+        {children}
+      </Touchable>
+    </View>
   );
 }
 

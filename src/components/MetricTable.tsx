@@ -25,7 +25,7 @@ export function MetricTable({ label, rows }: { label: string; rows: MetricRow[] 
           accessibilityLabel={[row.label, row.value ?? 'Not measured', row.basis]
             .filter(Boolean)
             .join(', ')}
-          className="min-h-14 flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-2.5"
+          className="min-h-14 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-4 py-2.5"
         >
           <View className="shrink">
             <AppText color={row.value === null ? 'muted' : 'foreground'}>{row.label}</AppText>

@@ -130,6 +130,11 @@ export function getTone(field: MetricField, difference: number): Tone {
   return difference > 0 === METRICS[field].isHigherBetter ? 'positive' : 'negative';
 }
 
+/** Returns the tone of a change between two periods, neutral when it is too small to count. */
+export function getChangeTone(field: MetricField, change: number): Tone {
+  return Math.abs(change) >= METRICS[field].minChange ? getTone(field, change) : 'neutral';
+}
+
 export function getDirectionWord(field: MetricField, difference: number): string {
   return DIRECTION_WORDS[METRICS[field].unit][difference > 0 ? 0 : 1];
 }

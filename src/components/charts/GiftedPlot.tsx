@@ -12,15 +12,17 @@ export const BARE_PLOT_PROPS = {
   yAxisLabelWidth: 0,
   yAxisThickness: 0,
   xAxisThickness: 0,
+  initialSpacing: 0,
   endSpacing: 0,
+  yAxisExtraHeight: TOP_INSET,
 } as const;
 
 /** Aligns a gifted chart's plot with the top of the parent, and lets touches through. */
 export function GiftedPlot({
-  left = 0,
+  left,
   children,
 }: {
-  left?: number;
+  left: number;
   children: ReactNode;
 }): ReactElement {
   return (

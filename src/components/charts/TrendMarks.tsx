@@ -46,7 +46,7 @@ export const TrendBars = memo(function TrendBars(plot: PlotProps): ReactElement 
   }
 
   return (
-    <GiftedPlot>
+    <GiftedPlot left={spacing / 2}>
       <BarChart
         {...BARE_PLOT_PROPS}
         disablePress
@@ -56,7 +56,7 @@ export const TrendBars = memo(function TrendBars(plot: PlotProps): ReactElement 
         maxValue={height}
         barWidth={barWidth}
         spacing={spacing}
-        initialSpacing={spacing / 2}
+
         barBorderRadius={Math.min(barWidth / 2, 7)}
       />
     </GiftedPlot>

@@ -18,7 +18,7 @@ export function DateTimeField({ label, error, ...pickerProps }: DateTimeFieldPro
   const { DateTimePicker } = useControls();
   return (
     <View className="gap-1">
-      <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
         <AppText aria-hidden>{label ?? pickerProps.accessibilityLabel}</AppText>
         <DateTimePicker {...pickerProps} />
       </View>

@@ -38,7 +38,7 @@ export function AppDialog(props: AppDialogProps): ReactElement {
         <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1 }}>
           <View pointerEvents="box-none" className="flex-1 justify-center">
             <ScrollView
-              className="grow-0"
+              style={{ flexGrow: 0 }}
               bounces={false}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={{

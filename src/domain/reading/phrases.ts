@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array';
 import type { Comparison } from '../baseline';
 import { formatClockTime, formatDuration, formatDurationInWords, formatTimes } from '../format';
 import type { Locale } from '../locale';
@@ -119,7 +120,7 @@ function describeUsualWaking(median: number): string {
 
 function describeUsualTimes(median: number): string {
   if (median === 0) return 'sleeping through';
-  return `your usual ${describeMedianTimes(median).replace(' times', '')}`;
+  return `your usual ${uniq([Math.floor(median), Math.ceil(median)]).join(' or ')}`;
 }
 
 /** A median of counts can end in .5, which reads as "2 or 3 times". */

@@ -14,11 +14,11 @@ export function describeTags(tags: readonly Tag[], finding: TagFinding | undefin
   const opening = `you tagged this night ${formatList(labels)}`;
   if (!finding) return opening;
 
-  const subject = tags.length === 1 ? 'such nights' : `${finding.tagLabel} nights`;
+  const subject = tags.length === 1 ? ', and such nights' : `; nights with ${finding.tagLabel}`;
   const effect = `${describeEffect(finding)} (${describeNightCounts(finding)})`;
   return finding.strength === 'strong'
-    ? `${opening}, and ${subject} show a clear pattern of ${effect}`
-    : `${opening}, and ${subject} show an early sign of ${effect}, though this could be chance`;
+    ? `${opening}${subject} show a clear pattern of ${effect}`
+    : `${opening}${subject} show an early sign of ${effect}, though this could be chance`;
 }
 
 /** Says how the metric that a tried tip targets compared with usual, without claiming a cause. */

@@ -107,7 +107,7 @@ const TIPS: Record<Situation, Variants<TipTemplate>> = {
       metric: 'totalSleepMin',
     },
     {
-      write: (before) => `Keep it going: be in bed by ${before(15)}.`,
+      write: (before) => `Keep it going: be in bed by ${before(15)} at the latest.`,
       tagLabel: 'In bed on time',
       metric: 'onsetMinutesFromMidnight',
     },
@@ -153,8 +153,8 @@ export function selectFormingTip({ night }: PhraseContext): Tip {
 
 export function createFindingTip({ tagLabel, metric }: TagFinding): Tip {
   return {
-    text: `See how tonight goes without “${tagLabel}”.`,
-    trial: { tagLabel: truncateLabel(`Skipped ${tagLabel}`), metric },
+    text: `If you can, steer clear of “${tagLabel}” today.`,
+    trial: { tagLabel: truncateLabel(`Avoided ${tagLabel}`), metric },
   };
 }
 

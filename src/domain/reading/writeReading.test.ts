@@ -193,8 +193,8 @@ describe('the tip', () => {
 
   test('follows a strong negative finding', () => {
     expect(createReading({}, createCoffeeInput(Array(6).fill(45))).tip).toEqual({
-      text: 'See how tonight goes without “Coffee”.',
-      trial: { tagLabel: 'Skipped Coffee', metric: 'deepMin' },
+      text: 'If you can, steer clear of “Coffee” today.',
+      trial: { tagLabel: 'Avoided Coffee', metric: 'deepMin' },
     });
   });
 

@@ -1,11 +1,9 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { Banner } from '@/components/Banner';
 import { Button, IconButton } from '@/components/Button';
 import { ListRow, ListSection } from '@/components/List';
 import { MissingNight } from '@/components/nights/MissingNight';
@@ -70,13 +68,6 @@ export function NightDetailScreen({
         isEditingNote && <TagSheet nightId={nightId} onClose={() => setIsEditingNote(false)} />
       }
     >
-      {night.isExcluded && (
-        <Banner
-          icon={EyeOff}
-          title="Left out"
-          message="This night doesn’t count towards your usual, medians or reports."
-        />
-      )}
       <NightSummaryCard review={detail} />
       {timeline.segments.length > 0 && (
         <TimelineCard

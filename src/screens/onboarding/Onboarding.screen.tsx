@@ -1,5 +1,5 @@
-import { useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +15,9 @@ import { useRestore } from '@/stores/useRestore';
 import { OnboardingPage } from './components/OnboardingPage';
 import { createPages, SLEEP_FOCUS_PAGE_INDEX } from './pages';
 
+/** On a shorter screen, the pages need the title's space. */
+const MIN_TITLE_SCREEN_HEIGHT = 640;
+
 export function OnboardingScreen(): ReactElement {
   const session = useSession();
   const insets = useSafeAreaInsets();
@@ -24,7 +27,8 @@ export function OnboardingScreen(): ReactElement {
   const carousel = useRef<CarouselRef>(null);
   const [pageIndex, setPageIndex] = useState(0);
   const [isRequesting, setIsRequesting] = useState(false);
-  const pages = createPages(wording);
+  const pages = useMemo(() => createPages(wording), [wording]);
+  const isShortScreen = useWindowDimensions().height < MIN_TITLE_SCREEN_HEIGHT;
 
   function showPage(index: number): void {
     setPageIndex(index);
@@ -43,9 +47,11 @@ export function OnboardingScreen(): ReactElement {
       className="flex-1 gap-3"
       style={{ paddingTop: insets.top + 12, paddingBottom: insets.bottom + 4 }}
     >
-      <Heading variant="display" className="text-center" maxFontSizeMultiplier={1.2}>
-        Sleep Journal
-      </Heading>
+      {!isShortScreen && (
+        <Heading variant="display" className="py-2 text-center" maxFontSizeMultiplier={1.2}>
+          Sleep Journal
+        </Heading>
+      )}
       <Carousel
         ref={carousel}
         data={pages}

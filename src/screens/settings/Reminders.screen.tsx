@@ -32,7 +32,7 @@ const REMINDERS: Record<ReminderKind, { icon: LucideIcon; title: string; descrip
   windDown: {
     icon: Moon,
     title: 'Wind down',
-    description: 'A nudge before you usually fall asleep',
+    description: 'A nudge before your usual bedtime',
   },
 };
 

@@ -56,7 +56,7 @@ export const HeartLine = memo(function HeartLine({
               width={width - getX(first)}
               height={HEART_HEIGHT}
               maxValue={HEART_HEIGHT}
-              initialSpacing={0}
+
               thickness={2}
               color={color}
               startFillColor={color}

@@ -5,6 +5,7 @@ import { Toggle } from '@/components/forms/Toggle';
 import { ListRow, ListSection } from '@/components/List';
 import { ConfirmDialog } from '@/components/overlays/AppDialog';
 import type { Night } from '@/domain/nights/types';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { ManualNightSheet } from '@/screens/manual-night/ManualNight.sheet';
 import { deleteManualNight, setNightExcluded } from '@/stores/journal.actions';
 import { useSession } from '@/stores/SessionContext';
@@ -17,6 +18,7 @@ interface NightOptionsProps {
 /** Leaving the night out, and editing or deleting the times that the user entered. */
 export function NightOptions({ night, hasManualEntry }: NightOptionsProps): ReactElement {
   const session = useSession();
+  const navigation = useRootNavigation();
   const [overlay, setOverlay] = useState<'edit' | 'delete' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
 
@@ -60,7 +62,8 @@ export function NightOptions({ night, hasManualEntry }: NightOptionsProps): Reac
           onCancel={closeOverlay}
           onConfirm={() => {
             closeOverlay();
-            deleteManualNight(session, night.id);
+            const isDeleted = deleteManualNight(session, night.id);
+            if (isDeleted && night.origin === 'manual') navigation.goBack();
           }}
         />
       )}

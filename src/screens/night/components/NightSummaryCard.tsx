@@ -13,9 +13,10 @@ export function NightSummaryCard({ review }: { review: NightReview }): ReactElem
   const navigation = useRootNavigation();
   const { night, score, reading, baselinePosition } = review;
   const duration = formatNightDuration(night);
+  const caption = night.isExcluded ? 'Left out' : reading.headline;
   return (
     <Touchable
-      accessibilityLabel={`${describeScore(score?.total, baselinePosition)}, ${duration}`}
+      accessibilityLabel={`${describeScore(score?.total, baselinePosition)}, ${duration}, ${caption}`}
       accessibilityHint="Shows how the score is made"
       onPress={() => navigation.navigate('ScoreDetail', { nightId: night.id })}
       className="flex-row items-center gap-4 rounded-3xl bg-surface p-4"
@@ -23,8 +24,8 @@ export function NightSummaryCard({ review }: { review: NightReview }): ReactElem
       <ScoreRing size={72} score={score?.total} baselinePosition={baselinePosition} />
       <View className="flex-1">
         <AppText variant="figure">{duration}</AppText>
-        <AppText variant="detail" color="muted">
-          {reading.headline}
+        <AppText variant="detail" color={night.isExcluded ? 'warning' : 'muted'}>
+          {caption}
         </AppText>
       </View>
       <Icon icon={ChevronRight} color="muted" size={18} />

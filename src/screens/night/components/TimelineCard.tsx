@@ -150,8 +150,7 @@ function describeHeartRange(samples: readonly HeartSample[]): string {
 }
 
 function describeLimitation(night: Night, heartSamples: readonly HeartSample[]): string | null {
-  if (night.source === 'phoneOnly')
-    return 'Wear a watch to bed to see sleep stages and heart rate.';
+  if (night.source === 'phoneOnly') return 'Stages and heart rate need a watch.';
   if (!night.hasStages)
     return 'This night has no stages. A watch records them only with its sleep mode on.';
   return heartSamples.length === 0 ? 'No heart rate was recorded for this night.' : null;

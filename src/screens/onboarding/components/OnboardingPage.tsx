@@ -25,7 +25,7 @@ export function OnboardingPage({ page, isCurrent }: OnboardingPageProps): ReactE
       contentContainerClassName="grow gap-5 px-4"
     >
       <SkyCard sky={NIGHT_SKY} className="grow gap-3">
-        <View aria-hidden className="min-h-24 grow">
+        <View aria-hidden className="min-h-16 grow">
           <View className="absolute inset-0 items-center justify-center">
             <View className="h-full max-h-44 w-full">{page.picture}</View>
           </View>
@@ -36,7 +36,7 @@ export function OnboardingPage({ page, isCurrent }: OnboardingPageProps): ReactE
           </AppText>
         </View>
       </SkyCard>
-      <View className="min-h-28 gap-2 px-2">
+      <View className="min-h-28 gap-2">
         <Heading variant="display" className="text-center">
           {page.title}
         </Heading>

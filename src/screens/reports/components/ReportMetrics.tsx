@@ -4,9 +4,8 @@ import {
   formatChange,
   formatMetric,
   getMetricLabel,
-  getTone,
+  getChangeTone,
   METRIC_FIELDS,
-  METRICS,
 } from '@/domain/metrics';
 import { getDisplayedChange, type Report } from '@/domain/reports/report';
 import { useLocale } from '@/stores/SessionContext';
@@ -21,7 +20,7 @@ export function ReportMetrics({ report }: { report: Report }): ReactElement {
       label: getMetricLabel(field, report.durationField === 'timeInBedMin'),
       value: median === null ? null : formatMetric(field, median, locale),
       basis: delta ? formatChange(field, change) : null,
-      tone: Math.abs(change) >= METRICS[field].minChange ? getTone(field, change) : 'neutral',
+      tone: getChangeTone(field, change),
     };
   });
   const label =

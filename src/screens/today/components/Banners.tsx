@@ -15,8 +15,8 @@ import { useSession } from '@/stores/SessionContext';
 import { readAllHistory, solveAccessProblem } from '@/stores/sync.actions';
 
 const DATA_LOSS_MESSAGES: Record<DataLossKind, string> = {
-  nights: 'A saved night is damaged. Reading your history again can bring it back.',
-  entries: 'Something you entered, such as a note or tag, is damaged. An export can bring it back.',
+  nights: 'A saved night is damaged.',
+  entries: 'A note or tag is damaged, and an export can restore it.',
   settings: 'Your settings were damaged and are back to their defaults.',
 };
 
@@ -27,7 +27,7 @@ export function AccessBanner({ problem }: { problem: AccessProblem }): ReactElem
     <Banner
       icon={HeartOff}
       title="New nights aren’t coming in"
-      message={`${message} Your saved nights are safe.`}
+      message={`${message} Saved nights are kept.`}
     >
       {actionLabel && (
         <Button

@@ -76,7 +76,7 @@ function MetricChip({
       {...tileProps}
       accessibilityLabel={`${title}, ${valueText}, ${describeComparison(comparison, locale)}`}
     >
-      <View className="flex-row items-center justify-between">
+      <View className="flex-row flex-wrap items-center justify-between">
         <Figure text={valueText} />
         {comparison && <Arrow comparison={comparison} />}
       </View>

@@ -1,5 +1,5 @@
+import BedDouble from 'lucide-react-native/icons/bed-double';
 import MoonStar from 'lucide-react-native/icons/moon-star';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { AppText, Heading } from '@/components/AppText';
@@ -52,7 +52,7 @@ export function NoNight({ accessProblem, onAddNight }: NoNightProps): ReactEleme
         </AppText>
       </View>
       {!isReading && (
-        <View className="gap-3">
+        <View className="gap-4">
           {access?.actionLabel && (
             <Button label={access.actionLabel} onPress={() => solveAccessProblem(session)} />
           )}
@@ -61,7 +61,7 @@ export function NoNight({ accessProblem, onAddNight }: NoNightProps): ReactEleme
           )}
           <Button
             variant="tertiary"
-            icon={Plus}
+            icon={BedDouble}
             label="Add a night yourself"
             onPress={onAddNight}
           />

@@ -7,7 +7,7 @@ import { TrendChart } from '@/components/charts/TrendChart';
 import { EmptyState } from '@/components/EmptyState';
 import { TONE_COLORS } from '@/components/MetricTable';
 import { formatCount } from '@/domain/format';
-import { formatChange, formatMetric, getTone, METRICS } from '@/domain/metrics';
+import { formatChange, formatMetric, getChangeTone, METRICS } from '@/domain/metrics';
 import { describeComparisonPeriod } from '@/domain/periods';
 import type { TrendOverview } from '@/services/trend.service';
 import { useLocale } from '@/stores/SessionContext';
@@ -53,7 +53,7 @@ export function TrendBody({ trend }: { trend: TrendOverview }): ReactElement {
             Median of {formatCount(trend.medianNightCount, 'night')}
           </AppText>
           {change !== null && (
-            <AppText variant="detail" color={TONE_COLORS[getTone(field, change)]}>
+            <AppText variant="detail" color={TONE_COLORS[getChangeTone(field, change)]}>
               {change === 0
                 ? `The same as ${previousName}`
                 : `${formatChange(field, change)} than ${previousName}`}

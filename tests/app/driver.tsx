@@ -1,0 +1,136 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, BackHandler, RefreshControl, View } from 'react-native';
+import { App } from '@/App';
+import type { Controls } from '@/components/controls';
+import type { SleepSample } from '@/domain/samples';
+import { updateSettings } from '@/services/journal/journal';
+import { createStarterTags } from '@/services/tag.service';
+import { createFakeServices, type FakeServices } from '../../dev/createFakeServices';
+import { FakeClock } from '../../dev/FakeClock';
+import type { NoteFixture } from '../../dev/fixtures/generateNights';
+import { saveNoteFixtures } from '../../dev/fixtures/saveNoteFixtures';
+import { openSupportedJournal } from '../../dev/openSupportedJournal';
+import { createWatchSleep } from '../logic/samples';
+import { listRecentDates, TODAY } from '../logic/TestPhone';
+
+export type TestServices = FakeServices<FakeClock>;
+type Name = string | RegExp;
+
+const controls: Controls = { RefreshControl, DateTimePicker: (props) => <View {...props} /> };
+
+const appStateListeners = new Set<(state: 'active') => void>();
+const backListeners: (() => boolean | null | undefined)[] = [];
+
+beforeEach(() => {
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
+    backListeners.unshift(listener);
+    return { remove: () => backListeners.splice(backListeners.indexOf(listener), 1) };
+  });
+});
+
+/** Returns `count` watch nights of 7 hours, from 23:00, that end with `TODAY`. */
+export function createNights(count: number): SleepSample[] {
+  return listRecentDates(count).flatMap((nightId) => createWatchSleep(nightId, 420));
+}
+
+/** Returns a fresh installation at 08:00 UTC on `TODAY`, Tuesday 10 March 2026. */
+export function createInstallation(sleepSamples: SleepSample[] = []): TestServices {
+  const clock = new FakeClock(Date.parse(`${TODAY}T08:00Z`));
+  return createFakeServices(clock, { sleepSamples, heartSamples: [] });
+}
+
+/** Returns an installation that has been through Onboarding and has granted access. */
+export function createOnboarded(sleepSamples: SleepSample[] = [], notes: NoteFixture[] = []) {
+  const services = createInstallation(sleepSamples);
+  const journal = openSupportedJournal(services.storage);
+  createStarterTags(journal, services.clock.time);
+  saveNoteFixtures(journal, notes, services.clock.time);
+  updateSettings(journal, { onboarded: true });
+  services.health.accessStatus = 'granted';
+  return services;
+}
+
+/** Runs the timers and promises of the next `durationMs`. */
+export async function advanceTime(durationMs = 100) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function launchApp(services: TestServices): Promise<TestServices> {
+  render(<App services={services} controls={controls} />);
+  await advanceTime();
+  return services;
+}
+
+export async function relaunchApp(services: TestServices) {
+  screen.unmount();
+  await launchApp(services);
+}
+
+export async function returnToForeground() {
+  act(() => appStateListeners.forEach((listener) => listener('active')));
+  await advanceTime();
+}
+
+export async function pressBackButton() {
+  act(() => void backListeners.some((listener) => listener()));
+  await advanceTime();
+}
+
+export async function pullToRefresh() {
+  act(() => void screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await advanceTime();
+}
+
+export async function press(name: Name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+export function openTab(name: string) {
+  return press(name, 'tab');
+}
+
+export async function typeText(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime();
+}
+
+/** Sets a date picker to a date, or a time picker to a minute of the day. */
+export async function pickValue(label: string, value: string | number) {
+  fireEvent(screen.getByLabelText(label), 'change', value);
+  await advanceTime();
+}
+
+export async function completeOnboarding() {
+  await press('Continue');
+  await press('Continue');
+  await press('Continue');
+  await press('Allow access');
+}
+
+export function openLastNight() {
+  return press(/^(Duration|Time in bed),/);
+}
+
+export async function eraseAllData() {
+  await openTab('Settings');
+  await press('Erase all data');
+  await typeText('Type ERASE to confirm', 'ERASE');
+  await press('Erase everything');
+}
+
+export function expectText(text: Name) {
+  expect(screen.getByText(text)).toBeOnTheScreen();
+}
+
+export function expectNoText(text: Name) {
+  expect(screen.queryByText(text)).not.toBeOnTheScreen();
+}
+
+export function expectLabel(label: Name) {
+  expect(screen.getByLabelText(label)).toBeOnTheScreen();
+}

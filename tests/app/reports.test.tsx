@@ -1,0 +1,125 @@
+import { DAY_MS, MINUTE_MS } from '@/domain/time';
+import * as app from './driver';
+
+async function openReports(
+  configure: (services: app.TestServices) => void = () => {},
+  nightCount = 45,
+) {
+  const notes = [{ nightId: '2026-02-10', tagLabels: ['Coffee'] }];
+  const services = app.createOnboarded(app.createNights(nightCount), notes);
+  configure(services);
+  await app.launchApp(services);
+  await app.openTab('Reports');
+  return services;
+}
+
+function grantYearly({ billing }: app.TestServices) {
+  billing.entitlement = billing.createEntitlement('yearly');
+}
+
+function expectLocked() {
+  app.expectText('Restore purchases');
+  app.expectNoText('February 2026');
+}
+
+describe('paywall', () => {
+  test.each([
+    ['cancel', 'Purchase cancelled'],
+    ['fail', 'Purchase didn’t go through'],
+  ] as const)('a purchase in mode %s shows a toast and stays locked', async (mode, toast) => {
+    await openReports(({ billing }) => (billing.mode = mode));
+    await app.press('Start free trial');
+    app.expectText(toast);
+    expectLocked();
+  });
+
+  test('says when the store is unavailable', async () => {
+    await openReports(({ billing }) => (billing.mode = 'unavailable'));
+    app.expectText('The store isn’t available');
+  });
+
+  test('loads the prices again after a failure', async () => {
+    const { billing } = await openReports(({ billing }) => (billing.mode = 'offline'));
+    billing.mode = 'working';
+    await app.press('Try again');
+    app.expectText('$39.99, paid once');
+  });
+
+  test('offers no trial to a user who has had one', async () => {
+    await openReports(({ billing }) => billing.expireSubscription());
+    app.expectText('Subscribe');
+    app.expectNoText(/free,|Free trial/);
+  });
+
+  test('restores a purchase from another phone', async () => {
+    await openReports(
+      ({ billing }) => (billing.restorableEntitlement = billing.createEntitlement('lifetime')),
+    );
+    await app.press('Restore purchases');
+    app.expectText('February 2026');
+  });
+});
+
+describe('cached entitlement', () => {
+  test('is honoured offline', async () => {
+    const services = await openReports(grantYearly);
+    services.billing.mode = 'offline';
+    await app.relaunchApp(services);
+    await app.openTab('Reports');
+    app.expectText('February 2026');
+  });
+
+  test('is honoured when the store times out', async () => {
+    const { billing } = await openReports(grantYearly);
+    billing.expireSubscription();
+    billing.delayMs = 15_000;
+    await app.returnToForeground();
+    await app.advanceTime(16_000);
+    app.expectText('February 2026');
+  });
+
+  test('locks Reports at its expiry, also offline', async () => {
+    const { billing, clock } = await openReports(grantYearly);
+    billing.mode = 'offline';
+    clock.time += 365 * DAY_MS;
+    await app.advanceTime(MINUTE_MS);
+    expectLocked();
+  });
+
+  test('never expires for a lifetime purchase', async () => {
+    const { billing, clock } = await openReports();
+    await app.press(/^Lifetime/, 'radio');
+    await app.press('Buy lifetime');
+    billing.mode = 'offline';
+    clock.time += 400 * DAY_MS;
+    await app.returnToForeground();
+    app.expectText('March 2027');
+  });
+});
+
+describe('reports', () => {
+  test('are filtered by period', async () => {
+    await openReports(grantYearly);
+    await app.press('Month', 'radio');
+    app.expectText('January 2026');
+    app.expectNoText(/^Weekly report/);
+  });
+
+  test('say when the first one comes', async () => {
+    await openReports(grantYearly, 1);
+    app.expectText('Your first report comes on Sunday, March 15, once this week is complete.');
+  });
+
+  test('say how many more nights a tag needs', async () => {
+    await openReports(grantYearly);
+    await app.press(/^February 2026/);
+    app.expectText('1 night · Needs 4 more nights with this tag');
+  });
+
+  test('open a night from their chart', async () => {
+    await openReports(grantYearly);
+    await app.press(/^February 2026/);
+    await app.press('Tue, Feb 3 · 7h 00m');
+    app.expectText('Mon – Tue, Feb 3');
+  });
+});

@@ -1,0 +1,179 @@
+import { screen } from '@testing-library/react-native';
+import { DAY_MS, MINUTE_MS } from '@/domain/time';
+import { UK_LOCALE } from '../../dev/FakeDevice';
+import { createPhoneSleep, createWatchSleep } from '../logic/samples';
+import { getPastDate, TODAY } from '../logic/TestPhone';
+import * as app from './driver';
+
+describe('Onboarding', () => {
+  test('does not return on the next launch', async () => {
+    const services = await app.launchApp(app.createInstallation());
+    await app.completeOnboarding();
+    await app.relaunchApp(services);
+    app.expectText('No sleep recorded last night.');
+  });
+
+  test('creates the starter tags', async () => {
+    await app.launchApp(app.createInstallation());
+    await app.completeOnboarding();
+    await app.openTab('Settings');
+    app.expectText('6 tags');
+  });
+
+  test.each([
+    ['healthKit', 'Open Apple Health'],
+    ['healthConnect', 'Open Health Connect'],
+  ] as const)('offers the app of %s on the sleep focus page', async (storeKind, label) => {
+    const services = app.createInstallation();
+    services.health.storeKind = storeKind;
+    await app.launchApp(services);
+    await app.press('Continue');
+    await app.press('Continue');
+    await app.press(label);
+    expect(services.health.openedScreens).toEqual(['healthApp']);
+  });
+});
+
+describe('Today', () => {
+  test('shows time in bed for a phone-only night', async () => {
+    await app.launchApp(app.createOnboarded(createPhoneSleep(TODAY)));
+    app.expectLabel('Time in bed, 8h 00m, No usual yet');
+    app.expectLabel('Deep sleep, not measured');
+  });
+
+  test('offers the newest night when last night is missing', async () => {
+    await app.launchApp(app.createOnboarded(createWatchSleep(getPastDate(3))));
+    app.expectText('No sleep recorded last night.');
+    await app.press(/^Fri – Sat, Mar 7/);
+    app.expectText('Stages');
+  });
+
+  test('reads a new night on pull to refresh', async () => {
+    const { health } = await app.launchApp(app.createOnboarded());
+    health.setData({ sleepSamples: app.createNights(1), heartSamples: [] });
+    await app.pullToRefresh();
+    app.expectLabel(/^Duration, 7h 00m/);
+  });
+
+  test('reads a new night on return to the foreground', async () => {
+    const { health } = await app.launchApp(app.createOnboarded());
+    health.setData({ sleepSamples: app.createNights(1), heartSamples: [] });
+    await app.returnToForeground();
+    app.expectLabel(/^Duration, 7h 00m/);
+  });
+
+  test('follows the date while the app is open', async () => {
+    const { clock } = await app.launchApp(app.createOnboarded(app.createNights(3)));
+    clock.time += DAY_MS;
+    await app.advanceTime(MINUTE_MS);
+    app.expectText('Wednesday, March 11');
+    app.expectText('No sleep recorded last night.');
+  });
+
+  test("follows a change of the phone's clock format", async () => {
+    const { device } = await app.launchApp(app.createOnboarded(app.createNights(3)));
+    device.locale = UK_LOCALE;
+    await app.returnToForeground();
+    app.expectText(/You fell asleep at 23:00/);
+  });
+
+  test('opens a night from the strip of the last seven', async () => {
+    await app.launchApp(app.createOnboarded(app.createNights(20)));
+    await app.press('Thursday, March 5, score 100');
+    app.expectText('Wed – Thu, Mar 5');
+  });
+});
+
+describe('sync states', () => {
+  test('revoked access shows the banner above the stored night', async () => {
+    const { health } = await app.launchApp(app.createOnboarded(app.createNights(3)));
+    health.accessStatus = 'unknown';
+    await app.returnToForeground();
+    app.expectText('New nights aren’t coming in');
+    app.expectLabel(/^Duration, 7h 00m/);
+  });
+
+  test('a failed read shows a toast and keeps the stored night', async () => {
+    const { health } = await app.launchApp(app.createOnboarded(app.createNights(3)));
+    health.isFailing = true;
+    await app.pullToRefresh();
+    app.expectText('Couldn’t read Apple Health');
+    app.expectLabel(/^Duration, 7h 00m/);
+  });
+
+  test('a slow read shows a spinner beside the stored night', async () => {
+    const { health } = await app.launchApp(app.createOnboarded(app.createNights(3)));
+    health.delayMs = 5000;
+    await app.returnToForeground();
+    await app.advanceTime(1000);
+    app.expectLabel('Reading your sleep');
+    app.expectLabel(/^Duration, 7h 00m/);
+  });
+
+  test('a read is abandoned after 20 seconds', async () => {
+    const services = app.createOnboarded(app.createNights(3));
+    services.health.delayMs = 30_000;
+    await app.launchApp(services);
+    app.expectText('Reading your sleep…');
+    await app.advanceTime(20_000);
+    app.expectText('Apple Health took too long');
+  });
+
+  test('last night shows while older history is still being read', async () => {
+    const services = app.createOnboarded(app.createNights(80));
+    services.health.delayMs = 1000;
+    await app.launchApp(services);
+    await app.advanceTime(1200);
+    app.expectLabel(/^Duration, 7h 00m/);
+    expect(screen.getByRole('progressbar', { name: 'Reading older nights' })).toBeOnTheScreen();
+  });
+
+  test('a second sync waits for the running one', async () => {
+    const { health } = await app.launchApp(app.createOnboarded(app.createNights(3)));
+    health.delayMs = 1000;
+    const readSleep = jest.spyOn(health, 'readSleep');
+    await app.returnToForeground();
+    await app.pullToRefresh();
+    expect(readSleep).toHaveBeenCalledTimes(1);
+    await app.advanceTime(1000);
+    expect(readSleep).toHaveBeenCalledTimes(2);
+  });
+
+  test('a missing Health Connect is offered for installation', async () => {
+    const services = app.createOnboarded();
+    services.health.storeKind = 'healthConnect';
+    services.health.accessStatus = 'installRequired';
+    await app.launchApp(services);
+    app.expectText('Get Health Connect');
+  });
+});
+
+describe('storage faults', () => {
+  test('an unreadable note is reported, and the night still shows', async () => {
+    const services = app.createOnboarded(app.createNights(3));
+    services.storage.openStore('entries-0').setString(`note:${TODAY}`, '{');
+    await app.launchApp(services);
+    app.expectText('Some data couldn’t be read');
+    app.expectLabel(/^Duration, 7h 00m/);
+  });
+
+  test('data of a later format version asks for an update', async () => {
+    const services = app.createOnboarded();
+    services.storage.openStore('meta').setString('formatVersion', '2');
+    await app.launchApp(services);
+    app.expectText('Update Sleep Journal');
+  });
+
+  test('a failure to open storage shows the error screen, which can retry', async () => {
+    const services = app.createOnboarded(app.createNights(3));
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const openStore = jest.spyOn(services.storage, 'openStore').mockImplementation(() => {
+      throw new Error('I/O error');
+    });
+    await app.launchApp(services);
+    openStore.mockRestore();
+    consoleError.mockRestore();
+    await app.press('Try again');
+    app.expectLabel(/^Duration, 7h 00m/);
+  });
+});

@@ -1,60 +1,73 @@
 import type { Page } from '@playwright/test';
-import { openApp, test } from './fixtures';
-import { STATES } from './states';
+import { test } from './fixtures';
+import { ANIMATION_MS, openState, STATES } from './states';
 
-const ANIMATION_MS = 600;
-const PHONES = [
-  { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
-  { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
-];
+const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
+const PHONES = {
+  '390x844': { ...LARGE_PHONE, fontScale: 1 },
+  '320x568': {
+    viewport: { width: 320, height: 568 },
+    insets: { top: 20, bottom: 0 },
+    fontScale: 1,
+  },
+  '390x844-large-text': { ...LARGE_PHONE, fontScale: 2 },
+};
 
-/** Returns the height that the visible screen's scroll view hides. */
-function getHiddenHeight(page: Page): Promise<number> {
-  return page.evaluate(() => {
-    const hiddenHeights = [...document.querySelectorAll('div')]
-      .filter(
-        (element) =>
-          getComputedStyle(element).overflowY === 'auto' && !element.closest('[aria-hidden=true]'),
-      )
-      .map((element) => element.scrollHeight - element.clientHeight);
-    return Math.max(0, ...hiddenHeights);
+/** Scales text as a phone does. react-native-web drops `maxFontSizeMultiplier`, so React is asked. */
+function scaleText(fontScale: number) {
+  const elements = [...document.querySelectorAll<HTMLElement>('[dir], input, textarea')];
+  const scaledStyles = elements.map((element) => {
+    let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
+    while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
+    const scale = Math.min(fontScale, fiber?.memoizedProps.maxFontSizeMultiplier ?? 1);
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return {
+      fontSize: `${parseFloat(fontSize) * scale}px`,
+      lineHeight: `${parseFloat(lineHeight) * scale}px`,
+    };
   });
+  elements.forEach((element, index) => Object.assign(element.style, scaledStyles[index]));
 }
 
-for (const { viewport, insets } of PHONES) {
-  test.describe(`${viewport.width}x${viewport.height}`, () => {
+/** Returns the height that the visible screen's scroll view hides. */
+function getHiddenHeight() {
+  const hiddenHeights = [...document.querySelectorAll('div')]
+    .filter(
+      (element) =>
+        getComputedStyle(element).overflowY === 'auto' && !element.closest('[aria-hidden=true]'),
+    )
+    .map((element) => element.scrollHeight - element.clientHeight);
+  return Math.max(0, ...hiddenHeights);
+}
+
+async function captureThemes(page: Page, directory: string, fileName: string) {
+  await page.waitForTimeout(ANIMATION_MS);
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(150);
+    await page.screenshot({ path: `screenshots/${directory}/${colorScheme}/${fileName}.png` });
+  }
+}
+
+for (const [phoneName, { viewport, insets, fontScale }] of Object.entries(PHONES)) {
+  test.describe(phoneName, () => {
     test.use({ viewport, deviceScaleFactor: 2 });
 
-    for (const [name, { options, now, steps = [] }] of Object.entries(STATES)) {
+    for (const [name, state] of Object.entries(STATES)) {
       test(name, async ({ page }) => {
         const devTools = await page.context().newCDPSession(page);
         await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-        await openApp(page, options, now);
-        await page.waitForTimeout(ANIMATION_MS);
-        for (const step of steps) {
-          await step(page);
-          await page.waitForTimeout(ANIMATION_MS);
-        }
+        await openState(page, state);
+        if (fontScale > 1) await page.evaluate(scaleText, fontScale);
+        await captureThemes(page, phoneName, name);
 
-        const captureThemes = async (suffix: string) => {
-          for (const colorScheme of ['light', 'dark'] as const) {
-            await page.emulateMedia({ colorScheme });
-            await page.waitForTimeout(150);
-            await page.screenshot({
-              path: `screenshots/${viewport.width}/${colorScheme}/${name}${suffix}.png`,
-            });
-          }
-        };
-        await captureThemes('');
-
-        const hiddenHeight = await getHiddenHeight(page);
+        const hiddenHeight = await page.evaluate(getHiddenHeight);
         if (hiddenHeight < 8) return;
         await page.setViewportSize({
           ...viewport,
-          height: viewport.height + Math.min(hiddenHeight, 1600),
+          height: viewport.height + Math.min(hiddenHeight, 2400),
         });
-        await page.waitForTimeout(ANIMATION_MS);
-        await captureThemes('.scrolled');
+        await captureThemes(page, phoneName, `${name}.scrolled`);
       });
     }
   });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { PreviewOptions } from '../dev/preview/options';
-import { exportJournal, pickFile, pressControl } from './fixtures';
+import { exportJournal, openApp, pickFile, pressControl } from './fixtures';
 
 type Step = (page: Page) => Promise<unknown>;
 
@@ -8,6 +8,16 @@ export interface ScreenState {
   options?: Partial<PreviewOptions>;
   now?: Date;
   steps?: Step[];
+}
+
+export const ANIMATION_MS = 400;
+
+export async function openState(page: Page, { options, now, steps = [] }: ScreenState) {
+  await openApp(page, options, now);
+  for (const step of steps) {
+    await page.waitForTimeout(ANIMATION_MS);
+    await step(page);
+  }
 }
 
 function press(
@@ -25,7 +35,6 @@ function waitForText(text: string | RegExp): Step {
 }
 
 const slideOverChart: Step = async (page) => {
-  await page.waitForTimeout(500);
   const box = (await page.getByRole('img', { name: /chart of|^Timeline/ }).boundingBox())!;
   await page.mouse.move(box.x + 20, box.y + 40);
   await page.mouse.down();

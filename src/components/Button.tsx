@@ -35,7 +35,7 @@ export function Button(props: ButtonProps): ReactElement {
       onPress={onPress}
       className={cn('h-auto min-h-12 py-2.5', variant === 'text' && 'bg-transparent')}
     >
-      {isBusy && <ActivityIndicator color={color} />}
+      {isBusy && <ActivityIndicator aria-hidden color={color} />}
       {icon && !isBusy && <Icon icon={icon} color={CONTENT_COLORS[variant]} />}
       <HeroButton.Label className="shrink text-center font-semibold" style={{ color }}>
         {label}

@@ -11,9 +11,7 @@ import type { JournalView } from './journal/view';
 import { hasManualNight } from './nightEdit.service';
 import { attachTagIds, getNote, type NoteWithTags } from './note.service';
 
-const RECENT_DAY_COUNT = 7;
-
-/** A night with everything that derives from it. It is computed on read, so it is never stale. */
+/** A night with everything that derives from it. */
 export interface NightReview {
   night: Night;
   score: Score | null;
@@ -41,16 +39,6 @@ export interface ScoredNight {
 export interface CalendarDay {
   date: DateKey;
   scoredNight: ScoredNight | undefined;
-}
-
-export interface TodayOverview {
-  /** The newest night that is not dated after today. */
-  latest: NightReview | undefined;
-  isLastNight: boolean;
-  recentDays: CalendarDay[];
-  /** Last night's note while that night is missing. */
-  waitingNote: NoteWithTags | undefined;
-  tonightNote: NoteWithTags | undefined;
 }
 
 export function reviewNight({ journal, locale }: JournalView, night: Night): NightReview {
@@ -92,27 +80,17 @@ export function getNightDetail(view: JournalView, nightId: DateKey): NightDetail
   };
 }
 
-export function getTodayOverview(view: JournalView): TodayOverview {
-  const { journal, lastNightId, tonightId } = view;
-  const latestNight = journal.nights.findNightBefore(tonightId);
-  const isLastNight = latestNight?.id === lastNightId;
-  const start = shiftDate(tonightId, -RECENT_DAY_COUNT);
-  return {
-    latest: latestNight && reviewNight(view, latestNight),
-    isLastNight,
-    recentDays: listCalendarDays(view, { start, end: lastNightId }),
-    waitingNote: isLastNight ? undefined : getNote(journal, lastNightId),
-    tonightNote: getNote(journal, tonightId),
-  };
-}
-
-export function listCalendarDays({ journal, today }: JournalView, range: DateRange): CalendarDay[] {
-  const history = getHistory(journal);
+/** `getScore` replaces the calculation of each night's score, for a caller that has them stored. */
+export function listCalendarDays(
+  { journal, today }: JournalView,
+  range: DateRange,
+  getScore = (night: Night): number | null => scoreNight(night, getHistory(journal))?.total ?? null,
+): CalendarDay[] {
   return listDates(range).map((date) => {
     const night = date <= today ? journal.nights.getNight(date) : undefined;
     const scoredNight = night && {
       night,
-      score: scoreNight(night, history)?.total ?? null,
+      score: getScore(night),
       tags: getNote(journal, date)?.tags ?? [],
     };
     return { date, scoredNight };

@@ -13,6 +13,7 @@ import { suggestReminderMinutes, type ReminderKind } from '@/services/reminder.s
 import * as reportService from '@/services/report.service';
 import { getLastSyncTime } from '@/services/sync/sync.service';
 import { listTags } from '@/services/tag.service';
+import { getTodayOverview, type TodayOverview } from '@/services/today.service';
 import { getTrend, type TrendOverview } from '@/services/trend.service';
 import { useAppState, useSession } from './SessionContext';
 
@@ -26,9 +27,9 @@ export function useDates(): Pick<JournalView, 'today' | 'lastNightId' | 'tonight
   return useView();
 }
 
-export function useTodayOverview(): nightService.TodayOverview {
+export function useTodayOverview(): TodayOverview {
   const view = useView();
-  return useMemo(() => nightService.getTodayOverview(view), [view]);
+  return useMemo(() => getTodayOverview(view), [view]);
 }
 
 export function useNightReview(nightId: DateKey): nightService.NightReview | undefined {

@@ -1,6 +1,7 @@
 import { generateReports } from '@/services/periodSummary.service';
 import type { SyncFailureReason, SyncOutcome } from '@/services/sync/healthReader';
 import { syncHealthStore, type SyncMode } from '@/services/sync/sync.service';
+import { storeLatestReading } from '@/services/today.service';
 import { HEALTH_WORDING } from './healthWording';
 import { getJournal, refreshView, showSaveError, type Session } from './session';
 import { showError, showToast } from './toasts';
@@ -26,8 +27,8 @@ export async function startSync(session: Session, mode: SyncMode): Promise<void>
 
   const nextMode = store.getState().queuedSyncMode;
   if (nextMode !== null) return startSync(session, nextMode);
-  // Stored summaries only save time: a report that has none is computed when it is shown.
-  await generateReports(store.getState().view).catch(() => undefined);
+  // Stored results only save time: a reading or report that has none is computed when it is shown.
+  await storeResults(session).catch(() => undefined);
 }
 
 export async function readAllHistory(session: Session): Promise<void> {
@@ -65,6 +66,12 @@ export async function openHealthApp({ services: { health } }: Session): Promise<
   await health
     .openHealthApp()
     .catch(() => showError(`Couldn’t open ${storeName}`, 'You can open it from your home screen.'));
+}
+
+async function storeResults(session: Session): Promise<void> {
+  const { view } = session.store.getState();
+  if (storeLatestReading(view)) refreshView(session);
+  await generateReports(view);
 }
 
 async function runSync(session: Session, mode: SyncMode): Promise<SyncOutcome> {

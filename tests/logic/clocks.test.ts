@@ -1,7 +1,7 @@
 import { formatNightTimes } from '@/domain/calendar';
 import { getPeriod } from '@/domain/periods';
 import { listDates } from '@/domain/time';
-import { getTodayOverview } from '@/services/night.service';
+import { getTodayOverview } from '@/services/today.service';
 import { generateReports } from '@/services/periodSummary.service';
 import { getReport, listReportPeriods } from '@/services/report.service';
 import { readNights } from './journalContent';

@@ -38,6 +38,7 @@ describe.each(['{"id":', 'null', '{"id":7}'])('the value %s', (text) => {
     ['meta', 'generation'],
     ['nights-0', 'index:current'],
     ['nights-0', 'summary:2026-02'],
+    ['nights-0', 'reading:current'],
     ['nights-0', 'watermark:current'],
     ['nights-0', 'sync:current'],
   ])('in %s under %s loses nothing and is not reported', (storeId, key) => {

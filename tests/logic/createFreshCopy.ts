@@ -4,8 +4,8 @@ import { TestPhone } from './TestPhone';
 export function createFreshCopy(phone: TestPhone): TestPhone {
   const copy = new TestPhone(phone.storage.clone());
   copy.clock.time = phone.now;
-  const { nightIndex, periodSummaries, summaryWatermark } = copy.journal.tables;
-  for (const table of [nightIndex, periodSummaries, summaryWatermark]) {
+  const { reading, nightIndex, periodSummaries, summaryWatermark } = copy.journal.tables;
+  for (const table of [reading, nightIndex, periodSummaries, summaryWatermark]) {
     for (const id of table.listIds()) table.removeRow(id);
   }
   return copy;

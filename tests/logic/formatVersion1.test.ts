@@ -32,6 +32,7 @@ test('every row of every table is readable', () => {
     timelines: 4,
     heart: 4,
     nightIndex: 1,
+    reading: 1,
     periodSummaries: 1,
     summaryWatermark: 1,
     syncState: 1,

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { describeFinding } from '@/domain/findings';
 import { DAY_MS } from '@/domain/time';
+import { storeLatestReading } from '@/services/today.service';
 import { generateReports } from '@/services/periodSummary.service';
 import { createEditsArbitrary, createSamplesArbitrary, SEED } from './arbitraries';
 import { createFreshCopy } from './createFreshCopy';
@@ -61,6 +62,7 @@ test('readings and reports equal fresh ones after any edits and syncs', async ()
       editsArbitrary,
       async (samples, laterSamples, edits) => {
         const phone = await createPhone(samples);
+        storeLatestReading(phone.view);
         await generateReports(phone.view);
         readScreens(phone);
         phone.setSamples(laterSamples);

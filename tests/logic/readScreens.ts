@@ -1,6 +1,7 @@
 import { METRIC_FIELDS } from '@/domain/metrics';
 import { getPeriod, PERIOD_KINDS } from '@/domain/periods';
-import { getNightDetail, getTodayOverview } from '@/services/night.service';
+import { getNightDetail } from '@/services/night.service';
+import { getTodayOverview } from '@/services/today.service';
 import { getReportDetail, listReportPeriods } from '@/services/report.service';
 import { getTrend } from '@/services/trend.service';
 import type { TestPhone } from './TestPhone';

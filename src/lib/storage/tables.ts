@@ -6,9 +6,10 @@ import type { PeriodSummary } from '@/domain/reports/periodSummary';
 import type { HeartSample } from '@/domain/samples';
 import type { Entitlement } from '@/domain/entitlement';
 import type { DateKey } from '@/domain/time';
+import { storedReadingSchema, type StoredReading } from './readingSchema';
 import * as schemas from './schemas';
 import type { StoreName, StoreSet } from './StoreSet';
-import { Table } from './Table';
+import { ONLY_ROW, Table } from './Table';
 
 /** What the user loses with an unreadable row. */
 export type DataLossKind = 'nights' | 'entries' | 'settings';
@@ -24,6 +25,7 @@ export interface Tables {
   timelines: Table<Timeline>;
   heart: Table<HeartSample[]>;
   nightIndex: Table<schemas.NightIndexRow>;
+  reading: Table<StoredReading>;
   periodSummaries: Table<PeriodSummary>;
   summaryWatermark: Table<{ date: DateKey }>;
   syncState: Table<schemas.SyncState>;
@@ -44,12 +46,18 @@ export function createTables(stores: StoreSet, onDataLoss: (kind: DataLossKind) 
       getRowId,
       isCached: storeName !== 'timelines' && storeName !== 'heart',
       getStoreForRead: () => stores.getStoreForRead(storeName),
-      getStoreForWrite: () => stores.getStoreForWrite(storeName),
+      getStoreForWrite: () => {
+        // The stored reading derives from the other tables, so it goes before any of them changes.
+        if (lossKind !== null) reading.removeRow(ONLY_ROW);
+        return stores.getStoreForWrite(storeName);
+      },
       onUnreadableRow: () => lossKind && onDataLoss(lossKind),
     });
   }
 
+  const reading = createTable('nights', 'reading', storedReadingSchema, null);
   return {
+    reading,
     settings: createTable('settings', 'settings', schemas.settingsSchema, 'settings'),
     entitlement: createTable('settings', 'entitlement', schemas.entitlementSchema, null),
     tags: createTable('settings', 'tag', schemas.tagSchema, 'entries', getId),

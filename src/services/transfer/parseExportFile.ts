@@ -7,7 +7,7 @@ import { EXPORT_VERSION, ROW_SCHEMAS, TABLE_NAMES } from './exportFormat';
 import type { ParsedTables, TableName } from './exportFormat';
 import { MAX_RESTORE_MEGABYTES, RestoreFileError } from './restoreProblem';
 
-const CHUNK_BYTE_COUNT = 32 * 1024;
+const CHUNK_BYTE_COUNT = 12 * 1024;
 const IDENTIFYING_KEYS = ['version', 'exportedAt', 'nights'];
 const OPTIONAL_TABLE_NAMES: TableName[] = ['manualNights', 'exclusions'];
 
@@ -17,8 +17,9 @@ export async function parseExportFile(
   onProgress: OnProgress,
   signal?: AbortSignal,
 ): Promise<ParsedTables> {
-  if (file.sizeBytes > MAX_RESTORE_MEGABYTES * 1e6)
+  if (file.sizeBytes > MAX_RESTORE_MEGABYTES * 1e6) {
     throw new RestoreFileError({ kind: 'tooLarge' });
+  }
 
   const collector = new RowCollector();
   // Emits each top-level value and each row, and keeps no row in memory once it is emitted.

@@ -62,7 +62,7 @@ function Offer(): ReactElement {
   if (result === null) {
     return (
       <Card className="items-center gap-3 py-16">
-        <ActivityIndicator color={spinnerColor} />
+        <ActivityIndicator aria-hidden color={spinnerColor} />
         <AppText variant="detail" color="muted">
           Loading prices…
         </AppText>

@@ -36,7 +36,7 @@ export function NoNight({ accessProblem, onAddNight }: NoNightProps): ReactEleme
     <View className="gap-5">
       <SkyCard sky={NIGHT_SKY} className="h-44 items-center justify-center">
         {isReading ? (
-          <ActivityIndicator size="large" color="white" />
+          <ActivityIndicator aria-hidden size="large" color="white" />
         ) : (
           <Icon icon={MoonStar} color="white" size={72} />
         )}

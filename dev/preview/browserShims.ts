@@ -26,6 +26,6 @@ export function installBrowserShims(): void {
 /** Removes the focus ring and resize handle that a browser adds to text fields and a phone does not. */
 export function hideBrowserDecorations(): void {
   const style = document.createElement('style');
-  style.textContent = '[placeholder] { outline: none; resize: none; }';
+  style.textContent = 'input, textarea { outline: none; resize: none; }';
   document.head.append(style);
 }

@@ -1,6 +1,5 @@
-import { PressableFeedback } from 'heroui-native/pressable-feedback';
 import type { ReactElement, ReactNode } from 'react';
-import type { AccessibilityProps } from 'react-native';
+import { Pressable, type AccessibilityProps } from 'react-native';
 
 interface TouchableProps extends AccessibilityProps {
   accessibilityLabel: string;
@@ -10,7 +9,22 @@ interface TouchableProps extends AccessibilityProps {
   children: ReactNode;
 }
 
-/** A control that scales while it is pressed. */
-export function Touchable({ role = 'button', ...props }: TouchableProps): ReactElement {
-  return <PressableFeedback role={role} {...props} />;
+/**
+ * A control that shrinks and dims while it is pressed. It has no animated values of its own,
+ * because History mounts over sixty at once.
+ */
+export function Touchable({
+  role = 'button',
+  isDisabled,
+  className = '',
+  ...props
+}: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      disabled={isDisabled}
+      className={`${className} active:scale-[0.98] active:opacity-70`}
+      {...props}
+    />
+  );
 }

@@ -30,7 +30,10 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer theme={theme}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      {/* The back swipe starts only at the edge, so that a slide across a chart does not leave it. */}
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}
+      >
         {isOnboarded ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />

@@ -1,6 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { HeroUINativeProviderRaw } from 'heroui-native/provider-raw';
 import { Platform } from 'react-native';
 import { createSession } from '@/stores/session';
 import { SessionContext } from '@/stores/SessionContext';
@@ -14,7 +13,6 @@ function openSystemPicker(props) {
     <SessionContext value={createSession(createFakeServices(new FakeClock(0)))}>
       <NativeDateTimePicker accessibilityLabel="When" {...props} />
     </SessionContext>,
-    { wrapper: HeroUINativeProviderRaw },
   );
   if (Platform.OS === 'ios') return screen.getByLabelText('When').props;
   fireEvent.press(screen.getByRole('button'));

@@ -1,7 +1,7 @@
 import { cn } from 'heroui-native/utils';
 import { useId, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, LinearGradient, RadialGradient, Rect, Stop } from 'react-native-svg';
+import Svg, { Defs, LinearGradient, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { useAppState } from '@/stores/SessionContext';
 import { getSky, type Sky } from './skyPalette';
 
@@ -46,41 +46,48 @@ function CurrentSkyBackground(): ReactElement {
   return <SkyBackground sky={getSky(useAppState((state) => state.minuteOfDay))} />;
 }
 
+/** The drawing stretches over the card, so it needs no update when the card's size changes. */
 function SkyBackground({ sky }: { sky: Sky }): ReactElement {
   const id = useId();
   return (
-    <Svg width="100%" height="100%">
-      <Defs>
-        <LinearGradient id={`sky${id}`} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={sky.top} />
-          <Stop offset="1" stopColor={sky.bottom} />
-        </LinearGradient>
-        <RadialGradient
-          id={`glow${id}`}
-          cx="50%"
-          cy={`${sky.glowY * 100}%`}
-          fx="50%"
-          fy={`${sky.glowY * 100}%`}
-          r="70%"
-        >
-          <Stop offset="0" stopColor={sky.glow} stopOpacity={1} />
-          <Stop offset="0.5" stopColor={sky.glow} stopOpacity={0.42} />
-          <Stop offset="1" stopColor={sky.glow} stopOpacity={0} />
-        </RadialGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#sky${id})`} />
-      <Rect width="100%" height="100%" fill={`url(#glow${id})`} />
+    <View className="flex-1" style={{ backgroundColor: sky.bottom }}>
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
+        <Defs>
+          <LinearGradient id={`sky${id}`} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={sky.top} />
+            <Stop offset="1" stopColor={sky.bottom} />
+          </LinearGradient>
+          <RadialGradient
+            id={`glow${id}`}
+            gradientUnits="userSpaceOnUse"
+            cx={50}
+            cy={sky.glowY * 100}
+            fx={50}
+            fy={sky.glowY * 100}
+            r={70}
+          >
+            <Stop offset="0" stopColor={sky.glow} stopOpacity={1} />
+            <Stop offset="0.5" stopColor={sky.glow} stopOpacity={0.42} />
+            <Stop offset="1" stopColor={sky.glow} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        <Rect width={100} height={100} fill={`url(#sky${id})`} />
+        <Rect width={100} height={100} fill={`url(#glow${id})`} />
+      </Svg>
       {sky.hasStars &&
         STARS.map(([x, y, radius]) => (
-          <Circle
+          <View
             key={x}
-            cx={`${x}%`}
-            cy={`${y}%`}
-            r={radius}
-            fill="white"
-            opacity={radius * 0.6}
+            className="absolute rounded-full bg-white"
+            style={{
+              left: `${x}%`,
+              top: `${y}%`,
+              width: radius * 2,
+              height: radius * 2,
+              opacity: radius * 0.6,
+            }}
           />
         ))}
-    </Svg>
+    </View>
   );
 }

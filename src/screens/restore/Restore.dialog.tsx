@@ -56,7 +56,7 @@ export function RestoreDialog({ restore }: { restore: RestoreControl }): ReactEl
       return (
         <AppDialog
           title="Restore this export?"
-          message="It adds this to your journal:"
+          message="Your journal gains:"
           onDismiss={cancelRestore}
         >
           <View className="gap-2">

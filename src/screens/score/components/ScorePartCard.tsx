@@ -44,21 +44,23 @@ export function ScorePartCard({ name, part, night }: ScorePartCardProps): ReactE
       accessibilityLabel={`${title}, ${pointsText}. ${explanation}`}
       className="gap-3"
     >
-      <View className="flex-row flex-wrap items-center gap-x-3">
+      <View className="flex-row items-center gap-3">
         <IconTile icon={ICONS[name]} isMuted={!part} />
-        <AppText variant="heading" color={part ? 'foreground' : 'muted'} className="grow">
-          {title}
-        </AppText>
-        {part ? (
-          <AppText variant="strong" className="text-lg">
-            {part.points.toFixed(1)}
-            <AppText variant="caption" color="muted">{` of ${weight}`}</AppText>
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+          <AppText variant="heading" color={part ? 'foreground' : 'muted'} className="grow">
+            {title}
           </AppText>
-        ) : (
-          <AppText variant="detail" color="muted">
-            Not measured
-          </AppText>
-        )}
+          {part ? (
+            <AppText variant="strong" className="text-lg">
+              {part.points.toFixed(1)}
+              <AppText variant="caption" color="muted">{` of ${weight}`}</AppText>
+            </AppText>
+          ) : (
+            <AppText variant="detail" color="muted">
+              Not measured
+            </AppText>
+          )}
+        </View>
       </View>
       <Bar fraction={(part?.points ?? 0) / weight} />
       <AppText variant="detail" color="muted">

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/forms/TextField';
 import { AppDialog, DialogButtons } from '@/components/overlays/AppDialog';
@@ -8,6 +9,7 @@ import { useHealthWording } from '@/stores/healthWording';
 import { useSession } from '@/stores/SessionContext';
 
 const CONFIRMATION_WORD = 'ERASE';
+const PROMPT = `Type ${CONFIRMATION_WORD} to confirm`;
 
 export function EraseDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { storeName } = useHealthWording();
@@ -29,9 +31,11 @@ function EraseForm({ onClose }: { onClose: () => void }): ReactElement {
 
   return (
     <>
+      <AppText aria-hidden variant="label" className="-mb-2">
+        {PROMPT}
+      </AppText>
       <TextField
-        accessibilityLabel={`Type ${CONFIRMATION_WORD} to confirm`}
-        placeholder={`Type ${CONFIRMATION_WORD} to confirm`}
+        accessibilityLabel={PROMPT}
         autoCapitalize="characters"
         autoCorrect={false}
         value={field.value}

@@ -60,7 +60,10 @@ function MetricChip({
   if (value === null) {
     return (
       <Tile {...tileProps} accessibilityLabel={`${title}, not measured`}>
-        <AppText variant="heading" color="muted" className="leading-8">
+        <AppText
+          color="muted"
+          className="font-semibold text-[15px] leading-8 min-[360px]:text-[17px]"
+        >
           Not measured
         </AppText>
         <AppText variant="caption" color="muted" className="mt-auto">

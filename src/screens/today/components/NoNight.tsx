@@ -34,7 +34,7 @@ export function NoNight({ accessProblem, onAddNight }: NoNightProps): ReactEleme
     : `Wear your watch to bed, and the night shows up here once it reaches ${wording.storeName}.`;
   return (
     <View className="gap-5">
-      <SkyCard sky={NIGHT_SKY} className="h-44 items-center justify-center">
+      <SkyCard sky={NIGHT_SKY} className="h-28 min-[360px]:h-44 items-center justify-center">
         {isReading ? (
           <ActivityIndicator aria-hidden size="large" color="white" />
         ) : (

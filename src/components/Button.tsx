@@ -4,7 +4,6 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
 import { useColor, type ColorName } from './useColor';
 
 const CONTENT_COLORS = {
@@ -41,26 +40,5 @@ export function Button(props: ButtonProps): ReactElement {
         {label}
       </HeroButton.Label>
     </HeroButton>
-  );
-}
-
-interface IconButtonProps {
-  icon: LucideIcon;
-  accessibilityLabel: string;
-  onPress: () => void;
-  isFilled?: boolean;
-  isDisabled?: boolean;
-}
-
-export function IconButton({ icon, isFilled, ...props }: IconButtonProps): ReactElement {
-  const className = cn(
-    'size-11 items-center justify-center rounded-full',
-    isFilled && 'bg-default',
-    props.isDisabled && 'opacity-30',
-  );
-  return (
-    <Touchable className={className} {...props}>
-      <Icon icon={icon} color={isFilled ? 'foreground' : 'muted'} />
-    </Touchable>
   );
 }

@@ -2,7 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 import type { DateKey } from '@/domain/time';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
-import { IconButton } from './Button';
+import { IconButton } from './IconButton';
 
 /** Opens History on the month of `date`. */
 export function HistoryButton({ date }: { date: DateKey }): ReactElement {

@@ -1,10 +1,9 @@
 import { ListGroup } from 'heroui-native/list-group';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement, ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from './AppText';
-import { SeparatedRows } from './Card';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -22,6 +21,18 @@ export function ListSection({ label, children }: ListSectionProps): ReactElement
       </ListGroup>
     </View>
   );
+}
+
+/** Puts a hairline between its children. */
+function SeparatedRows({ children }: { children: ReactNode }): ReactNode {
+  return Children.toArray(children)
+    .filter(isValidElement)
+    .map((child, index) => (
+      <Fragment key={child.key}>
+        {index > 0 && <View className="mx-4 h-px bg-separator" />}
+        {child}
+      </Fragment>
+    ));
 }
 
 export function SectionLabel({ children }: { children: string }): ReactElement {

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import type { Tone } from '@/domain/metrics';
 import { AppText } from './AppText';
 import { ListSection } from './List';
-
-export const TONE_COLORS = { positive: 'success', negative: 'warning', neutral: 'muted' } as const;
+import { TONE_COLORS } from './toneColors';
 
 export interface MetricRow {
   label: string;

@@ -7,7 +7,7 @@ import type { CalendarPeriod } from '@/domain/periods';
 import { useDates, useFirstNightId } from '@/stores/queries';
 import { useLocale, usePlayHaptic } from '@/stores/SessionContext';
 import { Heading } from './AppText';
-import { IconButton } from './Button';
+import { IconButton } from './IconButton';
 
 interface PeriodPagerProps {
   period: CalendarPeriod;

@@ -7,7 +7,7 @@ export interface Interval {
 }
 
 /** Returns the union of `intervals`, sorted and without overlap. */
-export function mergeIntervals(intervals: readonly Interval[]): Interval[] {
+function mergeIntervals(intervals: readonly Interval[]): Interval[] {
   const merged: Interval[] = [];
   for (const { start, end } of [...intervals].sort((a, b) => a.start - b.start)) {
     const previous = merged[merged.length - 1];

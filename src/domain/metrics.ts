@@ -107,7 +107,7 @@ export function getMetricLabel(field: MetricField, isPhoneOnly: boolean): string
 }
 
 /** Rounds to the displayed precision. A median of counts can end in .5. */
-export function roundMetric(field: MetricField, value: number): number {
+function roundMetric(field: MetricField, value: number): number {
   return METRICS[field].unit === 'count' ? Math.round(value * 10) / 10 : Math.round(value);
 }
 

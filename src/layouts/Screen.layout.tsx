@@ -5,7 +5,7 @@ import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Heading } from '@/components/AppText';
-import { IconButton } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 
 export const SCREEN_PADDING = 16;
 const FADE_MS = 200;

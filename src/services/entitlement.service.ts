@@ -4,7 +4,7 @@ import type { BillingResult } from '@/lib/billing/types';
 import { ONLY_ROW } from '@/lib/storage/Table';
 import type { Journal } from './journal/journal';
 
-export const BILLING_TIMEOUT_MS = 10_000;
+const BILLING_TIMEOUT_MS = 10_000;
 
 export function getCachedEntitlement({ tables }: Journal): Entitlement {
   return tables.entitlement.getRow(ONLY_ROW) ?? NO_ENTITLEMENT;

@@ -6,7 +6,8 @@ import { refreshEntitlement } from './billing.actions';
 import { scheduleReminders } from './reminder.actions';
 import { commitChange, createInitialState, getJournal, refreshClock } from './session';
 import type { Session } from './session';
-import { showPermissionDialog, startSync } from './sync.actions';
+import { startSync } from './sync.actions';
+import { showPermissionDialog } from './healthAccess.actions';
 import { showError } from './toasts';
 
 export function handleLaunch(session: Session): void {

@@ -36,38 +36,6 @@ export async function readAllHistory(session: Session): Promise<void> {
   await startSync(session, 'full');
 }
 
-async function requestHealthAccess(session: Session): Promise<void> {
-  await showPermissionDialog(session);
-  await startSync(session, 'refresh');
-}
-
-export async function showPermissionDialog({ services }: Session): Promise<void> {
-  const { storeName } = HEALTH_WORDING[services.health.storeKind];
-  await services.health
-    .requestAccess()
-    .catch(() => showError(`Couldn’t reach ${storeName}`, 'You can try again from Settings.'));
-}
-
-/** Asks for access if the user has never been asked, and otherwise opens the system's settings. */
-export async function solveAccessProblem(session: Session): Promise<void> {
-  if (session.store.getState().accessStatus === 'notRequested') return requestHealthAccess(session);
-  return openAccessSettings(session);
-}
-
-export async function openAccessSettings({ services: { health } }: Session): Promise<void> {
-  const { settingsPath } = HEALTH_WORDING[health.storeKind];
-  await health
-    .openAccessSettings()
-    .catch(() => showError('Couldn’t open Settings', `Go to ${settingsPath}.`));
-}
-
-export async function openHealthApp({ services: { health } }: Session): Promise<void> {
-  const { storeName } = HEALTH_WORDING[health.storeKind];
-  await health
-    .openHealthApp()
-    .catch(() => showError(`Couldn’t open ${storeName}`, 'You can open it from your home screen.'));
-}
-
 async function storeResults(session: Session): Promise<void> {
   const { view } = session.store.getState();
   if (storeLatestReading(view)) refreshView(session);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../AppText';
 import { useControls, type DateTimePickerProps } from '../controls';
-import { FieldError } from './TextField';
+import { FieldError } from './FieldError';
 
 /** The earliest date that a picker offers. */
 export const MINIMUM_PICKER_DATE = '2000-01-01';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { usePlayHaptic } from '@/stores/SessionContext';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
-import type { SelectProps } from './ChoiceChip';
+import type { SelectProps } from './selectProps';
 
 export function SegmentedControl<Value extends string>(props: SelectProps<Value>): ReactElement {
   const playHaptic = usePlayHaptic();

@@ -6,6 +6,7 @@ import { withUniwind } from 'uniwind';
 import { countCharacters } from '@/domain/notes';
 import { AppText } from '../AppText';
 import { useColor } from '../useColor';
+import { FieldError } from './FieldError';
 
 const SheetTextInput = withUniwind(BottomSheetTextInput);
 
@@ -56,14 +57,5 @@ export function TextField(props: TextFieldProps): ReactElement {
       </View>
       <FieldError message={error} />
     </View>
-  );
-}
-
-export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
-  if (!message) return null;
-  return (
-    <AppText variant="detail" color="danger" role="alert" aria-live="polite" className="px-1">
-      {message}
-    </AppText>
   );
 }

@@ -7,9 +7,9 @@ import { deleteNote } from '@/stores/journal.actions';
 import { useSession } from '@/stores/SessionContext';
 import { AppText, Heading } from '../AppText';
 import { Badge } from '../Badge';
-import { IconButton } from '../Button';
+import { IconButton } from '../IconButton';
 import { Card } from '../Card';
-import { ConfirmDialog } from '../overlays/AppDialog';
+import { ConfirmDialog } from '../overlays/ConfirmDialog';
 
 interface NoteCardProps {
   title: string;

@@ -4,7 +4,6 @@ import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../Button';
 import { useOverlayRegistration } from './overlayStack';
 
 const FADE = { entering: FadeIn.duration(150), exiting: FadeOut.duration(120) };
@@ -64,26 +63,4 @@ export function AppDialog(props: AppDialogProps): ReactElement {
 
 export function DialogButtons({ children }: { children: ReactNode }): ReactElement {
   return <View className="gap-2">{children}</View>;
-}
-
-interface ConfirmDialogProps {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  onConfirm: () => void;
-  onCancel: () => void;
-}
-
-/** Asks before a destructive action. */
-export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
-  const { title, message, confirmLabel, cancelLabel = 'Cancel', onConfirm, onCancel } = props;
-  return (
-    <AppDialog title={title} message={message} onDismiss={onCancel}>
-      <DialogButtons>
-        <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
-        <Button variant="tertiary" label={cancelLabel} onPress={onCancel} />
-      </DialogButtons>
-    </AppDialog>
-  );
 }

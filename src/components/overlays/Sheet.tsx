@@ -7,9 +7,9 @@ import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Heading } from '../AppText';
-import { IconButton } from '../Button';
+import { IconButton } from '../IconButton';
 import { useColor } from '../useColor';
-import { ConfirmDialog } from './AppDialog';
+import { ConfirmDialog } from './ConfirmDialog';
 import { useOverlayRegistration } from './overlayStack';
 import { useBackButton } from './useBackButton';
 

@@ -6,7 +6,7 @@ import { MIN_NIGHT_MIN } from './sources';
 import type { BuiltNight } from './types';
 import { WINDOW_END_HOUR } from './window';
 
-export const MANUAL_SOURCE_NAME = 'Added by you';
+const MANUAL_SOURCE_NAME = 'Added by you';
 
 /** After an evening bedtime, a getting-up time from this hour on is on the same evening. */
 const SAME_EVENING_HOUR = 16;

@@ -1,7 +1,7 @@
 import { getOverlapMs, type Interval } from '../intervals';
 import { DAY_MS, fromDayNumber, HOUR_MS, MINUTE_MS, type DateKey } from '../time';
 
-export const WINDOW_START_HOUR = 18;
+const WINDOW_START_HOUR = 18;
 export const WINDOW_END_HOUR = 14;
 
 /** The 18:00-14:00 local window of one night. */

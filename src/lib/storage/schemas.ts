@@ -37,7 +37,7 @@ export const formsNight = z.refine<ManualNight>(
   },
 );
 
-export const metricsSchema = z.object({
+const metricsSchema = z.object({
   totalSleepMin: z.number().positive().nullable(),
   timeInBedMin: z.number().positive(),
   deepMin: minutes.nullable(),

@@ -11,7 +11,7 @@ import type { DateKey } from '@/domain/time';
 import { useDates } from '@/stores/queries';
 import { useLocale } from '@/stores/SessionContext';
 import { TagPicker } from './components/TagPicker';
-import { useNoteForm } from './useNoteForm';
+import { useNoteForm } from './hooks/useNoteForm';
 
 interface TagSheetProps {
   nightId: DateKey;

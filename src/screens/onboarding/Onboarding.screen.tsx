@@ -10,7 +10,7 @@ import { RestoreDialog } from '@/screens/restore/Restore.dialog';
 import { finishOnboarding } from '@/stores/app.actions';
 import { useHealthWording } from '@/stores/healthWording';
 import { useSession } from '@/stores/SessionContext';
-import { openHealthApp } from '@/stores/sync.actions';
+import { openHealthApp } from '@/stores/healthAccess.actions';
 import { useRestore } from '@/stores/useRestore';
 import { OnboardingPage } from './components/OnboardingPage';
 import { createPages, SLEEP_FOCUS_PAGE_INDEX } from './pages';

@@ -22,7 +22,7 @@ import { useReportDetail } from '@/stores/queries';
 import { useLocale } from '@/stores/SessionContext';
 import { ReportMetrics } from './components/ReportMetrics';
 import { TagSection } from './components/TagSection';
-import { describeReport } from './reportNames';
+import { describeReport } from './describeReport';
 
 export function ReportScreen({ route }: RootScreenProps<'Report'>): ReactElement {
   const { period } = route.params;

@@ -13,14 +13,14 @@ import { ListRow, ListSection } from '@/components/List';
 import { Screen } from '@/layouts/Screen.layout';
 import { describeAccessProblem, useHealthWording } from '@/stores/healthWording';
 import { useSession } from '@/stores/SessionContext';
+import { readAllHistory } from '@/stores/sync.actions';
 import {
   openAccessSettings,
   openHealthApp,
-  readAllHistory,
   solveAccessProblem,
-} from '@/stores/sync.actions';
+} from '@/stores/healthAccess.actions';
 import { useAccessState } from '@/stores/useAccessState';
-import { useAccessSummary } from './useAccessSummary';
+import { useAccessSummary } from './hooks/useAccessSummary';
 
 export function HealthAccessScreen(): ReactElement {
   const session = useSession();

@@ -19,7 +19,7 @@ import { useTags } from '@/stores/queries';
 import { useAppState, useSession } from '@/stores/SessionContext';
 import { usePurchaseRestore } from '@/stores/usePurchaseRestore';
 import { DataSection } from './components/DataSection';
-import { useAccessSummary } from './useAccessSummary';
+import { useAccessSummary } from './hooks/useAccessSummary';
 
 const THEME_OPTIONS = (['system', 'light', 'dark'] as const).map((value) => ({
   value,

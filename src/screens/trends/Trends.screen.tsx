@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { Card } from '@/components/Card';
-import { ChipSelect } from '@/components/forms/ChoiceChip';
+import { ChipSelect } from '@/components/forms/ChipSelect';
 import { SegmentedControl } from '@/components/forms/SegmentedControl';
 import { HistoryButton } from '@/components/HistoryButton';
 import { PeriodPager } from '@/components/PeriodPager';

@@ -4,7 +4,7 @@ import type { Clock } from '@/lib/device/types';
 import type { HealthAccessStatus, HealthResult, HealthSource } from '@/lib/health/types';
 import type { Journal } from '../journal/journal';
 
-export const READ_TIMEOUT_MS = 20_000;
+const READ_TIMEOUT_MS = 20_000;
 
 export interface SyncContext {
   journal: Journal;

@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { Toggle } from '@/components/forms/Toggle';
 import { ListRow, ListSection } from '@/components/List';
-import { ConfirmDialog } from '@/components/overlays/AppDialog';
+import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import type { Night } from '@/domain/nights/types';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { ManualNightSheet } from '@/screens/manual-night/ManualNight.sheet';

@@ -9,7 +9,7 @@ import { formatPeriod, type CalendarPeriod } from '@/domain/periods';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { useReport } from '@/stores/queries';
 import { useLocale } from '@/stores/SessionContext';
-import { describeReport } from '../reportNames';
+import { describeReport } from '../describeReport';
 
 export const ReportRow = memo(function ReportRow(period: CalendarPeriod): ReactElement {
   const locale = useLocale();

@@ -12,7 +12,8 @@ import {
 } from '@/stores/healthWording';
 import { dismissDataLoss } from '@/stores/session';
 import { useSession } from '@/stores/SessionContext';
-import { readAllHistory, solveAccessProblem } from '@/stores/sync.actions';
+import { readAllHistory } from '@/stores/sync.actions';
+import { solveAccessProblem } from '@/stores/healthAccess.actions';
 
 const DATA_LOSS_MESSAGES: Record<DataLossKind, string> = {
   nights: 'A saved night is damaged.',

@@ -13,7 +13,8 @@ import {
   type AccessProblem,
 } from '@/stores/healthWording';
 import { useAppState, useSession } from '@/stores/SessionContext';
-import { solveAccessProblem, startSync } from '@/stores/sync.actions';
+import { startSync } from '@/stores/sync.actions';
+import { solveAccessProblem } from '@/stores/healthAccess.actions';
 
 interface NoNightProps {
   /** Null when access is granted, or when a banner already explains it. */

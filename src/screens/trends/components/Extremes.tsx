@@ -2,7 +2,7 @@ import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
-import { Tile, TileGrid } from '@/components/Card';
+import { Tile, TileGrid } from '@/components/Tile';
 import { Figure } from '@/components/Figure';
 import { formatFullDate, formatShortDate, isSameYear } from '@/domain/calendar';
 import { formatMetric, METRICS, type MetricUnit } from '@/domain/metrics';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { TrendChart } from '@/components/charts/TrendChart';
 import { EmptyState } from '@/components/EmptyState';
-import { TONE_COLORS } from '@/components/MetricTable';
+import { TONE_COLORS } from '@/components/toneColors';
 import { formatCount } from '@/domain/format';
 import { formatChange, formatMetric, getChangeTone, METRICS } from '@/domain/metrics';
 import { describeComparisonPeriod } from '@/domain/periods';

@@ -2,7 +2,7 @@ import { formatCount } from '@/domain/format';
 import type { PeriodKind } from '@/domain/periods';
 import type { Report } from '@/domain/reports/report';
 
-export const REPORT_NAMES: Record<PeriodKind, string> = {
+const REPORT_NAMES: Record<PeriodKind, string> = {
   week: 'Weekly',
   month: 'Monthly',
   quarter: 'Quarterly',

@@ -1,0 +1,26 @@
+import { cn } from 'heroui-native/utils';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface IconButtonProps {
+  icon: LucideIcon;
+  accessibilityLabel: string;
+  onPress: () => void;
+  isFilled?: boolean;
+  isDisabled?: boolean;
+}
+
+export function IconButton({ icon, isFilled, ...props }: IconButtonProps): ReactElement {
+  const className = cn(
+    'size-11 items-center justify-center rounded-full',
+    isFilled && 'bg-default',
+    props.isDisabled && 'opacity-30',
+  );
+  return (
+    <Touchable className={className} {...props}>
+      <Icon icon={icon} color={isFilled ? 'foreground' : 'muted'} />
+    </Touchable>
+  );
+}

@@ -110,11 +110,13 @@ test("the panel loads a samples file, and Today shows the file's last night", as
     deviceType: 'watch',
   };
   await page.setViewportSize({ width: 1100, height: 900 });
-  await openApp(page, { scenario: 'none' });
+  await openApp(page, { scenario: 'none', start: 'onboarding' });
   await pickFile(
     page,
     'Load a samples file…',
     JSON.stringify({ timeZone: 'Europe/Berlin', sleepSamples: [sample] }),
   );
+  await page.getByText('Loaded 1 sleep sample').waitFor();
+  await completeOnboarding(page);
   await expect(findControl(page, /^Duration, 7h 30m/)).toBeVisible();
 });

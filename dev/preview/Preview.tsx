@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { App } from '@/App';
+import { formatCount } from '@/domain/format';
 import type { FakeServices } from '../createFakeServices';
 import { parseSamplesFile, type SamplesFile } from '../replay/samplesFile';
 import { browserControls, pullToRefresh } from './browserControls';
@@ -24,10 +25,15 @@ export function Preview(): ReactElement {
     void installApp(readOptions(), null).then(setServices);
   }, []);
 
+  function relaunchApp(): void {
+    setLaunchCount((count) => count + 1);
+  }
+
   async function reinstallApp(file: SamplesFile | null): Promise<void> {
     setServices(null);
-    setMessage(file ? `Loaded ${file.sleepSamples.length} sleep samples.` : '');
     setServices(await installApp(readOptions(), file));
+    relaunchApp();
+    setMessage(file ? `Loaded ${formatCount(file.sleepSamples.length, 'sleep sample')}.` : '');
   }
 
   function changeOption(name: OptionName, value: string): void {
@@ -52,7 +58,7 @@ export function Preview(): ReactElement {
   const actions = {
     'Pull to refresh': pullToRefresh,
     'Return to foreground': returnToForeground,
-    Relaunch: () => setLaunchCount(launchCount + 1),
+    Relaunch: relaunchApp,
     'Load a samples file…': loadSamplesFile,
   };
   return (
@@ -91,7 +97,7 @@ const styles = StyleSheet.create({
     width: 390,
     height: '100%',
     maxHeight: 844,
-    borderRadius: 32,
+    borderRadius: 16,
     overflow: 'hidden',
     backgroundColor: '#18181b',
   },

@@ -3,7 +3,7 @@ import { formatFullDate, formatMonthDay, isSameYear } from '@/domain/calendar';
 import { formatClockTime } from '@/domain/format';
 import type { MetricField } from '@/domain/metrics';
 import type { Tag } from '@/domain/notes';
-import type { CalendarPeriod, Period, PeriodKind } from '@/domain/periods';
+import type { CalendarPeriod, PeriodKind } from '@/domain/periods';
 import type { Report } from '@/domain/reports/report';
 import { getMinuteOfDay, type DateKey, type DateRange } from '@/domain/time';
 import { getDateAt, type JournalView } from '@/services/journal/view';
@@ -14,7 +14,6 @@ import * as reportService from '@/services/report.service';
 import { getLastSyncTime } from '@/services/sync/sync.service';
 import { listTags } from '@/services/tag.service';
 import { getTodayOverview, type TodayOverview } from '@/services/today.service';
-import { getTrend, type TrendOverview } from '@/services/trend.service';
 import { useAppState, useSession } from './SessionContext';
 
 // Each hook runs its query again when the journal, the date or the locale changes.
@@ -76,11 +75,6 @@ export function useDefaultTrendField(): MetricField {
     const watchNights = journal.nights.listCountedNightsBefore(tonightId, 'totalSleepMin', 1);
     return watchNights.length > 0 ? 'totalSleepMin' : 'timeInBedMin';
   }, [view]);
-}
-
-export function useTrend(field: MetricField, period: Period): TrendOverview {
-  const view = useView();
-  return useMemo(() => getTrend(view, field, period), [view, field, period]);
 }
 
 export function useReportPeriods(kinds: readonly PeriodKind[], limit: number): CalendarPeriod[] {

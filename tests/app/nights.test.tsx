@@ -69,6 +69,16 @@ describe('Trends', () => {
     app.expectText('30m more than in February');
   });
 
+  test('shows a custom range of several years', async () => {
+    await app.launchApp(
+      app.createOnboarded([...createWatchSleep('2025-01-05'), ...app.createNights(3)]),
+    );
+    await app.openTab('Trends');
+    await app.press('Custom', 'radio');
+    await app.pickValue('From', '2020-01-01');
+    app.expectText('Median of 4 nights');
+  });
+
   test('says why no night has a metric', async () => {
     await app.launchApp(app.createOnboarded(app.createNights(3)));
     await app.openTab('Trends');

@@ -6,7 +6,7 @@ import { fillGapsWithAwake, filterAsleep, getStageMinutes } from './segments';
 import type { Recording } from './sources';
 import type { BuiltNight, NightSummary, Segment } from './types';
 
-const MIN_AWAKENING_MS = 2 * MINUTE_MS;
+export const MIN_AWAKENING_MS = 2 * MINUTE_MS;
 
 export function measureWatchNight(
   id: DateKey,

@@ -3,14 +3,16 @@ import { Card } from '@/components/Card';
 import { ChipSelect } from '@/components/forms/ChipSelect';
 import { SegmentedControl } from '@/components/forms/SegmentedControl';
 import { HistoryButton } from '@/components/HistoryButton';
+import { LoadingState } from '@/components/LoadingState';
 import { PeriodPager } from '@/components/PeriodPager';
 import { capitalize } from '@/domain/format';
 import { METRIC_FIELDS, METRICS, type MetricField } from '@/domain/metrics';
 import { getPeriod, PERIOD_KINDS, type CustomPeriod, type Period } from '@/domain/periods';
 import { getEarlierDate, shiftDate, type DateKey } from '@/domain/time';
 import { Screen } from '@/layouts/Screen.layout';
-import { useDates, useDefaultTrendField, useTrend } from '@/stores/queries';
+import { useDates, useDefaultTrendField } from '@/stores/queries';
 import { useLocale } from '@/stores/SessionContext';
+import { useTrend } from '@/stores/useTrend';
 import { CustomRangeFields } from './components/CustomRangeFields';
 import { Extremes } from './components/Extremes';
 import { TrendBody } from './components/TrendBody';
@@ -72,9 +74,9 @@ export function TrendsScreen(): ReactElement {
         ) : (
           <PeriodPager period={period} onChange={({ start }) => setPagedDate(start)} />
         )}
-        <TrendBody trend={trend} />
+        {trend ? <TrendBody trend={trend} /> : <LoadingState message="Loading nights…" />}
       </Card>
-      {trend.highest !== trend.lowest && <Extremes trend={trend} />}
+      {trend && trend.highest !== trend.lowest && <Extremes trend={trend} />}
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { useWidth } from '@/components/charts/useWidth';
 import { formatNightTimes } from '@/domain/calendar';
 import { formatDuration } from '@/domain/format';
 import { getBounds } from '@/domain/intervals';
+import { MIN_AWAKENING_MS } from '@/domain/nights/measureNight';
 import { getStageMinutes } from '@/domain/nights/segments';
 import type { Night, Segment } from '@/domain/nights/types';
 import type { HeartSample } from '@/domain/samples';
@@ -56,7 +57,9 @@ export function TimelineCard({ night, segments, heartSamples }: TimelineCardProp
   const stageTotals = lanes.map(
     (stage) => `${STAGES[stage].label} ${formatDuration(getStageMinutes(segments, stage))}`,
   );
-  const limitation = describeLimitation(night, heartSamples);
+  const footnote = [describeLimitation(night, heartSamples), explainBriefWaking(segments)]
+    .filter(Boolean)
+    .join(' ');
 
   return (
     <Card>
@@ -134,9 +137,9 @@ export function TimelineCard({ night, segments, heartSamples }: TimelineCardProp
           <BottomAxis labels={getHourLabels(bounds, night, locale)} />
         </View>
       </View>
-      {limitation && (
+      {footnote !== '' && (
         <AppText variant="caption" color="muted">
-          {limitation}
+          {footnote}
         </AppText>
       )}
     </Card>
@@ -147,6 +150,14 @@ function describeHeartRange(samples: readonly HeartSample[]): string {
   if (samples.length === 0) return '';
   const bpms = samples.map(({ bpm }) => Math.round(bpm));
   return `. Heart rate from ${Math.min(...bpms)} to ${Math.max(...bpms)} bpm`;
+}
+
+/** Explains why the timeline can show more awake marks than the night has awakenings. */
+function explainBriefWaking(segments: readonly Segment[]): string | null {
+  const hasBriefWaking = segments
+    .slice(1, -1)
+    .some(({ stage, start, end }) => stage === 'awake' && end - start < MIN_AWAKENING_MS);
+  return hasBriefWaking ? 'Waking for under 2 minutes isn’t counted as an awakening.' : null;
 }
 
 function describeLimitation(night: Night, heartSamples: readonly HeartSample[]): string | null {

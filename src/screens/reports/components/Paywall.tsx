@@ -2,15 +2,15 @@ import Check from 'lucide-react-native/icons/check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText, Heading } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
+import { LoadingState } from '@/components/LoadingState';
 import { SkyCard } from '@/components/sky/SkyCard';
 import { PLAIN_SKY } from '@/components/sky/skyPalette';
-import { useColor } from '@/components/useColor';
 import { Screen } from '@/layouts/Screen.layout';
 import { usePurchaseRestore } from '@/stores/usePurchaseRestore';
 import { useProducts } from '../hooks/useProducts';
@@ -57,15 +57,11 @@ export function Paywall(): ReactElement {
 
 function Offer(): ReactElement {
   const { result, reloadProducts } = useProducts();
-  const spinnerColor = useColor('muted');
 
   if (result === null) {
     return (
-      <Card className="items-center gap-3 py-16">
-        <ActivityIndicator aria-hidden color={spinnerColor} />
-        <AppText variant="detail" color="muted">
-          Loading prices…
-        </AppText>
+      <Card>
+        <LoadingState message="Loading prices…" />
       </Card>
     );
   }

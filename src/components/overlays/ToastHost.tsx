@@ -9,6 +9,9 @@ import type { ToastKind } from '@/stores/toasts';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
+/** Clears the tab bar and a sheet's save button. */
+const BOTTOM_OFFSET = 76;
+
 const ICONS = {
   success: { icon: CircleCheck, color: 'success' },
   info: { icon: Info, color: 'accent' },
@@ -46,5 +49,11 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 12} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
+    />
+  );
 }

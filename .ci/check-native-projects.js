@@ -86,6 +86,9 @@ async function checkIosProject(appDirectory) {
 
   const appDelegate = fs.readFileSync(path.join(appDirectory, 'AppDelegate.swift'), 'utf8');
   assert.match(appDelegate, /"mmkv".*isExcludedFromBackup = true.*startReactNative/s);
+
+  const xcodeProject = fs.readFileSync(`${appDirectory}.xcodeproj/project.pbxproj`, 'utf8');
+  assert.match(xcodeProject, /SOURCEMAP_FILE = "\$\(DERIVED_FILE_DIR\)/);
 }
 
 async function checkNativeProjects() {

@@ -75,6 +75,15 @@ describe('Tag Sheet', () => {
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Draft');
   });
 
+  test('discards a draft once that is confirmed', async () => {
+    await openNoteSheet();
+    await app.typeText('Note', 'Draft');
+    await app.press('Close');
+    await app.press('Discard');
+    app.expectText('Add note');
+    app.expectNoText('Last night’s note');
+  });
+
   test('keeps the draft when the disk is full', async () => {
     const { storage } = await openNoteSheet();
     storage.writeLimit = storage.writeCount;

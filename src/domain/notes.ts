@@ -52,6 +52,12 @@ export function getLabelKey(label: string): string {
   return folded.replace(/\uFE0E|\uFE0F/g, '').normalize('NFKC');
 }
 
+/** Returns the first `maxCount` labels of `tags`, then an item such as "3 more" for the rest. */
+export function listTagLabels(tags: readonly Tag[], maxCount: number): string[] {
+  const labels = tags.slice(0, maxCount).map(({ label }) => label);
+  return tags.length > maxCount ? [...labels, `${tags.length - maxCount} more`] : labels;
+}
+
 export function findTagByLabel(tags: readonly Tag[], label: string): Tag | undefined {
   const key = getLabelKey(label);
   return tags.find((tag) => getLabelKey(tag.label) === key);

@@ -41,7 +41,7 @@ describe('Today', () => {
   test("keeps last night's note in view until that night arrives", () => {
     const phone = new TestPhone();
     phone.saveNote(TODAY, [], 'Late film');
-    expect(getTodayOverview(phone.view).waitingNote.text).toBe('Late film');
+    expect(getTodayOverview(phone.view).pendingNote.text).toBe('Late film');
   });
 
   test('reads as many bytes with 400 nights as with 60, apart from the index', async () => {

@@ -14,7 +14,7 @@ export interface TodayOverview {
   isLastNight: boolean;
   recentDays: CalendarDay[];
   /** Last night's note while that night is missing. */
-  waitingNote: NoteWithTags | undefined;
+  pendingNote: NoteWithTags | undefined;
   tonightNote: NoteWithTags | undefined;
 }
 
@@ -31,7 +31,7 @@ export function getTodayOverview(view: JournalView): TodayOverview {
       getRecentRange(lastNightId),
       ({ id }) => row?.recentScores[id] ?? null,
     ),
-    waitingNote: isLastNight ? undefined : getNote(journal, lastNightId),
+    pendingNote: isLastNight ? undefined : getNote(journal, lastNightId),
     tonightNote: getNote(journal, tonightId),
   };
 }

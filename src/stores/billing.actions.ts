@@ -2,8 +2,10 @@ import { attempt } from 'es-toolkit/util';
 import { isEntitlementActive, type Entitlement } from '@/domain/entitlement';
 import type { BillingResult, Product, ProductId } from '@/lib/billing/types';
 import { cacheEntitlement, callStore, queryStore } from '@/services/entitlement.service';
-import { getJournal, type Session } from './session';
+import { confirmSuccess, getJournal, type Session } from './session';
 import { showError, showToast } from './toasts';
+
+const UNLOCKED_MESSAGE = 'Reports unlocked';
 
 /** Asks the store for the entitlement. Without an answer, the cached one stays in force. */
 export async function refreshEntitlement(session: Session): Promise<void> {
@@ -23,14 +25,14 @@ export function loadProducts({ services }: Session): Promise<BillingResult<Produ
 export async function purchaseProduct(session: Session, productId: ProductId): Promise<void> {
   const result = await callStore(() => session.services.billing.purchaseProduct(productId));
   if (result.kind !== 'success') return showBillingProblem(result.kind, 'Purchase');
-  if (applyEntitlement(session, result.value)) confirmUnlock(session);
+  if (applyEntitlement(session, result.value)) confirmSuccess(session, UNLOCKED_MESSAGE);
   else showToast('info', 'Purchase pending', 'Reports unlock once the store confirms it.');
 }
 
 export async function restorePurchases(session: Session): Promise<void> {
   const result = await callStore(() => session.services.billing.restorePurchases());
   if (result.kind !== 'success') return showBillingProblem(result.kind, 'Restore');
-  if (applyEntitlement(session, result.value)) confirmUnlock(session);
+  if (applyEntitlement(session, result.value)) confirmSuccess(session, UNLOCKED_MESSAGE);
   else showToast('info', 'No purchases found', 'This store account has no active purchase.');
 }
 
@@ -42,11 +44,6 @@ function applyEntitlement(session: Session, entitlement: Entitlement): boolean {
   // A full disk must not undo a purchase. The next launch asks the store again.
   attempt(() => cacheEntitlement(getJournal(session), entitlement, now));
   return isPro;
-}
-
-function confirmUnlock({ services }: Session): void {
-  services.device.playHaptic('success');
-  showToast('success', 'Reports unlocked');
 }
 
 function showBillingProblem(

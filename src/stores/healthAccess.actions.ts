@@ -16,7 +16,7 @@ export async function showPermissionDialog({ services }: Session): Promise<void>
 }
 
 /** Asks for access if the user has never been asked, and otherwise opens the system's settings. */
-export async function solveAccessProblem(session: Session): Promise<void> {
+export async function resolveAccessProblem(session: Session): Promise<void> {
   if (session.store.getState().accessStatus === 'notRequested') return requestHealthAccess(session);
   return openAccessSettings(session);
 }

@@ -5,8 +5,14 @@ import type { DateKey } from '@/domain/time';
 import * as nightEditService from '@/services/nightEdit.service';
 import * as noteService from '@/services/note.service';
 import * as tagService from '@/services/tag.service';
-import { commitChange, getJournal, refreshView, showSaveError, type Session } from './session';
-import { showToast } from './toasts';
+import {
+  commitChange,
+  confirmSuccess,
+  getJournal,
+  refreshView,
+  showSaveError,
+  type Session,
+} from './session';
 
 // An action that returns a boolean returns false when the write failed and the user has been told.
 
@@ -90,9 +96,6 @@ function commitWithConfirmation(
   write: Parameters<typeof commitChange>[1],
 ): boolean {
   const isSaved = commitChange(session, write);
-  if (isSaved) {
-    session.services.device.playHaptic('success');
-    showToast('success', confirmation);
-  }
+  if (isSaved) confirmSuccess(session, confirmation);
   return isSaved;
 }

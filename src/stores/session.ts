@@ -9,7 +9,7 @@ import { getCachedEntitlement } from '@/services/entitlement.service';
 import { getSettings, openJournal, type Journal } from '@/services/journal/journal';
 import { createView, getCurrentMinuteOfDay, type JournalView } from '@/services/journal/view';
 import type { SyncMode } from '@/services/sync/sync.service';
-import { showError } from './toasts';
+import { showError, showToast } from './toasts';
 
 export interface AppState {
   view: JournalView;
@@ -23,7 +23,7 @@ export interface AppState {
   syncMode: SyncMode | null;
   /** The mode of a sync that was requested while another one ran. */
   queuedSyncMode: SyncMode | null;
-  /** The share of older history that has been read, or null when none is being read. */
+  /** The fraction of older history that has been read, or null when none is being read. */
   historyFraction: number | null;
   hasSyncFailed: boolean;
   dataLossKinds: DataLossKind[];
@@ -107,6 +107,11 @@ export function commitChange(
   } finally {
     refreshView(session);
   }
+}
+
+export function confirmSuccess({ services }: Session, message: string): void {
+  services.device.playHaptic('success');
+  showToast('success', message);
 }
 
 export function showSaveError(): void {

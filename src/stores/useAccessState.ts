@@ -1,5 +1,5 @@
-import { getLastSyncTime } from '@/services/sync/sync.service';
 import type { AccessProblem } from './healthWording';
+import { useLastSyncTime } from './queries';
 import { useAppState } from './SessionContext';
 
 export interface AccessState {
@@ -11,6 +11,6 @@ export interface AccessState {
 export function useAccessState(): AccessState {
   return {
     problem: useAppState(({ accessStatus }) => (accessStatus === 'granted' ? null : accessStatus)),
-    hasSyncedBefore: useAppState(({ view }) => getLastSyncTime(view.journal) !== null),
+    hasSyncedBefore: useLastSyncTime() !== null,
   };
 }

@@ -6,7 +6,7 @@ import { useSession } from './SessionContext';
 import { showError } from './toasts';
 
 export interface ExportControl {
-  /** The written share of the file in whole percent, or null when no export runs. */
+  /** The written fraction of the file in whole percent, or null when no export runs. */
   percent: number | null;
   startExport: () => Promise<void>;
 }

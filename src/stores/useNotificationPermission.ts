@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import type { NotificationPermission } from '@/lib/notifications/types';
 import { useSession } from './SessionContext';
+import { subscribeToForeground } from './subscribeToForeground';
 
 type PermissionState = [NotificationPermission | null, (value: NotificationPermission) => void];
 
@@ -15,10 +15,7 @@ export function useNotificationPermission(): PermissionState {
       notifications.getPermission().then(setPermission, () => setPermission(null));
     }
     readPermission();
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') readPermission();
-    });
-    return () => subscription.remove();
+    return subscribeToForeground(readPermission);
   }, [notifications]);
 
   return [permission, setPermission];

@@ -3,9 +3,8 @@ import type { Backup } from '@/services/transfer/backup';
 import { previewRestore, readBackup, restoreBackup } from '@/services/transfer/restore.service';
 import type { RestorePreview } from '@/services/transfer/restore.service';
 import { RestoreFileError } from '@/services/transfer/restoreProblem';
-import { getJournal, refreshView } from './session';
+import { confirmSuccess, getJournal, refreshView } from './session';
 import { useSession } from './SessionContext';
-import { showToast } from './toasts';
 
 const UNREADABLE_MESSAGE = 'This file couldn’t be opened. Save it to this phone, then try again.';
 const WRITE_FAILURE_MESSAGE =
@@ -42,7 +41,11 @@ export function useRestore(): RestoreControl {
     try {
       const file = await session.services.files.pickFile();
       if (!file) return;
-      const backup = await readBackup(file, (share) => showProgress('reading', share), signal);
+      const backup = await readBackup(
+        file,
+        (fraction) => showProgress('reading', fraction),
+        signal,
+      );
       const preview = await previewRestore(getJournal(session), backup);
       if (!signal.aborted) setStep({ kind: 'previewing', backup, preview });
     } catch (error) {
@@ -54,10 +57,11 @@ export function useRestore(): RestoreControl {
   async function confirmRestore(backup: Backup): Promise<void> {
     showProgress('writing', 0);
     try {
-      await restoreBackup(getJournal(session), backup, (share) => showProgress('writing', share));
+      await restoreBackup(getJournal(session), backup, (fraction) =>
+        showProgress('writing', fraction),
+      );
       setStep({ kind: 'idle' });
-      session.services.device.playHaptic('success');
-      showToast('success', 'Your journal is restored');
+      confirmSuccess(session, 'Your journal is restored');
     } catch {
       setStep({ kind: 'failed', message: WRITE_FAILURE_MESSAGE });
     } finally {

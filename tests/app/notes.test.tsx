@@ -61,6 +61,13 @@ describe('Tag Sheet', () => {
     app.expectText('Late espresso');
   });
 
+  test('plays a haptic for a selection and for a save', async () => {
+    const { device } = await openNoteSheet();
+    await app.press('Coffee', 'checkbox');
+    await app.press('Save');
+    expect(device.playedHaptics).toEqual(['selection', 'success']);
+  });
+
   test('closes on the back button when nothing was typed', async () => {
     await openNoteSheet();
     await app.pressBackButton();

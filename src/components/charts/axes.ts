@@ -83,7 +83,7 @@ export function getDateLabels(period: Period, locale: Locale): AxisLabel[] {
     case 'custom': {
       const format = (date: string): string =>
         dayCount > 366 ? formatDate(date, 'MMM yyyy') : formatMonthDay(date, locale);
-      const dayIndexes = [1 / 6, 1 / 2, 5 / 6].map((share) => Math.floor(dayCount * share));
+      const dayIndexes = [1 / 6, 1 / 2, 5 / 6].map((fraction) => Math.floor(dayCount * fraction));
       return [...new Set(dayIndexes)].map((dayIndex) => createLabel(dayIndex, format));
     }
   }

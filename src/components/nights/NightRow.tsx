@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { formatNightDates } from '@/domain/calendar';
+import { listTagLabels } from '@/domain/notes';
 import { useOpenNight } from '@/navigation/useOpenNight';
 import type { ScoredNight } from '@/services/night.service';
 import { useLocale } from '@/stores/SessionContext';
@@ -20,8 +21,7 @@ interface NightRowProps extends ScoredNight {
 export function NightRow({ night, score, tags, title, icon }: NightRowProps): ReactElement {
   const openNight = useOpenNight();
   const dates = formatNightDates(night.id, useLocale());
-  const labels = tags.slice(0, MAX_LISTED_TAGS).map(({ label }) => label);
-  if (tags.length > MAX_LISTED_TAGS) labels.push(`${tags.length - MAX_LISTED_TAGS} more`);
+  const labels = listTagLabels(tags, MAX_LISTED_TAGS);
   const description = [
     title && dates,
     formatNightDuration(night),

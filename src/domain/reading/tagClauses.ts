@@ -2,15 +2,14 @@ import { compareDuration, compareMetric, type Comparison, type History } from '.
 import { describeEffect, describeNightCounts, type TagFinding } from '../findings';
 import { formatList } from '../format';
 import { getDirectionWord, METRICS, type MetricField } from '../metrics';
-import type { Tag } from '../notes';
+import { listTagLabels, type Tag } from '../notes';
 import { describeChange, describeValue, type PhraseContext } from './phrases';
 
 const MAX_NAMED_TAGS = 5;
 
 /** Names the night's `tags` and states `finding`, which belongs to one of them. */
 export function describeTags(tags: readonly Tag[], finding: TagFinding | undefined): string {
-  const labels = tags.slice(0, MAX_NAMED_TAGS).map(({ label }) => label);
-  if (tags.length > MAX_NAMED_TAGS) labels.push(`${tags.length - MAX_NAMED_TAGS} more`);
+  const labels = listTagLabels(tags, MAX_NAMED_TAGS);
   const opening = `you tagged this night ${formatList(labels)}`;
   if (!finding) return opening;
 

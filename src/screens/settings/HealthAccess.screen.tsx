@@ -17,7 +17,7 @@ import { readAllHistory } from '@/stores/sync.actions';
 import {
   openAccessSettings,
   openHealthApp,
-  solveAccessProblem,
+  resolveAccessProblem,
 } from '@/stores/healthAccess.actions';
 import { useAccessState } from '@/stores/useAccessState';
 import { useAccessSummary } from './hooks/useAccessSummary';
@@ -47,7 +47,7 @@ export function HealthAccessScreen(): ReactElement {
             `Sleep Journal reads sleep and heart rate, and never writes to ${wording.storeName}.`}
         </AppText>
         {access?.actionLabel && (
-          <Button label={access.actionLabel} onPress={() => solveAccessProblem(session)} />
+          <Button label={access.actionLabel} onPress={() => resolveAccessProblem(session)} />
         )}
       </Card>
       {isReadingHistory && <HistoryProgress />}

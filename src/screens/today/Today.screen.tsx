@@ -29,7 +29,7 @@ export function TodayScreen(): ReactElement {
   const session = useSession();
   const { RefreshControl } = useControls();
   const { today, lastNightId, tonightId } = useDates();
-  const { latest, isLastNight, recentDays, waitingNote, tonightNote } = useTodayOverview();
+  const { latest, isLastNight, recentDays, pendingNote, tonightNote } = useTodayOverview();
   const { problem, hasSyncedBefore } = useAccessState();
   const dataLossKinds = useAppState((state) => state.dataLossKinds);
   const isReadingHistory = useIsReadingHistory();
@@ -38,7 +38,7 @@ export function TodayScreen(): ReactElement {
   const [manualNightId, setManualNightId] = useState<DateKey | null>(null);
 
   const lastNight = isLastNight ? latest : undefined;
-  const lastNightNote = lastNight?.note ?? waitingNote;
+  const lastNightNote = lastNight?.note ?? pendingNote;
   // A user who never granted access and adds nights by hand is not reminded of it every day.
   const hasAccessBanner = problem !== null && hasSyncedBefore && latest !== undefined;
 

@@ -15,7 +15,7 @@ const OVERLAP_DAY_COUNT = 2;
 /** `refresh` covers at least the last 28 nights, and `full` reads all history again. */
 export type SyncMode = 'incremental' | 'refresh' | 'full';
 
-/** Runs once the recent nights are stored, and after each chunk, with the share of history read. */
+/** Runs once the recent nights are stored, and after each chunk, with the fraction of history read. */
 export type OnSyncProgress = (historyFraction: number) => void;
 
 /** Reads the health store into the journal. The caller runs one sync at a time. */

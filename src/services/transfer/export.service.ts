@@ -16,7 +16,7 @@ const ENTRY_BATCH_SIZE = 200;
 const REPORT_BATCH_SIZE = 4;
 const TABLE_COUNT = 8;
 
-/** Receives the finished share of a long task, in 0..1. */
+/** Receives the finished fraction of a long task, in 0..1. */
 export type OnProgress = (fraction: number) => void;
 
 /** Writes the journal to a new file, in place of earlier ones. A failure leaves no file. */

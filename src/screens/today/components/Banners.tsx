@@ -13,7 +13,7 @@ import {
 import { dismissDataLoss } from '@/stores/session';
 import { useSession } from '@/stores/SessionContext';
 import { readAllHistory } from '@/stores/sync.actions';
-import { solveAccessProblem } from '@/stores/healthAccess.actions';
+import { resolveAccessProblem } from '@/stores/healthAccess.actions';
 
 const DATA_LOSS_MESSAGES: Record<DataLossKind, string> = {
   nights: 'A saved night is damaged.',
@@ -34,7 +34,7 @@ export function AccessBanner({ problem }: { problem: AccessProblem }): ReactElem
         <Button
           variant="tertiary"
           label={actionLabel}
-          onPress={() => solveAccessProblem(session)}
+          onPress={() => resolveAccessProblem(session)}
         />
       )}
     </Banner>

@@ -14,7 +14,7 @@ import {
 } from '@/stores/healthWording';
 import { useAppState, useSession } from '@/stores/SessionContext';
 import { startSync } from '@/stores/sync.actions';
-import { solveAccessProblem } from '@/stores/healthAccess.actions';
+import { resolveAccessProblem } from '@/stores/healthAccess.actions';
 
 interface NoNightProps {
   /** Null when access is granted, or when a banner already explains it. */
@@ -55,7 +55,7 @@ export function NoNight({ accessProblem, onAddNight }: NoNightProps): ReactEleme
       {!isReading && (
         <View className="gap-4">
           {access?.actionLabel && (
-            <Button label={access.actionLabel} onPress={() => solveAccessProblem(session)} />
+            <Button label={access.actionLabel} onPress={() => resolveAccessProblem(session)} />
           )}
           {hasSyncFailed && (
             <Button label="Try again" onPress={() => startSync(session, 'refresh')} />

@@ -31,7 +31,7 @@ const ROOT_IMPORT_BANS = [
 function banAdapters(moduleNames) {
   return {
     regex: `/(${moduleNames.join('|')})(\\.(ios|android))?$`,
-    message: 'Only index.tsx imports a real adapter. Use the injected Services.',
+    message: 'Only index.tsx imports a real adapter. Use the injected Adapters.',
   };
 }
 
@@ -39,7 +39,8 @@ const ADAPTER_BAN = banAdapters([...REAL_ADAPTERS, 'systemClock']);
 const LOWER_LAYER_VALUE_BAN = {
   regex: '^(@/|(\\.\\./)+)(services|lib)(/|$)',
   allowTypeImports: true,
-  message: 'UI code imports only types from services and lib. Use a store.',
+  allowImportNamePattern: '^(get|list|find|suggest)[A-Z]',
+  message: 'UI code imports only types and queries from services and lib. Write through an action.',
 };
 const IMPURE_LIBRARY_BAN = {
   regex: `^(?!\\.|@/|(${PURE_LIBRARIES.join('|')})(/|$))`,
@@ -72,6 +73,11 @@ const LAYER_ZONES = [
     target: ['src/components', 'src/layouts'],
     from: 'src/screens',
     message: 'Shared UI may not import a screen.',
+  },
+  {
+    target: 'src/components',
+    from: ['src/layouts', 'src/navigation'],
+    message: 'A component takes navigation as a callback prop.',
   },
   {
     target: ['src', 'index.tsx'],

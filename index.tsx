@@ -2,23 +2,25 @@ import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 import { App } from '@/App';
-import type { Controls } from '@/components/controls';
-import { NativeDateTimePicker } from '@/components/forms/NativeDateTimePicker';
+import type { Controls } from '@/components/ui/controls';
+import { NativeDateTimePicker } from '@/components/ui/forms/NativeDateTimePicker';
 import { unavailableBilling } from '@/lib/billing/unavailableBilling';
 import { expoDevice } from '@/lib/device/expoDevice';
 import { systemClock } from '@/lib/device/systemClock';
 import { expoFileAccess } from '@/lib/files/expoFileAccess';
 import { createHealthSource } from '@/lib/health/createHealthSource';
+import { consoleLogger } from '@/lib/logger/consoleLogger';
 import { createExpoNotifications } from '@/lib/notifications/expoNotifications';
-import type { Services } from '@/lib/services';
+import type { Adapters } from '@/lib/adapters';
 import { mmkvStorage } from '@/lib/storage/mmkvStorage';
 
-const services: Services = {
+const adapters: Adapters = {
   billing: unavailableBilling,
   clock: systemClock,
   device: expoDevice,
   files: expoFileAccess,
   health: createHealthSource(),
+  logger: consoleLogger,
   notifications: createExpoNotifications(),
   storage: mmkvStorage,
 };
@@ -26,7 +28,7 @@ const services: Services = {
 const controls: Controls = { DateTimePicker: NativeDateTimePicker, RefreshControl };
 
 function Root(): ReactElement {
-  return <App services={services} controls={controls} />;
+  return <App adapters={adapters} controls={controls} />;
 }
 
 registerRootComponent(Root);

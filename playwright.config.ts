@@ -1,7 +1,7 @@
 import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 
-const PORT = 8099;
+const PORT = Number(process.env.PREVIEW_PORT ?? 8099);
 /** The benchmark times a production bundle. The tests need React's development warnings. */
 const IS_BENCHMARK = process.argv.includes('--project=benchmark');
 
@@ -33,6 +33,8 @@ export default defineConfig({
       : `npm run dev -- --port ${PORT}`,
     timeout: 600_000,
     port: PORT,
+    // A preview that already runs on a chosen port saves the bundling.
+    reuseExistingServer: process.env.PREVIEW_PORT !== undefined,
     // With CI set, Metro watches no files, so a saved screenshot triggers no refresh.
     env: { CI: '1', BROWSER: 'none', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   },

@@ -1,4 +1,5 @@
 import type { ExportFile, FileAccess, PickedFile } from '@/lib/files/types';
+import { StorageWriteError } from '@/lib/storage/StorageWriteError';
 
 /** Keeps export files in memory. */
 export class FakeFileAccess implements FileAccess {
@@ -16,7 +17,7 @@ export class FakeFileAccess implements FileAccess {
     this.exportFiles.set(fileName, pieces);
     return {
       appendText: (text) => {
-        if (this.isDiskFull) throw new Error(`No space left to write ${fileName}`);
+        if (this.isDiskFull) throw new StorageWriteError(`No space left to write ${fileName}`);
         pieces.push(text);
       },
       close: () => {},

@@ -1,6 +1,7 @@
 import sortedIndexBy from 'es-toolkit/compat/sortedIndexBy';
 import { delay } from 'es-toolkit/promise';
-import type { HeartSample, SleepSample } from '@/domain/samples';
+import type { SleepSample } from '@/domain/samples';
+import type { HeartSample } from '@/domain/nights/heart';
 import { DAY_MS } from '@/domain/time';
 import type {
   HealthAccessStatus,
@@ -16,7 +17,7 @@ export interface HealthData {
 
 /** Serves fixed samples. The public fields select denial, delay and failure. */
 export class FakeHealthSource implements HealthSource {
-  storeKind: HealthStoreKind = 'healthKit';
+  healthStoreKind: HealthStoreKind = 'healthKit';
   accessStatus: HealthAccessStatus = 'notRequested';
   /** The status after the permission dialog. */
   requestOutcome: HealthAccessStatus = 'granted';

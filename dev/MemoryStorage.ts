@@ -1,31 +1,22 @@
-import type { KeyValueStore, StorageBackend } from '@/lib/storage/types';
+import { StorageWriteError } from '@/lib/storage/StorageWriteError';
+import type { StorageFile, StorageBackend } from '@/lib/storage/types';
 
 /** Holds serialised strings in memory, with MMKV's behaviour and with injectable write failures. */
 export class MemoryStorage implements StorageBackend {
-  /** The current values of each store. */
-  readonly stores = new Map<string, Map<string, string>>();
-  /** Cleared values, which MMKV leaves readable in a store's file until the file is deleted. */
+  /** The current values of each file. */
+  readonly files = new Map<string, Map<string, string>>();
+  /** Cleared values, which MMKV leaves readable in a file until it is deleted. */
   readonly residue = new Map<string, string[]>();
-  /** The characters of keys and values returned so far. */
-  bytesRead = 0;
   writeCount = 0;
   /** Every write throws once `writeCount` has reached this limit. */
   writeLimit = Infinity;
 
-  openStore(storeId: string): KeyValueStore {
-    const values = this.stores.get(storeId) ?? new Map<string, string>();
-    this.stores.set(storeId, values);
+  openFile(fileId: string): StorageFile {
+    const values = this.files.get(fileId) ?? new Map<string, string>();
+    this.files.set(fileId, values);
     return {
-      getString: (key) => {
-        const value = values.get(key);
-        this.bytesRead += value?.length ?? 0;
-        return value;
-      },
-      listKeys: () => {
-        const keys = [...values.keys()];
-        this.bytesRead += keys.join('').length;
-        return keys;
-      },
+      getString: (key) => values.get(key),
+      listKeys: () => [...values.keys()],
       setString: (key, value) => {
         this.countWrite();
         values.set(key, value);
@@ -36,32 +27,32 @@ export class MemoryStorage implements StorageBackend {
       },
       clearKeys: () => {
         this.countWrite();
-        this.residue.set(storeId, [...(this.residue.get(storeId) ?? []), ...values.values()]);
+        this.residue.set(fileId, [...(this.residue.get(fileId) ?? []), ...values.values()]);
         values.clear();
       },
     };
   }
 
-  hasStore(storeId: string): boolean {
-    return this.stores.has(storeId);
+  hasFile(fileId: string): boolean {
+    return this.files.has(fileId);
   }
 
-  deleteStore(storeId: string): void {
+  deleteFile(fileId: string): void {
     this.countWrite();
-    this.stores.delete(storeId);
-    this.residue.delete(storeId);
+    this.files.delete(fileId);
+    this.residue.delete(fileId);
   }
 
-  /** Returns an independent copy of the stores' current values. */
+  /** Returns an independent copy of the files' current values. */
   clone(): MemoryStorage {
     const copy = new MemoryStorage();
-    for (const [storeId, values] of this.stores) copy.stores.set(storeId, new Map(values));
+    for (const [fileId, values] of this.files) copy.files.set(fileId, new Map(values));
     return copy;
   }
 
   private countWrite(): void {
     if (this.writeCount >= this.writeLimit) {
-      throw new Error(`No space left: writeLimit ${this.writeLimit} reached`);
+      throw new StorageWriteError(`No space left: writeLimit ${this.writeLimit} reached`);
     }
     this.writeCount++;
   }

@@ -1,7 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { test } from './fixtures';
-import { openState, STATES } from './states';
+import { STATES } from './states';
+import { openState } from './states/steps';
 
 const AXE_RULES = [
   'color-contrast',

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { test } from './fixtures';
-import { ANIMATION_MS, openState, STATES } from './states';
+import { STATES } from './states';
+import { ANIMATION_MS, openState } from './states/steps';
 
 const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
 const PHONES = {

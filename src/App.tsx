@@ -12,9 +12,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useUniwind } from 'uniwind';
-import { ControlsContext, type Controls } from '@/components/controls';
-import { ErrorBoundary } from '@/components/ErrorBoundary';
-import type { Services } from '@/lib/services';
+import { ControlsContext, type Controls } from '@/components/ui/controls';
+import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
+import type { Adapters } from '@/lib/adapters';
 import { SessionRoot } from '@/SessionRoot';
 
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
@@ -26,11 +26,11 @@ const HERO_UI_CONFIG = {
 void SplashScreen.preventAutoHideAsync();
 
 interface AppProps {
-  services: Services;
+  adapters: Adapters;
   controls: Controls;
 }
 
-export function App({ services, controls }: AppProps): ReactElement | null {
+export function App({ adapters, controls }: AppProps): ReactElement | null {
   const { theme } = useUniwind();
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const isReady = areFontsLoaded || fontError !== null;
@@ -47,8 +47,8 @@ export function App({ services, controls }: AppProps): ReactElement | null {
           <HeroUINativeProviderRaw config={HERO_UI_CONFIG}>
             <ControlsContext value={controls}>
               <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
-              <ErrorBoundary>
-                <SessionRoot services={services} />
+              <ErrorBoundary logger={adapters.logger}>
+                <SessionRoot adapters={adapters} />
               </ErrorBoundary>
             </ControlsContext>
           </HeroUINativeProviderRaw>

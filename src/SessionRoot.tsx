@@ -3,19 +3,19 @@ import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Uniwind } from 'uniwind';
 import { useStore } from 'zustand';
-import { ErrorBoundary } from '@/components/ErrorBoundary';
-import { useHasOpenOverlay } from '@/components/overlays/overlayStack';
-import { ToastHost } from '@/components/overlays/ToastHost';
-import type { Services } from '@/lib/services';
+import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
+import { useHasOpenOverlay } from '@/components/ui/overlays/overlayStack';
+import { ToastHost } from '@/components/ui/overlays/ToastHost';
+import type { Adapters } from '@/lib/adapters';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { UpdateRequiredScreen } from '@/screens/update/UpdateRequired.screen';
-import { createSession, type Session } from '@/stores/session';
-import { SessionContext } from '@/stores/SessionContext';
-import { useAppLifecycle } from '@/stores/useAppLifecycle';
+import { createSession, type Session } from '@/stores/session/session';
+import { SessionContext } from '@/stores/session/SessionContext';
+import { useAppLifecycle } from '@/stores/session/useAppLifecycle';
 
 /** Opens the journal and shows the app on it. */
-export function SessionRoot({ services }: { services: Services }): ReactElement {
-  const [session] = useState(() => createSession(services));
+export function SessionRoot({ adapters }: { adapters: Adapters }): ReactElement {
+  const [session] = useState(() => createSession(adapters));
   return session ? <OpenSession session={session} /> : <UpdateRequiredScreen />;
 }
 
@@ -27,7 +27,7 @@ function OpenSession({ session }: { session: Session }): ReactElement {
   // The inner boundary keeps the session, and a sync that it runs, across "Try again".
   return (
     <SessionContext value={session}>
-      <ErrorBoundary>
+      <ErrorBoundary logger={session.adapters.logger}>
         <ScreenLayer>
           <RootNavigator />
         </ScreenLayer>

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { App } from '@/App';
 import { formatCount } from '@/domain/format';
-import type { FakeServices } from '../createFakeServices';
+import type { FakeAdapters } from '../createFakeAdapters';
 import { parseSamplesFile, type SamplesFile } from '../replay/samplesFile';
 import { browserControls, pullToRefresh } from './browserControls';
 import { chooseFileBytes } from './browserFiles';
@@ -17,7 +17,7 @@ const MIN_PANEL_WINDOW_WIDTH = 760;
 export function Preview(): ReactElement {
   const hasPanel = useWindowDimensions().width >= MIN_PANEL_WINDOW_WIDTH;
   const [options, setOptions] = useState(readOptions);
-  const [services, setServices] = useState<FakeServices | null>(null);
+  const [adapters, setServices] = useState<FakeAdapters | null>(null);
   const [launchCount, setLaunchCount] = useState(0);
   const [message, setMessage] = useState('');
 
@@ -40,9 +40,9 @@ export function Preview(): ReactElement {
     writeOption(name, value);
     const nextOptions = readOptions();
     setOptions(nextOptions);
-    if (!services || INSTALL_OPTION_NAMES.includes(name)) return void reinstallApp(null);
-    if (name === 'plan') applyPlan(services, nextOptions.plan);
-    applyOptions(services, nextOptions);
+    if (!adapters || INSTALL_OPTION_NAMES.includes(name)) return void reinstallApp(null);
+    if (name === 'plan') applyPlan(adapters, nextOptions.plan);
+    applyOptions(adapters, nextOptions);
     returnToForeground();
   }
 
@@ -64,7 +64,7 @@ export function Preview(): ReactElement {
   return (
     <View style={[styles.page, hasPanel && styles.desktop]}>
       <View style={hasPanel ? styles.phone : styles.page}>
-        {services && <App key={launchCount} services={services} controls={browserControls} />}
+        {adapters && <App key={launchCount} adapters={adapters} controls={browserControls} />}
       </View>
       {hasPanel && (
         <DevPanel

@@ -1,12 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
 import { ActivityIndicator, View, type RefreshControlProps } from 'react-native';
-import { AppText } from '@/components/AppText';
-import type { Controls, DateTimePickerProps } from '@/components/controls';
-import { formatPickerValue } from '@/components/forms/formatPickerValue';
-import { useColor } from '@/components/useColor';
+import { AppText } from '@/components/ui/AppText';
+import type { Controls, DateTimePickerProps } from '@/components/ui/controls';
+import { formatPickerValue } from '@/components/ui/forms/formatPickerValue';
+import { useColor } from '@/components/ui/useColor';
 import { formatClockTime } from '@/domain/format';
 import { isDateInRange } from '@/domain/time';
-import { useLocale } from '@/stores/SessionContext';
+import { useLocale } from '@/stores/session/SessionContext';
 import { UK_LOCALE } from '../FakeDevice';
 
 const REFRESH_EVENT = 'pull-to-refresh';

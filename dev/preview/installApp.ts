@@ -2,12 +2,13 @@ import { NO_ENTITLEMENT } from '@/domain/entitlement';
 import { shiftDate } from '@/domain/time';
 import { systemClock } from '@/lib/device/systemClock';
 import type { HealthAccessStatus } from '@/lib/health/types';
-import { FORMAT_VERSION } from '@/lib/storage/StoreSet';
+import { consoleLogger } from '@/lib/logger/consoleLogger';
+import { FORMAT_VERSION } from '@/lib/storage/migrations';
 import { updateSettings } from '@/services/journal/journal';
 import { getToday } from '@/services/journal/view';
 import { syncHealthStore } from '@/services/sync/sync.service';
 import { createStarterTags } from '@/services/tag.service';
-import { createFakeServices, type FakeServices } from '../createFakeServices';
+import { createFakeAdapters, type FakeAdapters } from '../createFakeAdapters';
 import { FakeClock } from '../FakeClock';
 import { UK_LOCALE, US_LOCALE } from '../FakeDevice';
 import { saveNoteFixtures } from '../fixtures/saveNoteFixtures';
@@ -27,17 +28,18 @@ const HEALTH_REFUSALS: Partial<Record<PreviewOptions['health'], HealthAccessStat
   notInstalled: 'installRequired',
 };
 
-/** Returns the services of a new installation. A samples `file` replaces the scenario and the clock. */
+/** Returns the adapters of a new installation. A samples `file` replaces the scenario and the clock. */
 export async function installApp(
   options: PreviewOptions,
   file: SamplesFile | null,
-): Promise<FakeServices> {
+): Promise<FakeAdapters> {
   const clock = file ? new FakeClock(file.now, file.timeZone) : systemClock;
   const fixture = file ?? SCENARIOS[options.scenario](getToday(clock), clock.getUtcOffsetMin);
-  const services = createFakeServices(clock, fixture);
-  const { files, health, storage } = services;
-  health.storeKind = options.store;
+  const adapters = createFakeAdapters(clock, fixture);
+  const { files, health, storage } = adapters;
+  health.healthStoreKind = options.store;
   files.chooseBytes = chooseFileBytes;
+  adapters.logger.onError = consoleLogger.logError;
   files.onShare = downloadFile;
 
   const journal = openSupportedJournal(storage);
@@ -47,17 +49,17 @@ export async function installApp(
   if (options.start === 'today' || options.health === 'revoke') {
     updateSettings(journal, { onboarded: true });
     await health.requestAccess();
-    if (wasEverAllowed) await syncHealthStore({ ...services, journal }, 'incremental', () => {});
+    if (wasEverAllowed) await syncHealthStore({ ...adapters, journal }, 'incremental', () => {});
   }
 
-  damageStorage(services, options.storage);
-  applyOptions(services, options);
-  applyPlan(services, options.plan);
-  return services;
+  damageStorage(adapters, options.storage);
+  applyOptions(adapters, options);
+  applyPlan(adapters, options.plan);
+  return adapters;
 }
 
-export function applyOptions(services: FakeServices, options: PreviewOptions): void {
-  const { billing, device, health, notifications } = services;
+export function applyOptions(adapters: FakeAdapters, options: PreviewOptions): void {
+  const { billing, device, health, notifications } = adapters;
   health.requestOutcome = HEALTH_REFUSALS[options.health] ?? 'granted';
   if (health.accessStatus !== 'notRequested') health.accessStatus = health.requestOutcome;
   health.delayMs = HEALTH_DELAYS_MS[options.health] ?? 0;
@@ -72,7 +74,7 @@ export function applyOptions(services: FakeServices, options: PreviewOptions): v
   device.locale = options.locale === 'uk' ? UK_LOCALE : US_LOCALE;
 }
 
-export function applyPlan({ billing }: FakeServices, plan: PreviewOptions['plan']): void {
+export function applyPlan({ billing }: FakeAdapters, plan: PreviewOptions['plan']): void {
   billing.entitlement = NO_ENTITLEMENT;
   billing.restorableEntitlement =
     plan === 'restorable' ? billing.createEntitlement('lifetime') : null;
@@ -83,15 +85,15 @@ export function applyPlan({ billing }: FakeServices, plan: PreviewOptions['plan'
 }
 
 function damageStorage(
-  { clock, storage }: FakeServices,
+  { clock, storage }: FakeAdapters,
   condition: PreviewOptions['storage'],
 ): void {
   if (condition === 'full') storage.writeLimit = storage.writeCount;
   if (condition === 'laterVersion') {
-    storage.openStore('meta').setString('formatVersion', String(FORMAT_VERSION + 1));
+    storage.openFile('meta').setString('formatVersion', String(FORMAT_VERSION + 1));
   }
   if (condition === 'damaged') {
-    storage.openStore('entries-0').setString(`note:${getToday(clock)}`, '{');
-    storage.openStore('nights-0').setString(`night:${shiftDate(getToday(clock), -10)}`, '{');
+    storage.openFile('entries-0').setString(`note:${getToday(clock)}`, '{');
+    storage.openFile('nights-0').setString(`night:${shiftDate(getToday(clock), -10)}`, '{');
   }
 }

@@ -4,11 +4,10 @@ import { PERIOD_KINDS } from '@/domain/periods';
 import { findScorePart } from '@/domain/score';
 import { createView, type JournalView } from '@/services/journal/view';
 import { reviewNight } from '@/services/night.service';
-import { generateReports } from '@/services/periodSummary.service';
 import { listReportPeriods } from '@/services/report.service';
 import { syncHealthStore } from '@/services/sync/sync.service';
 import { createReportRow, type ReportRow } from '@/services/transfer/exportRows';
-import { createFakeServices } from '../createFakeServices';
+import { createFakeAdapters } from '../createFakeAdapters';
 import { FakeClock } from '../FakeClock';
 import { UK_LOCALE } from '../FakeDevice';
 import { saveNoteFixtures } from '../fixtures/saveNoteFixtures';
@@ -19,7 +18,7 @@ import type { SamplesFile } from './samplesFile';
 export async function replaySamples(
   file: SamplesFile,
 ): Promise<{ nights: object[]; reports: ReportRow[] }> {
-  const { clock, health, storage } = createFakeServices(
+  const { clock, health, storage } = createFakeAdapters(
     new FakeClock(file.now, file.timeZone),
     file,
   );
@@ -30,7 +29,6 @@ export async function replaySamples(
   saveNoteFixtures(journal, file.notes, file.now);
 
   const view = createView(journal, clock, UK_LOCALE);
-  await generateReports(view);
   const nights = journal.nights.listNightIds().flatMap((id) => journal.nights.getNight(id) ?? []);
   const periods = listReportPeriods(view, PERIOD_KINDS, Infinity).reverse();
   return {

@@ -1,33 +1,33 @@
 import {
-  createHistory,
+  createBaselineSource,
   createNight,
   NIGHT_ID,
   PHONE_ONLY,
   repeatMetrics,
 } from '../../tests/logic/nights';
-import { compareDuration, compareMetric, getBaseline, getBaselineProgress } from './baseline';
+import { compareLikeWithLike, compareMetric, getBaseline, getBaselineProgress } from './baseline';
 
 /** Quartiles 50 and 70, median 60. */
-const deepHistory = createHistory(
+const deepHistory = createBaselineSource(
   [30, 40, 50, 55, 60, 65, 70, 80, 90].map((deepMin) => ({ deepMin })),
 );
 
 test('6 values form no baseline', () => {
-  expect(getBaseline(createHistory(repeatMetrics(6)), NIGHT_ID, 'deepMin')).toBeNull();
+  expect(getBaseline(createBaselineSource(repeatMetrics(6)), NIGHT_ID, 'deepMin')).toBeNull();
 });
 
 test('7 values form a baseline', () => {
-  const baseline = getBaseline(createHistory(repeatMetrics(7)), NIGHT_ID, 'deepMin');
+  const baseline = getBaseline(createBaselineSource(repeatMetrics(7)), NIGHT_ID, 'deepMin');
   expect(baseline).toMatchObject({ median: 60, nightCount: 7 });
 });
 
 test('a baseline holds the last 28 values, skipping nights without the metric', () => {
-  const history = createHistory([
+  const baselineSource = createBaselineSource([
     ...repeatMetrics(40, { deepMin: 10 }),
     ...repeatMetrics(28, { deepMin: 70 }),
     ...repeatMetrics(20, PHONE_ONLY),
   ]);
-  expect(getBaseline(history, NIGHT_ID, 'deepMin')).toMatchObject({
+  expect(getBaseline(baselineSource, NIGHT_ID, 'deepMin')).toMatchObject({
     lowerQuartile: 70,
     nightCount: 28,
   });
@@ -45,7 +45,7 @@ test.each([
 test('a value that displays like the median is level and neutral', () => {
   const comparison = compareMetric(
     createNight({ deepMin: 60.4 }),
-    createHistory(repeatMetrics(7)),
+    createBaselineSource(repeatMetrics(7)),
     'deepMin',
   );
   expect(comparison).toMatchObject({ displayedDifference: 0, tone: 'neutral' });
@@ -53,24 +53,24 @@ test('a value that displays like the median is level and neutral', () => {
 
 test('an onset is compared the shorter way round the clock', () => {
   const field = 'onsetMinutesFromMidnight';
-  const history = createHistory(repeatMetrics(7, { [field]: 700 }));
-  const comparison = compareMetric(createNight({ [field]: -700 }), history, field);
+  const baselineSource = createBaselineSource(repeatMetrics(7, { [field]: 700 }));
+  const comparison = compareMetric(createNight({ [field]: -700 }), baselineSource, field);
   expect(comparison).toMatchObject({ difference: 40, tone: 'negative' });
 });
 
 test('duration uses time in bed while total sleep has no baseline', () => {
-  const history = createHistory(repeatMetrics(10, PHONE_ONLY));
-  expect(compareDuration(createNight(), history)).toMatchObject({
+  const baselineSource = createBaselineSource(repeatMetrics(10, PHONE_ONLY));
+  expect(compareLikeWithLike(createNight(), baselineSource, 'totalSleepMin')).toMatchObject({
     field: 'timeInBedMin',
     value: 450,
   });
 });
 
 test('baseline progress counts the night itself', () => {
-  expect(getBaselineProgress(createHistory(repeatMetrics(2)), createNight())).toBe(3);
+  expect(getBaselineProgress(createBaselineSource(repeatMetrics(2)), createNight())).toBe(3);
 });
 
 test('baseline progress does not count an excluded night', () => {
   const night = { ...createNight(), isExcluded: true };
-  expect(getBaselineProgress(createHistory(repeatMetrics(6)), night)).toBe(6);
+  expect(getBaselineProgress(createBaselineSource(repeatMetrics(6)), night)).toBe(6);
 });

@@ -1,6 +1,12 @@
-import { getDifference, getDisplayedDifference, getTone } from './metrics';
+import {
+  getDifference,
+  getDisplayedDifference,
+  getMetricValue,
+  getTone,
+  IN_BED_FIELDS,
+} from './metrics';
 import type { MetricField, Tone } from './metrics';
-import type { Night, NightSummary } from './nights/types';
+import { isCounted, type Night, type NightSummary } from './nights/types';
 import { getQuartiles, listValues, type Quartiles } from './statistics';
 import type { DateKey } from './time';
 
@@ -11,7 +17,7 @@ export const MIN_BASELINE_NIGHTS = 7;
 const EPSILON = 1e-9;
 
 /** The nights that count for comparisons, and how many of them form a baseline. */
-export interface History {
+export interface BaselineSource {
   baselineWindow: number;
   /** Returns at most `limit` counted nights before `nightId` that have `field`, newest first. */
   listNightsBefore(nightId: DateKey, field: MetricField, limit: number): NightSummary[];
@@ -36,11 +42,11 @@ export interface Comparison {
 
 /** Returns the baseline of `field` before `nightId`, or null while it has fewer than 7 values. */
 export function getBaseline(
-  history: History,
+  baselineSource: BaselineSource,
   nightId: DateKey,
   field: MetricField,
 ): Baseline | null {
-  const nights = history.listNightsBefore(nightId, field, history.baselineWindow);
+  const nights = baselineSource.listNightsBefore(nightId, field, baselineSource.baselineWindow);
   if (nights.length < MIN_BASELINE_NIGHTS) return null;
   return { ...getQuartiles(field, listValues(nights, field)), nightCount: nights.length };
 }
@@ -48,12 +54,12 @@ export function getBaseline(
 /** Returns null when the night lacks `field` or its baseline is still forming. */
 export function compareMetric(
   night: NightSummary,
-  history: History,
+  baselineSource: BaselineSource,
   field: MetricField,
 ): Comparison | null {
-  const value = night.metrics[field];
+  const value = getMetricValue(night, field);
   if (value === null) return null;
-  const baseline = getBaseline(history, night.id, field);
+  const baseline = getBaseline(baselineSource, night.id, field);
   if (!baseline) return null;
 
   const { lowerQuartile, median, upperQuartile } = baseline;
@@ -65,20 +71,25 @@ export function compareMetric(
   return { field, value, baseline, difference, displayedDifference, tone };
 }
 
-/** Compares total sleep, or time in bed where the night or its baseline has no total sleep. */
-export function compareDuration(night: NightSummary, history: History): Comparison | null {
-  return (
-    compareMetric(night, history, 'totalSleepMin') ?? compareMetric(night, history, 'timeInBedMin')
-  );
+/** Compares `field`, or its in-bed counterpart when the night or its baseline lacks `field`. */
+export function compareLikeWithLike(
+  night: NightSummary,
+  baselineSource: BaselineSource,
+  field: MetricField,
+): Comparison | null {
+  const inBedField = IN_BED_FIELDS[field];
+  const comparison = compareMetric(night, baselineSource, field);
+  return comparison ?? (inBedField ? compareMetric(night, baselineSource, inBedField) : null);
 }
 
 /** Returns the number of counted nights before `nightId`, up to the baseline window. */
-export function countBaselineNights(history: History, nightId: DateKey): number {
-  return history.listNightsBefore(nightId, 'timeInBedMin', history.baselineWindow).length;
+export function countBaselineNights(baselineSource: BaselineSource, nightId: DateKey): number {
+  return baselineSource.listNightsBefore(nightId, 'timeInBedMin', baselineSource.baselineWindow)
+    .length;
 }
 
 /** Returns how many of the 7 nights of a first baseline exist once `night` is recorded. */
-export function getBaselineProgress(history: History, night: Night): number {
-  const nightCount = countBaselineNights(history, night.id) + (night.isExcluded ? 0 : 1);
+export function getBaselineProgress(baselineSource: BaselineSource, night: Night): number {
+  const nightCount = countBaselineNights(baselineSource, night.id) + (isCounted(night) ? 1 : 0);
   return Math.min(nightCount, MIN_BASELINE_NIGHTS);
 }

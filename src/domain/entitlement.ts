@@ -1,11 +1,16 @@
-export const ENTITLEMENT_KINDS = ['none', 'trial', 'yearly', 'lifetime'] as const;
+import { z } from 'zod';
+import { storedInstant } from './rowSchema';
 
-export interface Entitlement {
-  pro: boolean;
-  kind: (typeof ENTITLEMENT_KINDS)[number];
-  /** Epoch milliseconds. Null for `none` and `lifetime`. */
-  expiresAt: number | null;
-}
+const entitlementSchema = z.object({
+  pro: z.boolean(),
+  kind: z.enum(['none', 'trial', 'yearly', 'lifetime']),
+  /** Null for `none` and `lifetime`. */
+  expiresAt: storedInstant.nullable(),
+});
+export type Entitlement = z.infer<typeof entitlementSchema>;
+
+export const cachedEntitlementSchema = entitlementSchema.extend({ checkedAt: storedInstant });
+export type CachedEntitlement = z.infer<typeof cachedEntitlementSchema>;
 
 export const NO_ENTITLEMENT: Entitlement = { pro: false, kind: 'none', expiresAt: null };
 

@@ -1,7 +1,8 @@
 import { partition } from 'es-toolkit/array';
 import { formatCount, formatDurationInWords } from './format';
 import { getDirectionWord, getDisplayedDifference, METRICS } from './metrics';
-import type { MetricField, Metrics } from './metrics';
+import type { MetricField } from './metrics';
+import type { NightSummary } from './nights/types';
 import type { Tag } from './notes';
 import { getMedian, isDifferenceSignificant, listValues } from './statistics';
 
@@ -9,8 +10,7 @@ export const MIN_FINDING_NIGHTS = 5;
 const MIN_DIFFERENCE_PERCENT = 10;
 const SIGNIFICANCE_LEVEL = 0.01;
 
-export interface TaggedNight {
-  metrics: Metrics;
+export interface TaggedNight extends NightSummary {
   tagIds: readonly string[];
 }
 

@@ -1,9 +1,10 @@
 import { UK_LOCALE } from '../../dev/FakeDevice';
+import { createNight, PHONE_ONLY } from '../../tests/logic/nights';
 import {
   formatChange,
   formatMetric,
   getDisplayedDifference,
-  getMetricLabel,
+  getMetricValue,
   getTone,
 } from './metrics';
 
@@ -38,6 +39,8 @@ test('a displayed difference is that of the displayed values', () => {
   expect(getDisplayedDifference('deepMin', 60.4, 50.6)).toBe(9);
 });
 
-test('the onset of a phone-only night is labelled "In bed"', () => {
-  expect(getMetricLabel('onsetMinutesFromMidnight', true)).toBe('In bed');
+test('a phone-only night has a bedtime and no sleep onset', () => {
+  const night = createNight(PHONE_ONLY);
+  expect(getMetricValue(night, 'onsetMinutesFromMidnight')).toBeNull();
+  expect(getMetricValue(night, 'bedtimeMinutesFromMidnight')).toBe(-60);
 });

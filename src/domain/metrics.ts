@@ -1,19 +1,28 @@
+import { z } from 'zod';
 import { formatClockTime, formatDuration } from './format';
 import type { Locale } from './locale';
-import { wrapClockMinutes } from './time';
+import type { NightSummary } from './nights/types';
+import { getMinuteOfDay, wrapClockMinutes } from './time';
 
-export interface Metrics {
-  totalSleepMin: number | null;
-  timeInBedMin: number;
-  deepMin: number | null;
-  remMin: number | null;
-  /** In -720..720. On a phone-only night, the start of time in bed. */
-  onsetMinutesFromMidnight: number;
-  awakenings: number | null;
-  hrLowBpm: number | null;
-}
+export const MIN_BPM = 25;
+export const MAX_BPM = 250;
+export const bpmSchema = z.number().min(MIN_BPM).max(MAX_BPM);
 
-export type MetricField = keyof Metrics;
+export const metricsSchema = z.object({
+  totalSleepMin: z.number().positive().nullable(),
+  timeInBedMin: z.number().positive(),
+  deepMin: z.number().nonnegative().nullable(),
+  remMin: z.number().nonnegative().nullable(),
+  /** On a phone-only night this holds the bedtime. Compare through `getMetricValue`. */
+  onsetMinutesFromMidnight: z.number().min(-720).max(720),
+  awakenings: z.int().nonnegative().nullable(),
+  hrLowBpm: bpmSchema.nullable(),
+});
+export type Metrics = z.infer<typeof metricsSchema>;
+
+/** The seven metrics, and bedtime, which replaces sleep onset where there is no watch. */
+export type MetricField = keyof Metrics | 'bedtimeMinutesFromMidnight';
+export type OnsetField = 'onsetMinutesFromMidnight' | 'bedtimeMinutesFromMidnight';
 export type DurationField = 'totalSleepMin' | 'timeInBedMin';
 export type MetricUnit = 'duration' | 'clock' | 'count' | 'bpm';
 export type Tone = 'positive' | 'negative' | 'neutral';
@@ -24,7 +33,7 @@ export interface MetricDefinition {
   noun: string;
   unit: MetricUnit;
   isHigherBetter: boolean;
-  /** The smallest change between two periods that counts as one. */
+  /** The smallest difference that counts as a change. */
   minChange: number;
   /** What a night needs in order to have the metric, or null when every night has it. */
   requirement: string | null;
@@ -72,6 +81,14 @@ export const METRICS: Record<MetricField, MetricDefinition> = {
     unit: 'clock',
     isHigherBetter: false,
     minChange: 10,
+    requirement: NEEDS_WATCH,
+  },
+  bedtimeMinutesFromMidnight: {
+    label: 'Bedtime',
+    noun: 'bedtime',
+    unit: 'clock',
+    isHigherBetter: false,
+    minChange: 10,
     requirement: null,
   },
   awakenings: {
@@ -92,7 +109,14 @@ export const METRICS: Record<MetricField, MetricDefinition> = {
   },
 };
 
-export const METRIC_FIELDS = Object.keys(METRICS) as MetricField[];
+/** The seven metrics that a night stores. */
+export const METRIC_FIELDS = metricsSchema.keyof().options;
+
+/** What is compared in place of a metric when a night or its baseline has no watch data. */
+export const IN_BED_FIELDS: Partial<Record<MetricField, MetricField>> = {
+  totalSleepMin: 'timeInBedMin',
+  onsetMinutesFromMidnight: 'bedtimeMinutesFromMidnight',
+};
 
 /** The words for an increase and a decrease. */
 const DIRECTION_WORDS: Record<MetricUnit, [string, string]> = {
@@ -102,8 +126,18 @@ const DIRECTION_WORDS: Record<MetricUnit, [string, string]> = {
   bpm: ['higher', 'lower'],
 };
 
-export function getMetricLabel(field: MetricField, isPhoneOnly: boolean): string {
-  return isPhoneOnly && field === 'onsetMinutesFromMidnight' ? 'In bed' : METRICS[field].label;
+/** Returns null when `night` lacks the metric. A phone-only night has a bedtime and no onset. */
+export function getMetricValue(night: NightSummary, field: MetricField): number | null {
+  if (field === 'bedtimeMinutesFromMidnight') {
+    return wrapClockMinutes(getMinuteOfDay(night.inBedStart, night.utcOffsetMin));
+  }
+  if (field === 'onsetMinutesFromMidnight' && night.source === 'phoneOnly') return null;
+  return night.metrics[field];
+}
+
+/** Returns the metric that `night` shows for `field`: its in-bed counterpart when it lacks `field`. */
+export function getShownField(night: NightSummary, field: MetricField): MetricField {
+  return getMetricValue(night, field) === null ? (IN_BED_FIELDS[field] ?? field) : field;
 }
 
 /** Rounds to the displayed precision. A median of counts can end in .5. */

@@ -1,6 +1,8 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
-import type { MetricField } from './metrics';
+import { METRIC_FIELDS } from './metrics';
+import { dateKeySchema, defineRow } from './rowSchema';
 import type { DateKey } from './time';
 
 export const MAX_LABEL_LENGTH = 30;
@@ -15,24 +17,40 @@ export const STARTER_TAG_LABELS = [
   'Stress',
 ];
 
-export interface Tag {
-  id: string;
-  label: string;
-  createdAt: number;
+export const tagRow = defineRow((instant) =>
+  z.object({ id: z.string().min(1), label: z.string().min(1), createdAt: instant }),
+);
+export type Tag = z.infer<typeof tagRow.stored>;
+
+/** How the user felt after a night. A rating is the index of its label plus 1. */
+export const RATING_LABELS = ['Awful', 'Poor', 'Okay', 'Good', 'Great'] as const;
+
+export const noteRow = defineRow((instant) =>
+  z.object({
+    nightId: dateKeySchema,
+    tagIds: z.array(z.string()),
+    text: z.string(),
+    rating: z.int().min(1).max(RATING_LABELS.length).nullable().default(null),
+    triedTip: z
+      .object({
+        tagId: z.string(),
+        metric: z.enum([...METRIC_FIELDS, 'bedtimeMinutesFromMidnight']),
+      })
+      .nullable()
+      .default(null),
+    updatedAt: instant,
+  }),
+);
+export type NightNote = z.infer<typeof noteRow.stored>;
+export type TriedTip = NonNullable<NightNote['triedTip']>;
+
+export function createEmptyNote(nightId: DateKey): NightNote {
+  return noteRow.stored.parse({ nightId, tagIds: [], text: '', updatedAt: 0 });
 }
 
-/** A tip that the user chose to try: the tag that records it and the metric that it targets. */
-export interface TriedTip {
-  tagId: string;
-  metric: MetricField;
-}
-
-export interface NightNote {
-  nightId: DateKey;
-  tagIds: string[];
-  text: string;
-  triedTip: TriedTip | null;
-  updatedAt: number;
+/** True when every field of `note` that the user sets has its default. */
+export function isNoteEmpty(note: NightNote): boolean {
+  return isEqual({ ...note, updatedAt: 0 }, createEmptyNote(note.nightId));
 }
 
 /** Counts characters as a reader does: an emoji or an accented letter is one. */

@@ -6,7 +6,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfQuarter } from 'date-fns/startOfQuarter';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import { startOfYear } from 'date-fns/startOfYear';
-import { formatDate, formatDateRange, toDateKey, toLocalMidnight } from './calendar';
+import { formatDate, formatDateRange, toDateKey, toLocalMidnight } from './dateFormat';
 import type { Locale, Weekday } from './locale';
 import { countDates, shiftDate, type DateKey, type DateRange } from './time';
 

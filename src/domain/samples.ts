@@ -15,12 +15,6 @@ export interface SleepSample extends Interval {
   utcOffsetMin: number | null;
 }
 
-export interface HeartSample {
-  /** Epoch milliseconds. */
-  time: number;
-  bpm: number;
-}
-
 export function isAsleepStage(stage: SleepStage): boolean {
   return stage !== 'inBed' && stage !== 'awake';
 }

@@ -1,10 +1,15 @@
-import { createHistory, createNight, PHONE_ONLY, repeatMetrics } from '../../tests/logic/nights';
+import {
+  createBaselineSource,
+  createNight,
+  PHONE_ONLY,
+  repeatMetrics,
+} from '../../tests/logic/nights';
 import { findScorePart, scoreNight } from './score';
 
-const history = createHistory(repeatMetrics(20));
+const baselineSource = createBaselineSource(repeatMetrics(20));
 
 function getPoints(changes, partName) {
-  return findScorePart(scoreNight(createNight(changes), history), partName)?.points;
+  return findScorePart(scoreNight(createNight(changes), baselineSource), partName)?.points;
 }
 
 test('6 hours against a median of 7 earn 42.9 duration points', () => {
@@ -33,13 +38,13 @@ test.each([
 });
 
 test('the total is the rounded sum of three measured parts', () => {
-  const score = scoreNight(createNight({ totalSleepMin: 360 }), history);
+  const score = scoreNight(createNight({ totalSleepMin: 360 }), baselineSource);
   expect(score).toMatchObject({ total: 85, measuredWeight: 100 });
 });
 
 test('a phone-only night is scored on time in bed and consistency, rescaled over 80', () => {
   const night = createNight({ ...PHONE_ONLY, timeInBedMin: 405, onsetMinutesFromMidnight: -15 });
-  expect(scoreNight(night, history)).toMatchObject({
+  expect(scoreNight(night, baselineSource)).toMatchObject({
     total: 75,
     earnedPoints: 60,
     measuredWeight: 80,
@@ -51,5 +56,5 @@ test('a phone-only night is scored on time in bed and consistency, rescaled over
 });
 
 test('a night without a baseline has no score', () => {
-  expect(scoreNight(createNight(), createHistory(repeatMetrics(6)))).toBeNull();
+  expect(scoreNight(createNight(), createBaselineSource(repeatMetrics(6)))).toBeNull();
 });

@@ -1,5 +1,10 @@
 import { clamp, sumBy } from 'es-toolkit/math';
-import { compareDuration, compareMetric, type Comparison, type History } from './baseline';
+import {
+  compareLikeWithLike,
+  compareMetric,
+  type Comparison,
+  type BaselineSource,
+} from './baseline';
 import type { NightSummary } from './nights/types';
 
 const CONSISTENCY_RANGE_MIN = 90;
@@ -23,22 +28,23 @@ export interface Score {
   parts: ScorePart[];
 }
 
-/** Returns null when no part is measurable. */
-export function scoreNight(night: NightSummary, history: History): Score | null {
+/** Returns null for a partial night, and when no part is measurable. */
+export function scoreNight(night: NightSummary, baselineSource: BaselineSource): Score | null {
+  if (night.isPartial) return null;
   const parts = [
     scorePart(
       'duration',
-      compareDuration(night, history),
+      compareLikeWithLike(night, baselineSource, 'totalSleepMin'),
       ({ value, baseline }) => value / baseline.median,
     ),
     scorePart(
       'consistency',
-      compareMetric(night, history, 'onsetMinutesFromMidnight'),
+      compareLikeWithLike(night, baselineSource, 'onsetMinutesFromMidnight'),
       ({ difference }) => 1 - Math.abs(difference) / CONSISTENCY_RANGE_MIN,
     ),
     scorePart(
       'interruptions',
-      compareMetric(night, history, 'awakenings'),
+      compareMetric(night, baselineSource, 'awakenings'),
       ({ value, baseline }) => 1 - value / (2 * baseline.median + 1),
     ),
   ].filter((part) => part !== null);

@@ -1,5 +1,6 @@
 import { medianSorted, probit, quantileSorted, wilcoxonRankSum } from 'simple-statistics';
-import { METRICS, type MetricField, type Metrics } from './metrics';
+import { getMetricValue, METRICS, type MetricField } from './metrics';
+import type { NightSummary } from './nights/types';
 import { MINUTES_PER_DAY, wrapClockMinutes } from './time';
 
 const RADIANS_PER_MINUTE = (2 * Math.PI) / MINUTES_PER_DAY;
@@ -11,8 +12,8 @@ export interface Quartiles {
   upperQuartile: number;
 }
 
-export function listValues(nights: readonly { metrics: Metrics }[], field: MetricField): number[] {
-  return nights.map(({ metrics }) => metrics[field]).filter((value) => value !== null);
+export function listValues(nights: readonly NightSummary[], field: MetricField): number[] {
+  return nights.map((night) => getMetricValue(night, field)).filter((value) => value !== null);
 }
 
 /** Returns the quartiles of the non-empty `values`, by linear interpolation. */

@@ -1,6 +1,6 @@
 import { maxBy, minBy } from 'es-toolkit/array';
-import { getDifference, type MetricField } from './metrics';
-import type { Night } from './nights/types';
+import { getDifference, getMetricValue, type MetricField } from './metrics';
+import { isCounted, type Night } from './nights/types';
 import type { Period } from './periods';
 import { getMedian, listValues } from './statistics';
 import { toDayNumber, type DateKey } from './time';
@@ -29,16 +29,14 @@ export interface Trend {
 }
 
 export function buildTrend(nights: readonly Night[], field: MetricField, period: Period): Trend {
-  const countedValues = listValues(
-    nights.filter(({ isExcluded }) => !isExcluded),
-    field,
-  );
+  const countedValues = listValues(nights.filter(isCounted), field);
   const median = getMedian(field, countedValues);
   const center = median ?? 0;
   const firstDayNumber = toDayNumber(period.start);
 
-  const points = nights.flatMap(({ id, metrics, isExcluded }) => {
-    const value = metrics[field];
+  const points = nights.flatMap((night) => {
+    const { id, isExcluded } = night;
+    const value = getMetricValue(night, field);
     if (value === null) return [];
     return {
       nightId: id,

@@ -4,8 +4,8 @@ import { Children, isValidElement, type ReactElement, type ReactNode } from 'rea
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText, Heading } from '@/components/AppText';
-import { IconButton } from '@/components/IconButton';
+import { AppText, Heading } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
 
 export const SCREEN_PADDING = 16;
 const FADE_MS = 200;

@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useColor } from '@/components/useColor';
+import { useColor } from '@/components/ui/useColor';
 import { HistoryScreen } from '@/screens/history/History.screen';
 import { NightDetailScreen } from '@/screens/night/NightDetail.screen';
 import { OnboardingScreen } from '@/screens/onboarding/Onboarding.screen';
@@ -12,15 +12,15 @@ import { DisclaimerScreen, PrivacyScreen } from '@/screens/settings/Statements.s
 import { HealthAccessScreen } from '@/screens/settings/HealthAccess.screen';
 import { ManageTagsScreen } from '@/screens/settings/ManageTags.screen';
 import { RemindersScreen } from '@/screens/settings/Reminders.screen';
-import { useAppState } from '@/stores/SessionContext';
+import { useSessionState } from '@/stores/session/SessionContext';
 import type { RootParams } from './routes';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<RootParams>();
 
 export function RootNavigator(): ReactElement {
-  const isOnboarded = useAppState((state) => state.settings.onboarded);
-  const isPro = useAppState((state) => state.isPro);
+  const isOnboarded = useSessionState((state) => state.settings.onboarded);
+  const isPro = useSessionState((state) => state.isPro);
   const animation = useReducedMotion() ? 'none' : 'default';
   const background = useColor('background');
   const theme = useMemo(

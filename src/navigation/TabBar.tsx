@@ -6,9 +6,9 @@ import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, FIXED_SHAPE_FONT_SCALE } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
+import { AppText, FIXED_SHAPE_FONT_SCALE } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import type { TabParams } from './routes';
 
 const TABS: { name: keyof TabParams; icon: LucideIcon }[] = [

@@ -2,9 +2,9 @@ import { FakeBilling } from '../../dev/FakeBilling';
 import { TestPhone } from '../../tests/logic/TestPhone';
 import {
   cacheEntitlement,
-  callStore,
+  callBilling,
   getCachedEntitlement,
-  queryStore,
+  queryBilling,
 } from './entitlement.service';
 
 afterEach(() => jest.useRealTimers());
@@ -30,7 +30,7 @@ test('a cached entitlement survives a relaunch, with the time of its check', () 
 });
 
 test('a rejected store call is a failed result', async () => {
-  expect(await callStore(() => Promise.reject(new Error('offline')))).toEqual({ kind: 'failed' });
+  expect(await callBilling(() => Promise.reject(new Error('offline')))).toEqual({ kind: 'failed' });
 });
 
 describe('a store that answers after 11 seconds', () => {
@@ -45,13 +45,13 @@ describe('a store that answers after 11 seconds', () => {
 
   test('fails a query', async () => {
     expect(
-      await getResultKind((billing) => queryStore(() => billing.getCurrentEntitlement())),
+      await getResultKind((billing) => queryBilling(() => billing.getCurrentEntitlement())),
     ).toBe('failed');
   });
 
   test('completes a purchase', async () => {
     expect(
-      await getResultKind((billing) => callStore(() => billing.purchaseProduct('lifetime'))),
+      await getResultKind((billing) => callBilling(() => billing.purchaseProduct('lifetime'))),
     ).toBe('success');
   });
 });

@@ -1,12 +1,12 @@
-import { compareMetric, getBaselineProgress, type Comparison } from '@/domain/baseline';
-import { METRIC_FIELDS, type MetricField } from '@/domain/metrics';
+import { compareLikeWithLike, getBaselineProgress, type Comparison } from '@/domain/baseline';
+import { METRIC_FIELDS, type Metrics } from '@/domain/metrics';
 import type { Night, Timeline } from '@/domain/nights/types';
 import type { Tag } from '@/domain/notes';
 import { FINDING_NIGHT_COUNT, writeReading, type Reading } from '@/domain/reading/writeReading';
-import type { HeartSample } from '@/domain/samples';
+import type { HeartSample } from '@/domain/nights/heart';
 import { scoreNight, type Score } from '@/domain/score';
 import { listDates, shiftDate, type DateKey, type DateRange } from '@/domain/time';
-import { getHistory } from './journal/journal';
+import { getBaselineSource } from './journal/journal';
 import type { JournalView } from './journal/view';
 import { hasManualNight } from './nightEdit.service';
 import { attachTagIds, getNote, type NoteWithTags } from './note.service';
@@ -16,10 +16,10 @@ export interface NightReview {
   night: Night;
   score: Score | null;
   reading: Reading;
-  comparisons: Record<MetricField, Comparison | null>;
+  comparisons: Record<keyof Metrics, Comparison | null>;
   note: NoteWithTags | undefined;
   /** How many of the 7 nights of a first baseline exist with this night, in 0..7. */
-  baselinePosition: number;
+  baselineProgress: number;
 }
 
 export interface NightDetail extends NightReview {
@@ -42,7 +42,7 @@ export interface CalendarDay {
 }
 
 export function reviewNight({ journal, locale }: JournalView, night: Night): NightReview {
-  const history = getHistory(journal);
+  const baselineSource = getBaselineSource(journal);
   const note = getNote(journal, night.id);
   const tags = note?.tags ?? [];
   const nextId = shiftDate(night.id, 1);
@@ -52,12 +52,19 @@ export function reviewNight({ journal, locale }: JournalView, night: Night): Nig
     journal.nights.listCountedNightsBefore(nextId, 'timeInBedMin', findingNightCount).reverse(),
   );
   const triedTip = note?.triedTip ?? null;
-  const reading = writeReading({ night, history, tags, triedTip, recentNights, locale });
+  const reading = writeReading({ night, baselineSource, tags, triedTip, recentNights, locale });
   const comparisons = Object.fromEntries(
-    METRIC_FIELDS.map((field) => [field, compareMetric(night, history, field)]),
+    METRIC_FIELDS.map((field) => [field, compareLikeWithLike(night, baselineSource, field)]),
   ) as NightReview['comparisons'];
-  const baselinePosition = getBaselineProgress(history, night);
-  return { night, score: scoreNight(night, history), reading, comparisons, note, baselinePosition };
+  const baselineProgress = getBaselineProgress(baselineSource, night);
+  return {
+    night,
+    score: scoreNight(night, baselineSource),
+    reading,
+    comparisons,
+    note,
+    baselineProgress,
+  };
 }
 
 export function getNightReview(view: JournalView, nightId: DateKey): NightReview | undefined {
@@ -80,17 +87,13 @@ export function getNightDetail(view: JournalView, nightId: DateKey): NightDetail
   };
 }
 
-/** `getScore` replaces the calculation of each night's score, for a caller that has them stored. */
-export function listCalendarDays(
-  { journal, today }: JournalView,
-  range: DateRange,
-  getScore = (night: Night): number | null => scoreNight(night, getHistory(journal))?.total ?? null,
-): CalendarDay[] {
+export function listCalendarDays({ journal, today }: JournalView, range: DateRange): CalendarDay[] {
+  const baselineSource = getBaselineSource(journal);
   return listDates(range).map((date) => {
     const night = date <= today ? journal.nights.getNight(date) : undefined;
     const scoredNight = night && {
       night,
-      score: getScore(night),
+      score: scoreNight(night, baselineSource)?.total ?? null,
       tags: getNote(journal, date)?.tags ?? [],
     };
     return { date, scoredNight };

@@ -41,7 +41,7 @@ describe('a manual night', () => {
   test('can be deleted', () => {
     const phone = createPhone();
     deleteManualNight(phone.journal, TODAY);
-    expect(phone.journal.nights.countNights()).toBe(0);
+    expect(phone.listNights()).toEqual([]);
   });
 
   test("merges with the phone's time in bed", async () => {

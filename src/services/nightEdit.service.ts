@@ -60,26 +60,24 @@ export function validateManualNight(
 
 /** `input` has passed `validateManualNight`. */
 export function saveManualNight(journal: Journal, input: ManualNightInput, clock: Clock): void {
-  const { nights, tables } = journal;
+  const { tables } = journal;
   const updatedAt = getUpdateTime(tables.manualNights.getRow(input.nightId), clock.getTime());
   const manual = createManualNight(input, updatedAt, clock.getUtcOffsetMin);
-  nights.changeNights([manual.nightId], () => tables.manualNights.setRow(manual.nightId, manual));
+  tables.manualNights.setRow(manual.nightId, manual);
 }
 
-export function deleteManualNight({ nights, tables }: Journal, nightId: DateKey): void {
-  nights.changeNights([nightId], () => tables.manualNights.removeRow(nightId));
+export function deleteManualNight({ tables }: Journal, nightId: DateKey): void {
+  tables.manualNights.removeRow(nightId);
 }
 
 export function setNightExcluded(
-  { nights, tables }: Journal,
+  { tables }: Journal,
   nightId: DateKey,
   isExcluded: boolean,
   now: number,
 ): void {
   const updatedAt = getUpdateTime(tables.exclusions.getRow(nightId), now);
-  nights.changeNights([nightId], () =>
-    tables.exclusions.setRow(nightId, { isExcluded, updatedAt }),
-  );
+  tables.exclusions.setRow(nightId, { isExcluded, updatedAt });
 }
 
 function getUsualMinute(minutes: number[]): number | null {

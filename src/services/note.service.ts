@@ -1,6 +1,6 @@
 import type { TaggedNight } from '@/domain/findings';
 import type { Night } from '@/domain/nights/types';
-import { noteTextSchema, type NightNote, type Tag } from '@/domain/notes';
+import { createEmptyNote, noteTextSchema, type NightNote, type Tag } from '@/domain/notes';
 import type { TipTrial } from '@/domain/reading/tips';
 import type { DateKey } from '@/domain/time';
 import type { Journal } from './journal/journal';
@@ -8,10 +8,8 @@ import { readNote, writeNote } from './journal/noteRows';
 import { getUpdateTime } from './journal/updateTime';
 import { findOrCreateTag } from './tag.service';
 
-export interface NoteDraft {
-  tagIds: string[];
-  text: string;
-}
+export type NoteChanges = Partial<Omit<NightNote, 'nightId' | 'updatedAt'>>;
+export type NoteDraft = Pick<NightNote, 'tagIds' | 'text'>;
 
 export interface NoteWithTags extends NightNote {
   tags: Tag[];
@@ -23,22 +21,20 @@ export function getNote({ tables }: Journal, nightId: DateKey): NoteWithTags | u
 }
 
 export function attachTagIds({ tables }: Journal, nights: readonly Night[]): TaggedNight[] {
-  return nights.map(({ id, metrics }) => ({
-    metrics,
-    tagIds: tables.notes.getRow(id)?.tagIds ?? [],
-  }));
+  return nights.map((night) => ({ ...night, tagIds: tables.notes.getRow(night.id)?.tagIds ?? [] }));
 }
 
-/** An empty `draft` removes the note. The night need not exist yet. */
-export function saveNote(journal: Journal, nightId: DateKey, draft: NoteDraft, now: number): void {
-  const note = getNote(journal, nightId);
-  writeNote(journal.tables, {
-    nightId,
-    tagIds: draft.tagIds,
-    text: noteTextSchema.parse(draft.text),
-    triedTip: note?.triedTip ?? null,
-    updatedAt: getUpdateTime(note, now),
-  });
+/** Keeps the fields that `changes` omits, and removes an empty note. The night need not exist. */
+export function saveNote(
+  { tables }: Journal,
+  nightId: DateKey,
+  changes: NoteChanges,
+  now: number,
+): void {
+  const previous = readNote(tables, nightId);
+  const note = { ...(previous ?? createEmptyNote(nightId)), ...changes };
+  const text = noteTextSchema.parse(note.text);
+  writeNote(tables, { ...note, text, updatedAt: getUpdateTime(previous, now) });
 }
 
 export function deleteNote({ tables }: Journal, nightId: DateKey): void {
@@ -53,12 +49,6 @@ export function startTipTrial(
   now: number,
 ): void {
   const tag = findOrCreateTag(journal, trial.tagLabel, now);
-  const note = getNote(journal, nightId);
-  writeNote(journal.tables, {
-    nightId,
-    tagIds: [...(note?.tagIds ?? []), tag.id],
-    text: note?.text ?? '',
-    triedTip: { tagId: tag.id, metric: trial.metric },
-    updatedAt: getUpdateTime(note, now),
-  });
+  const tagIds = [...(getNote(journal, nightId)?.tagIds ?? []), tag.id];
+  saveNote(journal, nightId, { tagIds, triedTip: { tagId: tag.id, metric: trial.metric } }, now);
 }

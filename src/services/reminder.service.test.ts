@@ -1,10 +1,10 @@
-import { DEFAULT_SETTINGS } from '@/lib/storage/schemas';
+import { settingsSchema } from '@/domain/settings';
 import { createPhoneSleep } from '../../tests/logic/samples';
 import { listRecentDates, TestPhone } from '../../tests/logic/TestPhone';
 import { listReminderNotifications, suggestReminderMinutes } from './reminder.service';
 
 test('reminders are off by default', () => {
-  expect(listReminderNotifications(DEFAULT_SETTINGS)).toEqual([]);
+  expect(listReminderNotifications(settingsSchema.parse({ onboarded: true }))).toEqual([]);
 });
 
 test('only an enabled reminder is scheduled, with a text that holds no figure', () => {
@@ -12,7 +12,9 @@ test('only an enabled reminder is scheduled, with a text that holds no figure', 
     morning: { isEnabled: false, minuteOfDay: 450 },
     windDown: { isEnabled: true, minuteOfDay: 1350 },
   };
-  expect(listReminderNotifications({ ...DEFAULT_SETTINGS, reminders })).toEqual([
+  expect(
+    listReminderNotifications({ ...settingsSchema.parse({ onboarded: true }), reminders }),
+  ).toEqual([
     {
       id: 'windDown',
       minuteOfDay: 1350,

@@ -2,8 +2,8 @@ import { getBaseline } from '@/domain/baseline';
 import { getWindDownMinute } from '@/domain/reading/tips';
 import { toMinuteOfDay } from '@/domain/time';
 import type { DailyNotification } from '@/lib/notifications/types';
-import type { Settings } from '@/lib/storage/schemas';
-import { getHistory } from './journal/journal';
+import type { Settings } from '@/domain/settings';
+import { getBaselineSource } from './journal/journal';
 import type { JournalView } from './journal/view';
 import { getUsualBedTimes } from './nightEdit.service';
 
@@ -30,7 +30,7 @@ export function listReminderNotifications({ reminders }: Settings): DailyNotific
 export function suggestReminderMinutes(view: JournalView): Record<ReminderKind, number> {
   const { journal, lastNightId, tonightId } = view;
   const { bedMinute, wakeMinute } = getUsualBedTimes(journal, lastNightId);
-  const usualOnset = getBaseline(getHistory(journal), tonightId, 'onsetMinutesFromMidnight');
+  const usualOnset = getBaseline(getBaselineSource(journal), tonightId, 'onsetMinutesFromMidnight');
   return {
     morning: toMinuteOfDay(wakeMinute + MORNING_DELAY_MIN),
     windDown: getWindDownMinute(usualOnset?.median ?? bedMinute),

@@ -2,6 +2,7 @@ import { maxBy, minBy } from 'es-toolkit/array';
 import { findTagFindings, type TagFinding } from '@/domain/findings';
 import { getPeriod, getPreviousPeriod, listCompletedPeriods } from '@/domain/periods';
 import type { CalendarPeriod, PeriodKind } from '@/domain/periods';
+import { summarizeNights } from '@/domain/reports/periodSummary';
 import { buildReport, type Report } from '@/domain/reports/report';
 import { listTagUsage, type TagUsage } from '@/domain/reports/tagUsage';
 import { getEarlierDate, shiftDate, type DateKey } from '@/domain/time';
@@ -9,7 +10,6 @@ import { buildTrend, type Trend } from '@/domain/trend';
 import type { JournalView } from './journal/view';
 import { listCalendarDays, type ScoredNight } from './night.service';
 import { attachTagIds } from './note.service';
-import { getPeriodSummary } from './periodSummary.service';
 import { listTags } from './tag.service';
 
 export interface ReportWithFindings extends Report {
@@ -43,8 +43,10 @@ export function getNextReportDate(
 }
 
 export function getReport({ journal, locale }: JournalView, period: CalendarPeriod): Report {
-  const current = getPeriodSummary(journal, period);
-  const previous = getPeriodSummary(journal, getPreviousPeriod(period, locale));
+  const current = summarizeNights(journal.nights.listCountedNights(period));
+  const previous = summarizeNights(
+    journal.nights.listCountedNights(getPreviousPeriod(period, locale)),
+  );
   return buildReport(period, current, previous, locale);
 }
 

@@ -1,6 +1,6 @@
 import { TestPhone } from '../../tests/logic/TestPhone';
 import {
-  countTagUses,
+  countTaggedNights,
   createStarterTags,
   deleteTag,
   findOrCreateTag,
@@ -63,7 +63,7 @@ test("a tag cannot take another tag's label", () => {
 
 test("a tag's uses are counted by night", async () => {
   const { phone, coffee } = createTaggedPhone();
-  expect(await countTagUses(phone.journal, coffee.id)).toBe(2);
+  expect(await countTaggedNights(phone.journal, coffee.id)).toBe(2);
 });
 
 test('deleting a tag removes it from every note, and a note that held nothing else', async () => {

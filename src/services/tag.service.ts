@@ -7,10 +7,7 @@ const NOTE_BATCH_SIZE = 200;
 
 /** Returns the tags in order of creation. */
 export function listTags({ tables }: Journal): Tag[] {
-  return tables.tags
-    .listIds()
-    .flatMap((id) => tables.tags.getRow(id) ?? [])
-    .sort((a, b) => a.createdAt - b.createdAt);
+  return tables.tags.listRows().sort((a, b) => a.createdAt - b.createdAt);
 }
 
 /** Returns the tag with `label`, and creates it when there is none. */
@@ -39,17 +36,17 @@ export function createStarterTags(journal: Journal, now: number): void {
 export function renameTag(journal: Journal, tag: Tag, label: string): void {
   const owner = findTagByLabel(listTags(journal), label);
   if (owner && owner.id !== tag.id) {
-    throw new RangeError(`label "${label}" already belongs to tag ${owner.id}`);
+    throw new RangeError(`The label already belongs to tag ${owner.id}`);
   }
   journal.tables.tags.setRow(tag.id, { ...tag, label: tagLabelSchema.parse(label) });
 }
 
-export async function countTagUses({ tables }: Journal, tagId: string): Promise<number> {
-  let useCount = 0;
+export async function countTaggedNights({ tables }: Journal, tagId: string): Promise<number> {
+  let nightCount = 0;
   await processInBatches(tables.notes.listIds(), NOTE_BATCH_SIZE, (nightIds) => {
-    useCount += nightIds.filter((id) => tables.notes.getRow(id)?.tagIds.includes(tagId)).length;
+    nightCount += nightIds.filter((id) => tables.notes.getRow(id)?.tagIds.includes(tagId)).length;
   });
-  return useCount;
+  return nightCount;
 }
 
 /** The first write deletes the tag everywhere, because readers skip the ids of missing tags. */

@@ -21,22 +21,22 @@ function createNightWithDeepSleep(nightId: string, deepMin: number): SleepSample
   ];
 }
 
-async function openFebruaryReport(services: app.TestServices) {
-  services.billing.entitlement = services.billing.createEntitlement('lifetime');
-  await app.launchApp(services);
+async function openFebruaryReport(adapters: app.TestServices) {
+  adapters.billing.entitlement = adapters.billing.createEntitlement('lifetime');
+  await app.launchApp(adapters);
   await app.openTab('Reports');
   await app.press(/^February 2026/);
 }
 
 test('denied access: Today shows the empty state with a working Settings button', async () => {
-  const services = app.createInstallation(app.createNights(20));
-  services.health.requestOutcome = 'denied';
-  await app.launchApp(services);
+  const adapters = app.createInstallation(app.createNights(20));
+  adapters.health.requestOutcome = 'denied';
+  await app.launchApp(adapters);
   await app.completeOnboarding();
 
   app.expectText('No sleep recorded last night.');
   await app.press('Open Settings');
-  expect(services.health.openedScreens).toEqual(['accessSettings']);
+  expect(adapters.health.openedScreens).toEqual(['accessSettings']);
 });
 
 test('baseline forming: 3 nights give "3 of 7 nights" and no comparison', async () => {
@@ -151,7 +151,7 @@ test('export: the shared file has version 1 and as many nights as the database',
   expect(files.sharedFileNames).toEqual(['sleep-journal-2026-03-10.json']);
   expect(exported.version).toBe(1);
   expect(exported.nights).toHaveLength(20);
-  expect(openSupportedJournal(storage).nights.countNights()).toBe(20);
+  expect(openSupportedJournal(storage).nights.listNightIds()).toHaveLength(20);
 });
 
 test('erase: typing ERASE returns to Onboarding and empties every table', async () => {
@@ -160,6 +160,6 @@ test('erase: typing ERASE returns to Onboarding and empties every table', async 
   await app.eraseAllData();
 
   app.expectLabel('Page 1 of 4');
-  const tableStores = [...storage.stores].filter(([storeId]) => storeId !== 'meta');
+  const tableStores = [...storage.files].filter(([fileId]) => fileId !== 'meta');
   expect(tableStores.flatMap(([, values]) => [...values.keys()])).toEqual([]);
 });

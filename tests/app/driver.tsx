@@ -1,11 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, BackHandler, RefreshControl, View } from 'react-native';
 import { App } from '@/App';
-import type { Controls } from '@/components/controls';
+import type { Controls } from '@/components/ui/controls';
 import type { SleepSample } from '@/domain/samples';
 import { updateSettings } from '@/services/journal/journal';
 import { createStarterTags } from '@/services/tag.service';
-import { createFakeServices, type FakeServices } from '../../dev/createFakeServices';
+import { createFakeAdapters, type FakeAdapters } from '../../dev/createFakeAdapters';
 import { FakeClock } from '../../dev/FakeClock';
 import type { NoteFixture } from '../../dev/fixtures/generateNights';
 import { saveNoteFixtures } from '../../dev/fixtures/saveNoteFixtures';
@@ -13,7 +13,7 @@ import { openSupportedJournal } from '../../dev/openSupportedJournal';
 import { createWatchSleep } from '../logic/samples';
 import { listRecentDates, TODAY } from '../logic/TestPhone';
 
-export type TestServices = FakeServices<FakeClock>;
+export type TestServices = FakeAdapters<FakeClock>;
 type Name = string | RegExp;
 
 const controls: Controls = { RefreshControl, DateTimePicker: (props) => <View {...props} /> };
@@ -40,18 +40,18 @@ export function createNights(count: number): SleepSample[] {
 /** Returns a fresh installation at 08:00 UTC on `TODAY`, Tuesday 10 March 2026. */
 export function createInstallation(sleepSamples: SleepSample[] = []): TestServices {
   const clock = new FakeClock(Date.parse(`${TODAY}T08:00Z`));
-  return createFakeServices(clock, { sleepSamples, heartSamples: [] });
+  return createFakeAdapters(clock, { sleepSamples, heartSamples: [] });
 }
 
 /** Returns an installation that has been through Onboarding and has granted access. */
 export function createOnboarded(sleepSamples: SleepSample[] = [], notes: NoteFixture[] = []) {
-  const services = createInstallation(sleepSamples);
-  const journal = openSupportedJournal(services.storage);
-  createStarterTags(journal, services.clock.time);
-  saveNoteFixtures(journal, notes, services.clock.time);
+  const adapters = createInstallation(sleepSamples);
+  const journal = openSupportedJournal(adapters.storage);
+  createStarterTags(journal, adapters.clock.time);
+  saveNoteFixtures(journal, notes, adapters.clock.time);
   updateSettings(journal, { onboarded: true });
-  services.health.accessStatus = 'granted';
-  return services;
+  adapters.health.accessStatus = 'granted';
+  return adapters;
 }
 
 /** Runs the timers and promises of the next `durationMs`. */
@@ -59,15 +59,15 @@ export async function advanceTime(durationMs = 100) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function launchApp(services: TestServices): Promise<TestServices> {
-  render(<App services={services} controls={controls} />);
+export async function launchApp(adapters: TestServices): Promise<TestServices> {
+  render(<App adapters={adapters} controls={controls} />);
   await advanceTime();
-  return services;
+  return adapters;
 }
 
-export async function relaunchApp(services: TestServices) {
+export async function relaunchApp(adapters: TestServices) {
   screen.unmount();
-  await launchApp(services);
+  await launchApp(adapters);
 }
 
 export async function returnToForeground() {

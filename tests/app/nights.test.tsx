@@ -16,12 +16,12 @@ async function tapChart(fraction: number) {
 
 describe('Night Detail', () => {
   test('reads out the time, stage and heart rate at a touch', async () => {
-    const services = app.createOnboarded();
-    services.health.setData({
+    const adapters = app.createOnboarded();
+    adapters.health.setData({
       sleepSamples: createWatchSleep(TODAY, 480),
       heartSamples: [createHeartSample(TODAY, 52)],
     });
-    await app.launchApp(services);
+    await app.launchApp(adapters);
     await app.openLastNight();
     await tapChart(0.5);
     app.expectText('3:00 AM · Core · 52 bpm');
@@ -100,17 +100,17 @@ describe('Trends', () => {
 });
 
 describe('a manual night', () => {
-  async function addManualNight(services = app.createOnboarded()) {
-    await app.launchApp(services);
+  async function addManualNight(adapters = app.createOnboarded()) {
+    await app.launchApp(adapters);
     await app.press('Add a night yourself');
     await app.press('Save night');
-    return services;
+    return adapters;
   }
 
   test('can be added while health access is denied', async () => {
-    const services = app.createOnboarded();
-    services.health.accessStatus = 'denied';
-    await addManualNight(services);
+    const adapters = app.createOnboarded();
+    adapters.health.accessStatus = 'denied';
+    await addManualNight(adapters);
     app.expectLabel(/^Time in bed, 8h 00m/);
   });
 

@@ -5,9 +5,9 @@ import { TODAY } from '../logic/TestPhone';
 import * as app from './driver';
 
 async function openNoteSheet() {
-  const services = await app.launchApp(app.createOnboarded(app.createNights(10)));
+  const adapters = await app.launchApp(app.createOnboarded(app.createNights(10)));
   await app.press('Add note');
-  return services;
+  return adapters;
 }
 
 async function addNextNight({ clock, health }: app.TestServices, sleepMin = 420) {
@@ -103,19 +103,19 @@ describe('Tag Sheet', () => {
 
 describe("tonight's note", () => {
   test('attaches to the night when it arrives', async () => {
-    const services = await openNoteSheet();
+    const adapters = await openNoteSheet();
     await app.press('Tonight', 'radio');
     await app.press('Alcohol', 'checkbox');
     await app.press('Save');
     app.expectText('Tonight’s note');
-    await addNextNight(services);
+    await addNextNight(adapters);
     app.expectText(/You tagged this night Alcohol\.$/);
   });
 
   test('belongs to the night under way at 01:00', async () => {
-    const services = app.createOnboarded(app.createNights(10));
-    services.clock.time = Date.parse('2026-03-11T01:00Z');
-    await app.launchApp(services);
+    const adapters = app.createOnboarded(app.createNights(10));
+    adapters.clock.time = Date.parse('2026-03-11T01:00Z');
+    await app.launchApp(adapters);
     await app.press('Add note');
     await app.press('Tonight', 'radio');
     app.expectText('Tue – Wed, Mar 11');
@@ -153,9 +153,9 @@ describe('a tried tip', () => {
   });
 
   test('is followed up by the next reading', async () => {
-    const services = await app.launchApp(app.createOnboarded(app.createNights(10)));
+    const adapters = await app.launchApp(app.createOnboarded(app.createNights(10)));
     await app.press('I’ll try it');
-    await addNextNight(services, 450);
+    await addNextNight(adapters, 450);
     app.expectText(/You tried “Warm shower” and slept 7h 30m \(30 minutes more than usual\)/);
   });
 });

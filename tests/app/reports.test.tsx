@@ -2,15 +2,15 @@ import { DAY_MS, MINUTE_MS } from '@/domain/time';
 import * as app from './driver';
 
 async function openReports(
-  configure: (services: app.TestServices) => void = () => {},
+  configure: (adapters: app.TestServices) => void = () => {},
   nightCount = 45,
 ) {
   const notes = [{ nightId: '2026-02-10', tagLabels: ['Coffee'] }];
-  const services = app.createOnboarded(app.createNights(nightCount), notes);
-  configure(services);
-  await app.launchApp(services);
+  const adapters = app.createOnboarded(app.createNights(nightCount), notes);
+  configure(adapters);
+  await app.launchApp(adapters);
   await app.openTab('Reports');
-  return services;
+  return adapters;
 }
 
 function grantYearly({ billing }: app.TestServices) {
@@ -62,9 +62,9 @@ describe('paywall', () => {
 
 describe('cached entitlement', () => {
   test('is honoured offline', async () => {
-    const services = await openReports(grantYearly);
-    services.billing.mode = 'offline';
-    await app.relaunchApp(services);
+    const adapters = await openReports(grantYearly);
+    adapters.billing.mode = 'offline';
+    await app.relaunchApp(adapters);
     await app.openTab('Reports');
     app.expectText('February 2026');
   });

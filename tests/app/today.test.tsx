@@ -7,9 +7,9 @@ import * as app from './driver';
 
 describe('Onboarding', () => {
   test('does not return on the next launch', async () => {
-    const services = await app.launchApp(app.createInstallation());
+    const adapters = await app.launchApp(app.createInstallation());
     await app.completeOnboarding();
-    await app.relaunchApp(services);
+    await app.relaunchApp(adapters);
     app.expectText('No sleep recorded last night.');
   });
 
@@ -23,14 +23,14 @@ describe('Onboarding', () => {
   test.each([
     ['healthKit', 'Open Apple Health'],
     ['healthConnect', 'Open Health Connect'],
-  ] as const)('offers the app of %s on the sleep focus page', async (storeKind, label) => {
-    const services = app.createInstallation();
-    services.health.storeKind = storeKind;
-    await app.launchApp(services);
+  ] as const)('offers the app of %s on the sleep focus page', async (healthStoreKind, label) => {
+    const adapters = app.createInstallation();
+    adapters.health.healthStoreKind = healthStoreKind;
+    await app.launchApp(adapters);
     await app.press('Continue');
     await app.press('Continue');
     await app.press(label);
-    expect(services.health.openedScreens).toEqual(['healthApp']);
+    expect(adapters.health.openedScreens).toEqual(['healthApp']);
   });
 });
 
@@ -111,18 +111,18 @@ describe('sync states', () => {
   });
 
   test('a read is abandoned after 20 seconds', async () => {
-    const services = app.createOnboarded(app.createNights(3));
-    services.health.delayMs = 30_000;
-    await app.launchApp(services);
+    const adapters = app.createOnboarded(app.createNights(3));
+    adapters.health.delayMs = 30_000;
+    await app.launchApp(adapters);
     app.expectText('Reading your sleep…');
     await app.advanceTime(20_000);
     app.expectText('Apple Health took too long');
   });
 
   test('last night shows while older history is still being read', async () => {
-    const services = app.createOnboarded(app.createNights(80));
-    services.health.delayMs = 1000;
-    await app.launchApp(services);
+    const adapters = app.createOnboarded(app.createNights(80));
+    adapters.health.delayMs = 1000;
+    await app.launchApp(adapters);
     await app.advanceTime(1200);
     app.expectLabel(/^Duration, 7h 00m/);
     expect(screen.getByRole('progressbar', { name: 'Reading older nights' })).toBeOnTheScreen();
@@ -140,38 +140,38 @@ describe('sync states', () => {
   });
 
   test('a missing Health Connect is offered for installation', async () => {
-    const services = app.createOnboarded();
-    services.health.storeKind = 'healthConnect';
-    services.health.accessStatus = 'installRequired';
-    await app.launchApp(services);
+    const adapters = app.createOnboarded();
+    adapters.health.healthStoreKind = 'healthConnect';
+    adapters.health.accessStatus = 'installRequired';
+    await app.launchApp(adapters);
     app.expectText('Get Health Connect');
   });
 });
 
 describe('storage faults', () => {
   test('an unreadable note is reported, and the night still shows', async () => {
-    const services = app.createOnboarded(app.createNights(3));
-    services.storage.openStore('entries-0').setString(`note:${TODAY}`, '{');
-    await app.launchApp(services);
+    const adapters = app.createOnboarded(app.createNights(3));
+    adapters.storage.openFile('entries-0').setString(`note:${TODAY}`, '{');
+    await app.launchApp(adapters);
     app.expectText('Some data couldn’t be read');
     app.expectLabel(/^Duration, 7h 00m/);
   });
 
   test('data of a later format version asks for an update', async () => {
-    const services = app.createOnboarded();
-    services.storage.openStore('meta').setString('formatVersion', '2');
-    await app.launchApp(services);
+    const adapters = app.createOnboarded();
+    adapters.storage.openFile('meta').setString('formatVersion', '99');
+    await app.launchApp(adapters);
     app.expectText('Update Sleep Journal');
   });
 
   test('a failure to open storage shows the error screen, which can retry', async () => {
-    const services = app.createOnboarded(app.createNights(3));
+    const adapters = app.createOnboarded(app.createNights(3));
     const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-    const openStore = jest.spyOn(services.storage, 'openStore').mockImplementation(() => {
+    const openFile = jest.spyOn(adapters.storage, 'openFile').mockImplementation(() => {
       throw new Error('I/O error');
     });
-    await app.launchApp(services);
-    openStore.mockRestore();
+    await app.launchApp(adapters);
+    openFile.mockRestore();
     consoleError.mockRestore();
     await app.press('Try again');
     app.expectLabel(/^Duration, 7h 00m/);

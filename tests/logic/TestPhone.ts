@@ -1,7 +1,8 @@
 import type { Night } from '@/domain/nights/types';
-import type { HeartSample, SleepSample } from '@/domain/samples';
+import type { SleepSample } from '@/domain/samples';
+import type { HeartSample } from '@/domain/nights/heart';
 import { DAY_MS, listDates, shiftDate, type DateKey } from '@/domain/time';
-import type { DataLossKind } from '@/lib/storage/tables';
+import type { DataLossKind } from '@/lib/storage/createTables';
 import { eraseJournal, type Journal } from '@/services/journal/journal';
 import { createView, type JournalView } from '@/services/journal/view';
 import { getNote } from '@/services/note.service';
@@ -14,6 +15,7 @@ import { FakeClock } from '../../dev/FakeClock';
 import { UK_LOCALE } from '../../dev/FakeDevice';
 import { createPickedFile, FakeFileAccess } from '../../dev/FakeFileAccess';
 import { FakeHealthSource } from '../../dev/FakeHealthSource';
+import { FakeLogger } from '../../dev/FakeLogger';
 import { saveNoteFixtures } from '../../dev/fixtures/saveNoteFixtures';
 import { MemoryStorage } from '../../dev/MemoryStorage';
 import { openSupportedJournal } from '../../dev/openSupportedJournal';
@@ -41,6 +43,7 @@ export class TestPhone {
   readonly health = new FakeHealthSource();
   readonly files = new FakeFileAccess();
   readonly dataLosses = new Set<DataLossKind>();
+  readonly logger = new FakeLogger();
   journal: Journal;
 
   constructor(readonly storage = new MemoryStorage()) {
@@ -68,6 +71,13 @@ export class TestPhone {
   relaunch(): void {
     this.storage.writeLimit = Infinity;
     this.journal = this.openJournal();
+  }
+
+  /** Returns a phone that has just launched on a copy of the storage. */
+  launchCopy(): TestPhone {
+    const copy = new TestPhone(this.storage.clone());
+    copy.clock.time = this.now;
+    return copy;
   }
 
   failWritesAfter(writeCount: number): void {
@@ -133,6 +143,6 @@ export class TestPhone {
   }
 
   private openJournal(): Journal {
-    return openSupportedJournal(this.storage, (kind) => this.dataLosses.add(kind));
+    return openSupportedJournal(this.storage, (kind) => this.dataLosses.add(kind), this.logger);
   }
 }

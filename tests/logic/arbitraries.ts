@@ -5,7 +5,6 @@ import { SLEEP_STAGES, type SleepSample } from '@/domain/samples';
 import { MINUTE_MS, type DateKey } from '@/domain/time';
 import { deleteManualNight, saveManualNight, setNightExcluded } from '@/services/nightEdit.service';
 import { startTipTrial } from '@/services/note.service';
-import { generateReports } from '@/services/periodSummary.service';
 import { deleteTag, listTags } from '@/services/tag.service';
 import { getPastDate, type TestPhone } from './TestPhone';
 
@@ -81,7 +80,6 @@ export function createEditsArbitrary(
         ({ journal, now }) =>
           setNightExcluded(journal, id, isExcluded, now),
     ),
-    fc.constant(({ view }) => generateReports(view)),
     fc.constant((phone) => phone.relaunch()),
   );
   return fc.array(edit, { minLength: 10, maxLength: 25 });

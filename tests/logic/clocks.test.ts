@@ -1,8 +1,7 @@
-import { formatNightTimes } from '@/domain/calendar';
+import { formatNightTimes } from '@/domain/dateFormat';
 import { getPeriod } from '@/domain/periods';
 import { listDates } from '@/domain/time';
 import { getTodayOverview } from '@/services/today.service';
-import { generateReports } from '@/services/periodSummary.service';
 import { getReport, listReportPeriods } from '@/services/report.service';
 import { readNights } from './journalContent';
 import { createWatchSample } from './samples';
@@ -76,10 +75,8 @@ describe.each([
 describe('a clock that is set back by 10 days', () => {
   async function createPhone() {
     const phone = await TestPhone.createWithNights(listRecentDates(20));
-    await generateReports(phone.view);
     phone.advanceDays(-10);
     await phone.sync();
-    await generateReports(phone.view);
     return phone;
   }
 
@@ -113,14 +110,12 @@ test("29 February is a night of February's report", async () => {
 
 test('a phone unused for three months catches up on every night and report', async () => {
   const phone = await TestPhone.createWithNights([TODAY]);
-  await generateReports(phone.view);
   const nightIds = listDates({ start: TODAY, end: '2026-06-10' });
   phone.advanceDays(92);
   phone.setWatchNights(nightIds);
   phone.relaunch();
   await phone.sync();
   const { view } = phone;
-  await generateReports(view);
   expect(phone.listNightIds()).toEqual(nightIds);
   expect(
     listReportPeriods(view, ['month'], 10).map((period) => getReport(view, period).nightCount),

@@ -2,8 +2,6 @@ import { cacheEntitlement } from '@/services/entitlement.service';
 import { updateSettings } from '@/services/journal/journal';
 import { saveManualNight, setNightExcluded } from '@/services/nightEdit.service';
 import { startTipTrial } from '@/services/note.service';
-import { storeLatestReading } from '@/services/today.service';
-import { generateReports } from '@/services/periodSummary.service';
 import { createHeartSample, createPhoneSleep, createWatchSleep } from './samples';
 import { TestPhone } from './TestPhone';
 
@@ -29,7 +27,5 @@ export async function createFilledPhone(): Promise<TestPhone> {
   phone.saveNote('2026-03-09', ['Coffee'], 'Neighbours had a party');
   phone.saveNote('2026-03-10', ['Coffee', 'Café ☕️']);
   startTipTrial(journal, '2026-03-11', { tagLabel: 'Cool bedroom', metric: 'deepMin' }, now);
-  storeLatestReading(phone.view);
-  await generateReports(phone.view);
   return phone;
 }

@@ -9,8 +9,8 @@ import { TestPhone } from './TestPhone';
 
 function launchOnFixture() {
   const storage = new MemoryStorage();
-  for (const [storeId, values] of Object.entries(storedJournal)) {
-    storage.stores.set(storeId, new Map(Object.entries(values)));
+  for (const [fileId, values] of Object.entries(storedJournal)) {
+    storage.files.set(fileId, new Map(Object.entries(values)));
   }
   return new TestPhone(storage);
 }
@@ -31,10 +31,6 @@ test('every row of every table is readable', () => {
     nights: 4,
     timelines: 4,
     heart: 4,
-    nightIndex: 1,
-    reading: 1,
-    periodSummaries: 1,
-    summaryWatermark: 1,
     syncState: 1,
   });
 });

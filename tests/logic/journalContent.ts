@@ -29,6 +29,6 @@ export function readJournal(phone: TestPhone) {
 
 /** Returns every stored value, including those that remain in a cleared file, as one text. */
 export function readRawStorage({ storage }: TestPhone): string {
-  const entries = [...storage.stores.values()].flatMap((values) => [...values]);
+  const entries = [...storage.files.values()].flatMap((values) => [...values]);
   return [...entries.flat(), ...[...storage.residue.values()].flat()].join('\n');
 }

@@ -1,10 +1,7 @@
 import * as fc from 'fast-check';
 import { describeFinding } from '@/domain/findings';
 import { DAY_MS } from '@/domain/time';
-import { storeLatestReading } from '@/services/today.service';
-import { generateReports } from '@/services/periodSummary.service';
 import { createEditsArbitrary, createSamplesArbitrary, SEED } from './arbitraries';
-import { createFreshCopy } from './createFreshCopy';
 import { readJournal, readNights } from './journalContent';
 import { readScreens } from './readScreens';
 import { createHeartSample } from './samples';
@@ -62,13 +59,11 @@ test('readings and reports equal fresh ones after any edits and syncs', async ()
       editsArbitrary,
       async (samples, laterSamples, edits) => {
         const phone = await createPhone(samples);
-        storeLatestReading(phone.view);
-        await generateReports(phone.view);
         readScreens(phone);
         phone.setSamples(laterSamples);
         await phone.sync('refresh');
         for (const edit of edits) await edit(phone);
-        expect(readScreens(phone)).toEqual(readScreens(createFreshCopy(phone)));
+        expect(readScreens(phone)).toEqual(readScreens(phone.launchCopy()));
       },
     ),
     { seed: SEED, numRuns: 15 },

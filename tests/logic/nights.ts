@@ -1,7 +1,7 @@
-import type { History } from '@/domain/baseline';
-import type { Metrics } from '@/domain/metrics';
+import type { BaselineSource } from '@/domain/baseline';
+import { getMetricValue, type Metrics } from '@/domain/metrics';
 import type { Night } from '@/domain/nights/types';
-import { HOUR_MS, shiftDate, type DateKey } from '@/domain/time';
+import { HOUR_MS, MINUTE_MS, shiftDate, type DateKey } from '@/domain/time';
 
 export const NIGHT_ID = '2026-03-10';
 
@@ -28,7 +28,7 @@ export const PHONE_ONLY: Partial<Metrics> = {
 export function createNight(changes: Partial<Metrics> = {}, id: DateKey = NIGHT_ID): Night {
   const metrics = { ...USUAL_METRICS, ...changes };
   const isWatch = metrics.totalSleepMin !== null;
-  const start = Date.parse(id) - HOUR_MS;
+  const start = Date.parse(id) + metrics.onsetMinutesFromMidnight * MINUTE_MS;
   const end = start + 7.5 * HOUR_MS;
   return {
     id,
@@ -45,6 +45,8 @@ export function createNight(changes: Partial<Metrics> = {}, id: DateKey = NIGHT_
     origin: 'healthStore',
     importedAt: end,
     isExcluded: false,
+    isPartial: false,
+    isCorrected: false,
   };
 }
 
@@ -59,14 +61,14 @@ export function repeatMetrics(count: number, changes: Partial<Metrics> = {}): Pa
   return Array.from({ length: count }, () => changes);
 }
 
-/** Returns the history of `createEarlierNights(changes)`. */
-export function createHistory(changes: Partial<Metrics>[]): History {
+/** Returns the baseline source of `createEarlierNights(changes)`. */
+export function createBaselineSource(changes: Partial<Metrics>[]): BaselineSource {
   const newestFirst = createEarlierNights(changes).reverse();
   return {
     baselineWindow: 28,
     listNightsBefore: (nightId, field, limit) =>
       newestFirst
-        .filter(({ id, metrics }) => id < nightId && metrics[field] !== null)
+        .filter((night) => night.id < nightId && getMetricValue(night, field) !== null)
         .slice(0, limit),
   };
 }

@@ -1,4 +1,5 @@
-import type { DeviceType, HeartSample, SleepSample, SleepStage } from '@/domain/samples';
+import type { DeviceType, SleepSample, SleepStage } from '@/domain/samples';
+import type { HeartSample } from '@/domain/nights/heart';
 import { MINUTE_MS, type DateKey } from '@/domain/time';
 
 type CreateSample = (stage: SleepStage, start: string, end: string) => SleepSample;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../AppText';
+import { AppText } from '../ui/AppText';
 import type { AxisLabel } from './axes';
 
 const LABEL_WIDTH = 72;

@@ -3,17 +3,16 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { formatShortDate } from '@/domain/calendar';
+import { formatShortDate } from '@/domain/dateFormat';
 import { formatCount } from '@/domain/format';
 import type { Locale } from '@/domain/locale';
 import { formatMetric, METRICS } from '@/domain/metrics';
 import { countDates, type DateKey } from '@/domain/time';
 import type { Trend, TrendPoint } from '@/domain/trend';
-import { useOpenNight } from '@/navigation/useOpenNight';
-import { useLocale } from '@/stores/SessionContext';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
+import { useLocale } from '@/stores/session/SessionContext';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 import { getDateLabels, getValueAxis, getY } from './axes';
 import { BottomAxis, SideAxis } from './AxisLabels';
 import { createScrubGesture, createTapGesture } from './scrubGesture';
@@ -25,10 +24,17 @@ const LABEL_CHARACTER_WIDTH = 7;
 /** A tap further than this from every night is a tap on a gap. */
 const MAX_TAP_DISTANCE = 22;
 
+interface OpensNight {
+  onOpenNight: (nightId: DateKey) => void;
+}
+
 /** Bars for a short range and a line for a long one. `trend` has at least one point. */
-export function TrendChart({ trend, height }: { trend: Trend; height: number }): ReactElement {
+export function TrendChart({
+  trend,
+  height,
+  onOpenNight,
+}: { trend: Trend; height: number } & OpensNight): ReactElement {
   const locale = useLocale();
-  const openNight = useOpenNight();
   const [width, measureWidth] = useWidth();
   const [selectedNightId, setSelectedNightId] = useState<DateKey | null>(null);
   const hasBars = countDates(trend.period) <= MAX_BAR_COUNT;
@@ -46,7 +52,7 @@ export function TrendChart({ trend, height }: { trend: Trend; height: number }):
     createTapGesture((x) => {
       const point = findPoint(x);
       if (point && Math.abs(getPointX(point, plot) - x) <= MAX_TAP_DISTANCE)
-        openNight(point.nightId);
+        onOpenNight(point.nightId);
     }).enabled(!hasBars),
   );
   const longestLabelLength = Math.max(...axis.ticks.map(({ label }) => label.length));
@@ -55,7 +61,7 @@ export function TrendChart({ trend, height }: { trend: Trend; height: number }):
     <View>
       <View className="flex-row pt-3">
         <View className="flex-1">
-          <GestureDetector gesture={gesture} touchAction="pan-y">
+          <GestureDetector gesture={gesture}>
             <View collapsable={false} onLayout={measureWidth} style={{ height }}>
               <View
                 accessible
@@ -74,7 +80,7 @@ export function TrendChart({ trend, height }: { trend: Trend; height: number }):
                 <MedianLine {...plot} />
               </View>
               {selectedPoint && <Cursor point={selectedPoint} plot={plot} />}
-              {hasBars && <BarButtons {...plot} />}
+              {hasBars && <BarButtons {...plot} onOpenNight={onOpenNight} />}
             </View>
           </GestureDetector>
           <BottomAxis labels={getDateLabels(trend.period, locale)} />
@@ -86,21 +92,20 @@ export function TrendChart({ trend, height }: { trend: Trend; height: number }):
           labels={axis.ticks.map(({ value, label }) => ({ fraction: getY(value, axis, 1), label }))}
         />
       </View>
-      <SelectionRow trend={trend} point={selectedPoint} />
+      <SelectionRow trend={trend} point={selectedPoint} onOpenNight={onOpenNight} />
     </View>
   );
 }
 
-function BarButtons({ trend }: PlotProps): ReactElement[] {
+function BarButtons({ trend, onOpenNight }: PlotProps & OpensNight): ReactElement[] {
   const locale = useLocale();
-  const openNight = useOpenNight();
   const slotPercent = 100 / countDates(trend.period);
   return trend.points.map((point) => (
     <Pressable
       key={point.nightId}
       role="button"
       accessibilityLabel={describePoint(trend, point, locale)}
-      onPress={() => openNight(point.nightId)}
+      onPress={() => onOpenNight(point.nightId)}
       className="absolute inset-y-0 rounded-md active:bg-fill"
       style={{ left: `${point.dayIndex * slotPercent}%`, width: `${slotPercent}%` }}
     />
@@ -122,9 +127,12 @@ function Cursor({ point, plot }: { point: TrendPoint; plot: PlotProps }): ReactE
   );
 }
 
-function SelectionRow({ trend, point }: { trend: Trend; point?: TrendPoint }): ReactElement {
+function SelectionRow({
+  trend,
+  point,
+  onOpenNight,
+}: { trend: Trend; point?: TrendPoint } & OpensNight): ReactElement {
   const locale = useLocale();
-  const openNight = useOpenNight();
   if (!point) {
     return (
       <View className="mt-2 -mb-2 min-h-11 justify-center">
@@ -138,7 +146,7 @@ function SelectionRow({ trend, point }: { trend: Trend; point?: TrendPoint }): R
   return (
     <Touchable
       accessibilityLabel={`Open ${text}`}
-      onPress={() => openNight(point.nightId)}
+      onPress={() => onOpenNight(point.nightId)}
       className="mt-2 -mb-2 min-h-11 flex-row items-center justify-center gap-1"
     >
       <AppText variant="detail" color="accent" className="shrink font-semibold tabular-nums">

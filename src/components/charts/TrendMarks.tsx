@@ -5,7 +5,7 @@ import { BarChart, type barDataItem } from 'react-native-gifted-charts';
 import Svg, { Line, Path } from 'react-native-svg';
 import { countDates } from '@/domain/time';
 import type { Trend, TrendPoint } from '@/domain/trend';
-import { useColor } from '../useColor';
+import { useColor } from '../ui/useColor';
 import { getY, type ValueAxis } from './axes';
 import { BARE_PLOT_PROPS, GiftedPlot } from './GiftedPlot';
 

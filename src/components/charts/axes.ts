@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit/math';
-import { formatDate, formatMonthDay } from '@/domain/calendar';
+import { formatDate, formatMonthDay } from '@/domain/dateFormat';
 import { formatDuration, formatShortClockTime } from '@/domain/format';
 import type { Locale } from '@/domain/locale';
 import { METRICS, type MetricField, type MetricUnit } from '@/domain/metrics';

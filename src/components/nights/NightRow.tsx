@@ -1,12 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { formatNightDates } from '@/domain/calendar';
+import { formatNightDates } from '@/domain/dateFormat';
 import { listTagLabels } from '@/domain/notes';
-import { useOpenNight } from '@/navigation/useOpenNight';
+import type { DateKey } from '@/domain/time';
 import type { ScoredNight } from '@/services/night.service';
-import { useLocale } from '@/stores/SessionContext';
-import { AppText } from '../AppText';
-import { ListRow } from '../List';
+import { useLocale } from '@/stores/session/SessionContext';
+import { AppText } from '../ui/AppText';
+import { ListRow } from '../ui/List';
 import { formatNightDuration } from './nightText';
 
 const MAX_LISTED_TAGS = 3;
@@ -15,11 +15,18 @@ interface NightRowProps extends ScoredNight {
   /** Replaces the night's dates, which then move to the second line. */
   title?: string;
   icon?: LucideIcon;
+  onOpenNight: (nightId: DateKey) => void;
 }
 
 /** A list row that opens a night. */
-export function NightRow({ night, score, tags, title, icon }: NightRowProps): ReactElement {
-  const openNight = useOpenNight();
+export function NightRow({
+  night,
+  score,
+  tags,
+  title,
+  icon,
+  onOpenNight,
+}: NightRowProps): ReactElement {
   const dates = formatNightDates(night.id, useLocale());
   const labels = listTagLabels(tags, MAX_LISTED_TAGS);
   const description = [
@@ -38,7 +45,7 @@ export function NightRow({ night, score, tags, title, icon }: NightRowProps): Re
       title={title ?? dates}
       description={description}
       accessibilityLabel={`${title ?? dates}, ${description}${score === null ? '' : `, score ${score}`}`}
-      onPress={() => openNight(night.id)}
+      onPress={() => onOpenNight(night.id)}
       suffix={score !== null && <AppText variant="strong">{score}</AppText>}
     />
   );

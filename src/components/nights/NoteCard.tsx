@@ -3,13 +3,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { NoteWithTags } from '@/services/note.service';
-import { deleteNote } from '@/stores/journal.actions';
-import { useSession } from '@/stores/SessionContext';
-import { AppText, Heading } from '../AppText';
-import { Badge } from '../Badge';
-import { IconButton } from '../IconButton';
-import { Card } from '../Card';
-import { ConfirmDialog } from '../overlays/ConfirmDialog';
+import { deleteNote } from '@/stores/notes/note.actions';
+import { useSession } from '@/stores/session/SessionContext';
+import { AppText, Heading } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { IconButton } from '../ui/IconButton';
+import { Card } from '../ui/Card';
+import { ConfirmDialog } from '../ui/overlays/ConfirmDialog';
 
 interface NoteCardProps {
   title: string;

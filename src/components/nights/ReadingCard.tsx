@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { formatCount } from '@/domain/format';
 import type { NightReview } from '@/services/night.service';
-import { AppText, Heading } from '../AppText';
-import { Card } from '../Card';
+import { AppText, Heading } from '../ui/AppText';
+import { Card } from '../ui/Card';
 
 export function ReadingCard({
   title,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { CircularProgress } from 'react-native-circular-progress';
 import { MIN_BASELINE_NIGHTS } from '@/domain/baseline';
-import { AppText, FIXED_SHAPE_FONT_SCALE } from '../AppText';
-import { useColor } from '../useColor';
+import { AppText, FIXED_SHAPE_FONT_SCALE } from '../ui/AppText';
+import { useColor } from '../ui/useColor';
 
 const SKY_TRACK_COLOR = 'rgba(255, 255, 255, 0.2)';
 
@@ -55,24 +55,24 @@ export function Ring({ percent, text, caption, size, isOnSky }: RingProps): Reac
 
 interface ScoreRingProps extends Pick<RingProps, 'size' | 'isOnSky' | 'caption'> {
   score: number | undefined;
-  baselinePosition: number;
+  baselineProgress: number;
 }
 
 /** Shows the score or, while there is none, the progress of the baseline. */
-export function ScoreRing({ score, baselinePosition, ...props }: ScoreRingProps): ReactElement {
+export function ScoreRing({ score, baselineProgress, ...props }: ScoreRingProps): ReactElement {
   if (score !== undefined) return <Ring percent={score} text={String(score)} {...props} />;
   return (
     <Ring
       {...props}
-      percent={(baselinePosition / MIN_BASELINE_NIGHTS) * 100}
-      text={`${baselinePosition} of ${MIN_BASELINE_NIGHTS}`}
+      percent={(baselineProgress / MIN_BASELINE_NIGHTS) * 100}
+      text={`${baselineProgress} of ${MIN_BASELINE_NIGHTS}`}
       caption={props.caption && 'nights'}
     />
   );
 }
 
-export function describeScore(score: number | undefined, baselinePosition: number): string {
+export function describeScore(score: number | undefined, baselineProgress: number): string {
   return score === undefined
-    ? `No sleep score yet, ${baselinePosition} of ${MIN_BASELINE_NIGHTS} nights`
+    ? `No sleep score yet, ${baselineProgress} of ${MIN_BASELINE_NIGHTS} nights`
     : `Sleep score ${score} of 100`;
 }

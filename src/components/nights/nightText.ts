@@ -1,5 +1,5 @@
 import type { Comparison } from '@/domain/baseline';
-import { formatLongDate } from '@/domain/calendar';
+import { formatLongDate } from '@/domain/dateFormat';
 import { formatDuration } from '@/domain/format';
 import type { Locale } from '@/domain/locale';
 import { formatChange, formatMetric } from '@/domain/metrics';

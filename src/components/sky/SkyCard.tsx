@@ -2,7 +2,7 @@ import { cn } from 'heroui-native/utils';
 import { useId, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, RadialGradient, Rect, Stop } from 'react-native-svg';
-import { useAppState } from '@/stores/SessionContext';
+import { useSessionState } from '@/stores/session/SessionContext';
 import { getSky, type Sky } from './skyPalette';
 
 /** Each star's x and y in percent, and its radius. They keep clear of the title and the centre. */
@@ -43,7 +43,7 @@ export function SkyCard({ sky, className, children }: SkyCardProps): ReactElemen
 }
 
 function CurrentSkyBackground(): ReactElement {
-  return <SkyBackground sky={getSky(useAppState((state) => state.minuteOfDay))} />;
+  return <SkyBackground sky={getSky(useSessionState((state) => state.minuteOfDay))} />;
 }
 
 /** The drawing stretches over the card, so it needs no update when the card's size changes. */

@@ -1,10 +1,13 @@
-import type { HeartSample } from '../samples';
+import { z } from 'zod';
+import { bpmSchema, MAX_BPM, MIN_BPM } from '../metrics';
+import { defineRow } from '../rowSchema';
 import { MINUTE_MS } from '../time';
 import type { NightSummary } from './types';
 
 const BUCKET_MS = 5 * MINUTE_MS;
-export const MIN_BPM = 25;
-export const MAX_BPM = 250;
+
+export const heartSampleRow = defineRow((instant) => z.object({ time: instant, bpm: bpmSchema }));
+export type HeartSample = z.infer<typeof heartSampleRow.stored>;
 
 /** Returns the lowest plausible sample of each 5 minutes between onset and final wake, sorted. */
 export function selectHeartSamples(

@@ -1,4 +1,6 @@
+import { z } from 'zod';
 import type { Interval } from '../intervals';
+import { dateKeySchema, defineRow, isOrdered, utcOffsetSchema } from '../rowSchema';
 import type { SleepSample } from '../samples';
 import { MINUTE_MS, shiftDate, toInstant, type DateKey, type UtcOffsetLookup } from '../time';
 import { buildNights } from './buildNights';
@@ -12,12 +14,19 @@ const MANUAL_SOURCE_NAME = 'Added by you';
 const SAME_EVENING_HOUR = 16;
 
 /** Time in bed that the user entered. */
-export interface ManualNight extends Interval {
-  nightId: DateKey;
-  utcOffsetMin: number;
-  wakeUtcOffsetMin: number;
-  updatedAt: number;
-}
+export const manualNightRow = defineRow((instant) =>
+  z
+    .object({
+      nightId: dateKeySchema,
+      start: instant,
+      end: instant,
+      utcOffsetMin: utcOffsetSchema,
+      wakeUtcOffsetMin: utcOffsetSchema,
+      updatedAt: instant,
+    })
+    .check(isOrdered),
+);
+export type ManualNight = z.infer<typeof manualNightRow.stored>;
 
 /** The form's values. Both times are minutes of the local day. */
 export interface ManualNightInput {

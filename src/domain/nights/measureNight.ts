@@ -31,6 +31,7 @@ export function measureWatchNight(
     source: 'watch',
     sourceName: recording.sourceName,
     hasStages,
+    isPartial: false,
     metrics: {
       totalSleepMin: recording.restMin,
       timeInBedMin: getCoveredMinutes(inBedIntervals),
@@ -61,6 +62,7 @@ export function measurePhoneOnlyNight(
     source: 'phoneOnly',
     sourceName: recording.sourceName,
     hasStages: false,
+    isPartial: false,
     metrics: {
       totalSleepMin: null,
       timeInBedMin: recording.restMin,

@@ -1,4 +1,4 @@
-import { compareDuration, compareMetric, type Comparison, type History } from '../baseline';
+import { compareLikeWithLike, type Comparison, type BaselineSource } from '../baseline';
 import type { MetricField } from '../metrics';
 import type { NightSummary } from '../nights/types';
 
@@ -13,23 +13,21 @@ export interface AspectComparison extends Comparison {
 }
 
 const ASPECT_FIELDS: [Aspect, MetricField][] = [
+  ['duration', 'totalSleepMin'],
   ['deep', 'deepMin'],
   ['onset', 'onsetMinutesFromMidnight'],
   ['awakenings', 'awakenings'],
 ];
 
 /** Compares each aspect that has a value and a baseline. */
-export function compareAspects(night: NightSummary, history: History): AspectComparison[] {
-  const candidates: [Aspect, Comparison | null][] = [
-    ['duration', compareDuration(night, history)],
-    ...ASPECT_FIELDS.map(([aspect, field]): [Aspect, Comparison | null] => [
-      aspect,
-      compareMetric(night, history, field),
-    ]),
-  ];
-  return candidates.flatMap(([aspect, comparison]) =>
-    comparison ? { ...comparison, aspect } : [],
-  );
+export function compareAspects(
+  night: NightSummary,
+  baselineSource: BaselineSource,
+): AspectComparison[] {
+  return ASPECT_FIELDS.flatMap(([aspect, field]) => {
+    const comparison = compareLikeWithLike(night, baselineSource, field);
+    return comparison ? { ...comparison, aspect } : [];
+  });
 }
 
 /** Returns the comparisons that lie beyond a quartile, largest first. */
@@ -40,10 +38,17 @@ export function rankDeviations(comparisons: readonly AspectComparison[]): Aspect
 }
 
 /** Returns an aspect that was negative on 5 of the 7 nights that end with `night`, if any. */
-export function findPersistentAspect(night: NightSummary, history: History): Aspect | undefined {
-  const earlierNights = history.listNightsBefore(night.id, 'timeInBedMin', RECENT_NIGHT_COUNT - 1);
+export function findPersistentAspect(
+  night: NightSummary,
+  baselineSource: BaselineSource,
+): Aspect | undefined {
+  const earlierNights = baselineSource.listNightsBefore(
+    night.id,
+    'timeInBedMin',
+    RECENT_NIGHT_COUNT - 1,
+  );
   const negativeAspects = [night, ...earlierNights]
-    .flatMap((recentNight) => compareAspects(recentNight, history))
+    .flatMap((recentNight) => compareAspects(recentNight, baselineSource))
     .filter(({ tone }) => tone === 'negative')
     .map(({ aspect }) => aspect);
   return negativeAspects.find(

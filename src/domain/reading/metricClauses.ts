@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit/array';
 import { MIN_BASELINE_NIGHTS } from '../baseline';
 import { formatDuration, formatList } from '../format';
-import { METRICS, type MetricField } from '../metrics';
+import { getMetricValue, METRICS, type MetricField, type Metrics } from '../metrics';
 import type { NightSummary } from '../nights/types';
 import type { AspectComparison } from './deviations';
 import { describeDeviation, describeLargestDeviation, describeValue } from './phrases';
@@ -11,7 +11,7 @@ import { pickVariant } from './variants';
 /** Returns the clauses of a night that has no baseline. `nightCount` is its progress. */
 export function writeFormingClauses(nightCount: number, context: PhraseContext): string[] {
   const { metrics } = context.night;
-  const fields: MetricField[] = [
+  const fields: (keyof Metrics)[] = [
     'onsetMinutesFromMidnight',
     getNightDurationField(context.night),
     'awakenings',
@@ -131,13 +131,14 @@ function describeUncomparedAspects(
   night: NightSummary,
 ): string | null {
   const fields = (['deepMin', 'awakenings'] as const).filter(
-    (field) => night.metrics[field] !== null && !comparisons.some((item) => item.field === field),
+    (field) =>
+      getMetricValue(night, field) !== null && !comparisons.some((item) => item.field === field),
   );
   if (fields.length === 0) return null;
   return `there are not yet enough nights to compare ${listNouns(fields)}`;
 }
 
-function getNightDurationField({ metrics }: NightSummary): MetricField {
+function getNightDurationField({ metrics }: NightSummary): keyof Metrics {
   return metrics.totalSleepMin === null ? 'timeInBedMin' : 'totalSleepMin';
 }
 

@@ -19,6 +19,7 @@ export function describeValue(field: MetricField, value: number, context: Phrase
       return `spent ${formatDuration(value)} in bed`;
     case 'deepMin':
       return `got ${describeDeepSleep(value)}`;
+    case 'bedtimeMinutesFromMidnight':
     case 'onsetMinutesFromMidnight':
       return `${getOnsetVerb(context)} at ${formatClockTime(value, context.locale)}`;
     case 'awakenings':
@@ -35,6 +36,7 @@ export function describeDeviation(comparison: Comparison, context: PhraseContext
   switch (field) {
     case 'deepMin':
       return `got ${change} deep sleep`;
+    case 'bedtimeMinutesFromMidnight':
     case 'onsetMinutesFromMidnight':
       return `${getOnsetVerb(context)} ${change} than usual`;
     case 'awakenings':

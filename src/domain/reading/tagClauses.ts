@@ -1,4 +1,4 @@
-import { compareDuration, compareMetric, type Comparison, type History } from '../baseline';
+import { compareLikeWithLike, type Comparison, type BaselineSource } from '../baseline';
 import { describeEffect, describeNightCounts, type TagFinding } from '../findings';
 import { formatList } from '../format';
 import { getDirectionWord, METRICS, type MetricField } from '../metrics';
@@ -24,15 +24,12 @@ export function describeTags(tags: readonly Tag[], finding: TagFinding | undefin
 export function describeTriedTip(
   tag: Tag,
   field: MetricField,
-  history: History,
+  baselineSource: BaselineSource,
   context: PhraseContext,
 ): string {
   const { night } = context;
   const opening = `you tried “${tag.label}”`;
-  const comparison =
-    field === 'totalSleepMin'
-      ? compareDuration(night, history)
-      : compareMetric(night, history, field);
+  const comparison = compareLikeWithLike(night, baselineSource, field);
   if (!comparison) return `${opening}, but there is no comparison of ${METRICS[field].noun} yet`;
 
   const action = describeValue(comparison.field, comparison.value, context);

@@ -1,5 +1,10 @@
 import { UK_LOCALE, US_LOCALE } from '../../../dev/FakeDevice';
-import { createHistory, createNight, PHONE_ONLY, repeatMetrics } from '../../../tests/logic/nights';
+import {
+  createBaselineSource,
+  createNight,
+  PHONE_ONLY,
+  repeatMetrics,
+} from '../../../tests/logic/nights';
 import { writeReading } from './writeReading';
 
 const COFFEE = { id: 'coffee', label: 'Coffee', createdAt: 0 };
@@ -8,7 +13,7 @@ const COOL_BEDROOM = { id: 'cool', label: 'Cool bedroom', createdAt: 0 };
 function createReading(changes, input = {}) {
   return writeReading({
     night: createNight(changes),
-    history: createHistory(repeatMetrics(20)),
+    baselineSource: createBaselineSource(repeatMetrics(20)),
     tags: [],
     triedTip: null,
     recentNights: [],
@@ -30,14 +35,14 @@ function createCoffeeInput(deepMinutes, runLength = 1) {
 
 describe('a forming baseline', () => {
   test('the third night states its figures and compares nothing', () => {
-    const reading = createReading({}, { history: createHistory(repeatMetrics(2)) });
+    const reading = createReading({}, { baselineSource: createBaselineSource(repeatMetrics(2)) });
     expect(reading.paragraph).toBe(
       'Building your baseline: 3 of 7 nights. You fell asleep at 23:00, slept 7h 00m and woke twice.',
     );
   });
 
   test('the seventh night says that comparisons start tomorrow', () => {
-    const reading = createReading({}, { history: createHistory(repeatMetrics(6)) });
+    const reading = createReading({}, { baselineSource: createBaselineSource(repeatMetrics(6)) });
     expect(reading.paragraph).toMatch(
       /^Building your baseline: 7 of 7 nights\..* Comparisons start tomorrow\.$/,
     );
@@ -45,17 +50,23 @@ describe('a forming baseline', () => {
 
   test('an excluded seventh night does not promise comparisons', () => {
     const night = { ...createNight(), isExcluded: true };
-    const reading = createReading({}, { night, history: createHistory(repeatMetrics(6)) });
+    const reading = createReading(
+      {},
+      { night, baselineSource: createBaselineSource(repeatMetrics(6)) },
+    );
     expect(reading.paragraph).toMatch(/^Building your baseline: 6 of 7 nights\. [^.]*\.$/);
   });
 
   test('the tip for a phone-only night needs no watch', () => {
-    const reading = createReading(PHONE_ONLY, { history: createHistory([]) });
+    const reading = createReading(PHONE_ONLY, { baselineSource: createBaselineSource([]) });
     expect(reading.tip).toEqual({ text: 'Go to bed when you normally would.', trial: null });
   });
 
   test('a new watch says which metrics cannot be compared yet', () => {
-    const reading = createReading({}, { history: createHistory(repeatMetrics(20, PHONE_ONLY)) });
+    const reading = createReading(
+      {},
+      { baselineSource: createBaselineSource(repeatMetrics(20, PHONE_ONLY)) },
+    );
     expect(reading.paragraph).toContain(
       'There are not yet enough nights to compare deep sleep and awakenings.',
     );
@@ -80,10 +91,10 @@ describe('comparisons', () => {
   });
 
   test('deviations rank by their size relative to the interquartile range', () => {
-    const history = createHistory(
+    const baselineSource = createBaselineSource(
       [360, 380, 400, 420, 440, 460, 480].map((totalSleepMin) => ({ totalSleepMin })),
     );
-    expect(createReading({ totalSleepMin: 330, deepMin: 55 }, { history }).headline).toBe(
+    expect(createReading({ totalSleepMin: 330, deepMin: 55 }, { baselineSource }).headline).toBe(
       'A light, short night',
     );
   });
@@ -111,19 +122,21 @@ describe('comparisons', () => {
 describe('the advice to see a doctor', () => {
   const short = { totalSleepMin: 300 };
 
-  function createHistoryWithShortNights(count) {
-    return createHistory([...repeatMetrics(28), ...repeatMetrics(count, short)]);
+  function createBaselineSourceWithShortNights(count) {
+    return createBaselineSource([...repeatMetrics(28), ...repeatMetrics(count, short)]);
   }
 
   test('follows 5 short nights of the last 7', () => {
-    expect(createReading(short, { history: createHistoryWithShortNights(4) }).paragraph).toContain(
+    expect(
+      createReading(short, { baselineSource: createBaselineSourceWithShortNights(4) }).paragraph,
+    ).toContain(
       'Most of your last seven nights were on the short side; if that continues, it is worth seeing a doctor.',
     );
   });
 
   test('does not follow 4', () => {
     expect(
-      createReading(short, { history: createHistoryWithShortNights(3) }).paragraph,
+      createReading(short, { baselineSource: createBaselineSourceWithShortNights(3) }).paragraph,
     ).not.toContain('doctor');
   });
 
@@ -131,7 +144,7 @@ describe('the advice to see a doctor', () => {
     const { paragraph } = createReading(
       { ...short, deepMin: 30 },
       {
-        history: createHistoryWithShortNights(4),
+        baselineSource: createBaselineSourceWithShortNights(4),
         tags: [COFFEE, COOL_BEDROOM],
         triedTip: { tagId: 'cool', metric: 'deepMin' },
       },

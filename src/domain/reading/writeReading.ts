@@ -1,5 +1,5 @@
 import { takeRightWhile } from 'es-toolkit/array';
-import { countBaselineNights, getBaselineProgress, type History } from '../baseline';
+import { countBaselineNights, getBaselineProgress, type BaselineSource } from '../baseline';
 import { findTagFindings, type TagFinding, type TaggedNight } from '../findings';
 import { formatSentence } from '../format';
 import type { Locale } from '../locale';
@@ -24,7 +24,7 @@ const PERSISTENT_CLAUSES: Record<Aspect, string> = {
 
 export interface ReadingInput {
   night: Night;
-  history: History;
+  baselineSource: BaselineSource;
   /** The tags of the night's note. */
   tags: readonly Tag[];
   triedTip: TriedTip | null;
@@ -42,13 +42,13 @@ export interface Reading {
 }
 
 export function writeReading(input: ReadingInput): Reading {
-  const { night, history, tags, recentNights } = input;
-  const baselineNights = countBaselineNights(history, night.id);
-  const comparisons = compareAspects(night, history);
+  const { night, baselineSource, tags, recentNights } = input;
+  const baselineNights = countBaselineNights(baselineSource, night.id);
+  const comparisons = compareAspects(night, baselineSource);
   const usualOnset = comparisons.find(({ aspect }) => aspect === 'onset')?.baseline.median;
 
   if (usualOnset === undefined) {
-    const formingClauses = writeFormingClauses(getBaselineProgress(history, night), input);
+    const formingClauses = writeFormingClauses(getBaselineProgress(baselineSource, night), input);
     const tagClauses = tags.length > 0 ? [describeTags(tags, undefined)] : [];
     return {
       headline: 'Getting to know your sleep',
@@ -76,17 +76,19 @@ export function writeReading(input: ReadingInput): Reading {
 }
 
 function writeNoteClauses(input: ReadingInput, finding: TagFinding | undefined): string[] {
-  const { tags, triedTip, history } = input;
+  const { tags, triedTip, baselineSource } = input;
   const triedTag = tags.find(({ id }) => id === triedTip?.tagId);
   const namedTags = tags.filter((tag) => tag !== triedTag || tag.id === finding?.tagId);
   return [
-    ...(triedTip && triedTag ? [describeTriedTip(triedTag, triedTip.metric, history, input)] : []),
+    ...(triedTip && triedTag
+      ? [describeTriedTip(triedTag, triedTip.metric, baselineSource, input)]
+      : []),
     ...(namedTags.length > 0 ? [describeTags(namedTags, finding)] : []),
   ];
 }
 
-function writeDoctorClauses({ night, history }: ReadingInput): string[] {
-  const aspect = findPersistentAspect(night, history);
+function writeDoctorClauses({ night, baselineSource }: ReadingInput): string[] {
+  const aspect = findPersistentAspect(night, baselineSource);
   if (!aspect) return [];
   return [`${PERSISTENT_CLAUSES[aspect]}; if that continues, it is worth seeing a doctor`];
 }

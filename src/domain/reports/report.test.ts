@@ -38,7 +38,7 @@ test('an insufficient previous period gives no deltas, and the summary says so',
   });
 });
 
-test('deltas compare the medians of all seven metrics', () => {
+test('deltas compare the medians of every metric', () => {
   const current = [
     ...repeatMetrics(14, { totalSleepMin: 390, hrLowBpm: 55 }),
     { totalSleepMin: 90 },
@@ -50,6 +50,7 @@ test('deltas compare the medians of all seven metrics', () => {
     deepMin: 0,
     remMin: 0,
     onsetMinutesFromMidnight: 0,
+    bedtimeMinutesFromMidnight: 0,
     awakenings: 0,
     hrLowBpm: 3,
   });
@@ -75,6 +76,6 @@ test('a phone-only period is described by bedtime and time in bed', () => {
   expect(report.summary).toContain('went to bed at 23:00 and spent 7h 30m in bed');
   expect(report.deltas.map(({ metric }) => metric)).toEqual([
     'timeInBedMin',
-    'onsetMinutesFromMidnight',
+    'bedtimeMinutesFromMidnight',
   ]);
 });

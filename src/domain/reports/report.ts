@@ -1,5 +1,5 @@
 import type { Locale } from '../locale';
-import { getDifference, getDisplayedDifference, METRIC_FIELDS } from '../metrics';
+import { getDifference, getDisplayedDifference, METRICS } from '../metrics';
 import type { MetricField } from '../metrics';
 import type { CalendarPeriod, PeriodKind } from '../periods';
 import type { PeriodSummary } from './periodSummary';
@@ -53,7 +53,7 @@ export function getDisplayedChange({ metric, median, previousMedian }: Delta): n
 }
 
 function listDeltas(current: PeriodSummary, previous: PeriodSummary): Delta[] {
-  return METRIC_FIELDS.flatMap((metric) => {
+  return (Object.keys(METRICS) as MetricField[]).flatMap((metric) => {
     const median = current.medians[metric];
     const previousMedian = previous.medians[metric];
     if (median === null || previousMedian === null) return [];

@@ -97,7 +97,10 @@ export function writeReportText(
 function describeTypicalNight(summary: PeriodSummary, locale: Locale): string {
   const { nightCount, durationField, medians } = summary;
   const duration = formatDuration(medians[durationField] ?? 0);
-  const onset = formatClockTime(medians.onsetMinutesFromMidnight ?? 0, locale);
+  const onset = formatClockTime(
+    medians.onsetMinutesFromMidnight ?? medians.bedtimeMinutesFromMidnight ?? 0,
+    locale,
+  );
   const durationAction =
     durationField === 'totalSleepMin' ? `slept ${duration}` : `spent ${duration} in bed`;
   return `Across ${nightCount} nights, you typically ${getOnsetVerb(summary)} at ${onset} and ${durationAction}.`;

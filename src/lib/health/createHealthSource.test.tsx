@@ -23,7 +23,7 @@ function importPlatformModule() {
 const expectedStoreKind = Platform.OS === 'ios' ? 'healthKit' : 'healthConnect';
 
 test("creates the source for the platform's health store", () => {
-  expect(importPlatformModule().createHealthSource().storeKind).toBe(expectedStoreKind);
+  expect(importPlatformModule().createHealthSource().healthStoreKind).toBe(expectedStoreKind);
 });
 
 test("does not load the other platform's native library", () => {

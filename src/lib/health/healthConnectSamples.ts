@@ -6,7 +6,8 @@ import {
 } from 'react-native-health-connect';
 
 import type { Interval } from '@/domain/intervals';
-import type { DeviceType, HeartSample, SleepSample, SleepStage } from '@/domain/samples';
+import type { DeviceType, SleepSample, SleepStage } from '@/domain/samples';
+import type { HeartSample } from '@/domain/nights/heart';
 
 import { getAppName } from './androidAppNames';
 

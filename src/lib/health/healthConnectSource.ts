@@ -10,7 +10,8 @@ import {
   type RecordResult,
 } from 'react-native-health-connect';
 
-import type { HeartSample, SleepSample } from '@/domain/samples';
+import type { SleepSample } from '@/domain/samples';
+import type { HeartSample } from '@/domain/nights/heart';
 import { DAY_MS } from '@/domain/time';
 
 import { toHeartSamples, toSleepSamples } from './healthConnectSamples';
@@ -158,7 +159,7 @@ async function openAccessSettings(): Promise<void> {
 
 export function createHealthConnectSource(): HealthSource {
   return {
-    storeKind: 'healthConnect',
+    healthStoreKind: 'healthConnect',
     requestAccess,
     getAccessStatus,
     readSleep,

@@ -11,7 +11,7 @@ import {
 import { retry } from 'es-toolkit/function';
 import { Linking } from 'react-native';
 
-import type { HeartSample } from '@/domain/samples';
+import type { HeartSample } from '@/domain/nights/heart';
 
 import { toSleepSamples } from './healthKitSamples';
 import type { HealthAccessStatus, HealthResult, HealthSource } from './types';
@@ -104,7 +104,7 @@ async function queryReadableHistoryStart(): Promise<number | null> {
 export function createHealthKitSource(): HealthSource {
   const getZoneOffsetMin = createZoneOffsetLookup();
   return {
-    storeKind: 'healthKit',
+    healthStoreKind: 'healthKit',
     requestAccess,
     getAccessStatus,
     readSleep: (from, to) =>

@@ -1,4 +1,5 @@
-import type { HeartSample, SleepSample } from '@/domain/samples';
+import type { SleepSample } from '@/domain/samples';
+import type { HeartSample } from '@/domain/nights/heart';
 
 export type HealthStoreKind = 'healthKit' | 'healthConnect';
 
@@ -16,7 +17,7 @@ export type HealthResult<Value> =
 
 /** The phone's health store. All times are epoch milliseconds. Reads resolve and never reject. */
 export interface HealthSource {
-  readonly storeKind: HealthStoreKind;
+  readonly healthStoreKind: HealthStoreKind;
   /** Shows the system's permission dialog for sleep and heart rate. Rejects on a native error. */
   requestAccess(): Promise<void>;
   /** Rejects on a native error. */

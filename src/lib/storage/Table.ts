@@ -1,88 +1,97 @@
 import type { ZodType } from 'zod';
-import type { KeyValueStore } from './types';
+import type { Generation } from './Generation';
+import type { FileName, StorageFile } from './types';
 
-export interface TableOptions<Row> {
-  /** The prefix of the table's keys in its store. */
-  name: string;
+/** The row id in a table that holds one row. */
+export const SINGLETON_ROW_ID = 'current';
+
+export interface TableDefinition<Row> {
+  fileName: FileName;
+  /** A row's key is `<keyPrefix>:<id>`. */
+  keyPrefix: string;
   schema: ZodType<Row>;
   /** For rows that hold their own id. A row stored under another id is unreadable. */
-  getRowId?: (row: Row) => string;
-  /** Keeps parsed rows in memory. For small rows that are read often. */
-  isCached: boolean;
-  getStoreForRead: () => KeyValueStore;
-  getStoreForWrite: () => KeyValueStore;
-  onUnreadableRow: () => void;
+  idField?: keyof Row;
 }
 
 /** Rows of one type, each stored as JSON under its own key and validated on read. */
 export class Table<Row> {
-  private readonly cache = new Map<string, Row | undefined>();
-  private readonly prefix: string;
+  private ids: Set<string> | null = null;
+  private readonly listeners: ((id: string) => void)[] = [];
 
-  constructor(private readonly options: TableOptions<Row>) {
-    this.prefix = `${options.name}:`;
-  }
+  constructor(
+    private readonly generation: Generation,
+    private readonly definition: TableDefinition<Row>,
+    private readonly onUnreadableRow: (key: string, cause: unknown) => void,
+  ) {}
 
-  /** Returns undefined for a missing row and for an unreadable one, which stays in the store. */
+  /** Returns undefined for a missing row and for an unreadable one, which stays in the file. */
   getRow(id: string): Row | undefined {
-    if (this.cache.has(id)) return this.cache.get(id);
-    const row = this.readRow(id);
-    if (this.options.isCached) this.cache.set(id, row);
-    return row;
+    const text = this.file.getString(this.getKey(id));
+    if (text === undefined) return undefined;
+    const { schema, idField } = this.definition;
+    try {
+      const row = schema.parse(JSON.parse(text));
+      if (idField && row[idField] !== id) throw new Error('The row id differs from its key');
+      return row;
+    } catch (error) {
+      this.onUnreadableRow(this.getKey(id), error);
+      return undefined;
+    }
   }
 
   /** True for an unreadable row too. */
   hasRow(id: string): boolean {
-    return this.getText(id) !== undefined;
+    return this.file.getString(this.getKey(id)) !== undefined;
   }
 
   /** True when writing `row` would change nothing. */
   isRowStored(id: string, row: Row): boolean {
-    const text = this.getText(id);
-    return text !== undefined && text === JSON.stringify(row);
+    return this.file.getString(this.getKey(id)) === JSON.stringify(row);
   }
 
   setRow(id: string, row: Row): void {
-    this.options.getStoreForWrite().setString(this.prefix + id, JSON.stringify(row));
-    if (this.options.isCached) this.cache.set(id, row);
+    this.generation.prepareWrite();
+    this.file.setString(this.getKey(id), JSON.stringify(row));
+    this.ids?.add(id);
+    for (const listener of this.listeners) listener(id);
   }
 
   removeRow(id: string): void {
-    if (this.hasRow(id)) this.options.getStoreForWrite().removeKey(this.prefix + id);
-    this.cache.delete(id);
+    if (!this.hasRow(id)) return;
+    this.generation.prepareWrite();
+    this.file.removeKey(this.getKey(id));
+    this.ids?.delete(id);
+    for (const listener of this.listeners) listener(id);
   }
 
-  /** Returns the ids, sorted. Its cost grows with the size of the store. */
+  /** Returns the ids, sorted, those of unreadable rows too. The file is listed once per launch. */
   listIds(): string[] {
-    return this.options
-      .getStoreForRead()
-      .listKeys()
-      .filter((key) => key.startsWith(this.prefix))
-      .map((key) => key.slice(this.prefix.length))
-      .sort();
+    const prefix = this.getKey('');
+    this.ids ??= new Set(
+      this.file
+        .listKeys()
+        .filter((key) => key.startsWith(prefix))
+        .map((key) => key.slice(prefix.length)),
+    );
+    return [...this.ids].sort();
   }
 
-  private getText(id: string): string | undefined {
-    return this.options.getStoreForRead().getString(this.prefix + id);
+  /** Returns every readable row. For a table that stays small. */
+  listRows(): Row[] {
+    return this.listIds().flatMap((id) => this.getRow(id) ?? []);
   }
 
-  private readRow(id: string): Row | undefined {
-    const text = this.getText(id);
-    if (text === undefined) return undefined;
-    const row = this.parseRow(text);
-    if (row !== undefined && (this.options.getRowId?.(row) ?? id) === id) return row;
-    this.options.onUnreadableRow();
-    return undefined;
+  /** Calls `listener` with the id of each row that is written or removed. */
+  subscribe(listener: (id: string) => void): void {
+    this.listeners.push(listener);
   }
 
-  private parseRow(text: string): Row | undefined {
-    try {
-      return this.options.schema.parse(JSON.parse(text));
-    } catch {
-      return undefined;
-    }
+  private get file(): StorageFile {
+    return this.generation.getFile(this.definition.fileName);
+  }
+
+  private getKey(id: string): string {
+    return `${this.definition.keyPrefix}:${id}`;
   }
 }
-
-/** The row id in a table that holds one row. */
-export const ONLY_ROW = 'current';

@@ -1,26 +1,28 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { IconButton } from '@/components/IconButton';
-import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
-import { ListSection } from '@/components/List';
+import { IconButton } from '@/components/ui/IconButton';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListSection } from '@/components/ui/List';
 import { NightRow } from '@/components/nights/NightRow';
-import { PeriodPager } from '@/components/PeriodPager';
-import { formatCount } from '@/domain/format';
+import { PeriodPager } from '@/components/periods/PeriodPager';
 import { getPeriod } from '@/domain/periods';
 import { getEarlierDate, type DateKey } from '@/domain/time';
 import { Screen } from '@/layouts/Screen.layout';
 import type { RootScreenProps } from '@/navigation/routes';
 import { ManualNightSheet } from '@/screens/manual-night/ManualNight.sheet';
-import { useCalendarDays, useDates, useNightCount } from '@/stores/queries';
-import { useLocale } from '@/stores/SessionContext';
+import { useJournalQuery } from '@/stores/session/useJournalQuery';
+import { listCalendarDays } from '@/services/night.service';
+import { useOpenNight } from '@/navigation/useOpenNight';
+import { useLocale, useDates } from '@/stores/session/SessionContext';
 import { MonthGrid } from './components/MonthGrid';
 
 export function HistoryScreen({ route, navigation }: RootScreenProps<'History'>): ReactElement {
+  const openNight = useOpenNight();
   const { lastNightId } = useDates();
   const month = getPeriod('month', route.params.date, useLocale());
-  const days = useCalendarDays(month);
+  const days = useJournalQuery(listCalendarDays, month);
   const [manualNightId, setManualNightId] = useState<DateKey | null>(null);
 
   const scoredNights = days.flatMap(({ scoredNight }) => scoredNight ?? []).reverse();
@@ -31,7 +33,6 @@ export function HistoryScreen({ route, navigation }: RootScreenProps<'History'>)
   return (
     <Screen
       title="History"
-      subtitle={formatCount(useNightCount(), 'night')}
       headerActions={
         <IconButton
           isFilled
@@ -56,7 +57,7 @@ export function HistoryScreen({ route, navigation }: RootScreenProps<'History'>)
       {scoredNights.length > 0 ? (
         <ListSection>
           {scoredNights.map((scoredNight) => (
-            <NightRow key={scoredNight.night.id} {...scoredNight} />
+            <NightRow key={scoredNight.night.id} {...scoredNight} onOpenNight={openNight} />
           ))}
         </ListSection>
       ) : (

@@ -1,19 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
-import { DateTimeField, MINIMUM_PICKER_DATE } from '@/components/forms/DateTimeField';
-import { Sheet, SheetPortal } from '@/components/overlays/Sheet';
-import { formatNightDates } from '@/domain/calendar';
+import { Button } from '@/components/ui/Button';
+import { DateTimeField, MINIMUM_PICKER_DATE } from '@/components/ui/forms/DateTimeField';
+import { Sheet, SheetPortal } from '@/components/ui/overlays/Sheet';
+import { formatNightDates } from '@/domain/dateFormat';
 import type { ManualNightInput } from '@/domain/nights/manualNight';
 import type { DateKey } from '@/domain/time';
 import {
   getManualNightInput,
   saveManualNight,
   validateManualNight,
-} from '@/stores/journal.actions';
-import { useDates } from '@/stores/queries';
-import { useLocale, useSession } from '@/stores/SessionContext';
+} from '@/stores/nights/night.actions';
+import { useLocale, useSession, useDates } from '@/stores/session/SessionContext';
 
 const TIME_FIELDS = [
   { name: 'bedMinute', label: 'Went to bed' },

@@ -1,13 +1,14 @@
 import { minBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import type { AxisLabel } from '@/components/charts/axes';
-import type { ColorName } from '@/components/useColor';
-import { formatNightTime, getNightUtcOffsetMin } from '@/domain/calendar';
+import type { ColorName } from '@/components/ui/useColor';
+import { formatNightTime, getNightUtcOffsetMin } from '@/domain/dateFormat';
 import { formatShortClockTime } from '@/domain/format';
 import type { Interval } from '@/domain/intervals';
 import type { Locale } from '@/domain/locale';
 import type { Night, Segment } from '@/domain/nights/types';
-import type { HeartSample, SleepStage } from '@/domain/samples';
+import type { SleepStage } from '@/domain/samples';
+import type { HeartSample } from '@/domain/nights/heart';
 import { getMinuteOfDay, HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 /** The heart rate line breaks where samples are further apart than this. */

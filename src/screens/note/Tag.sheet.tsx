@@ -1,15 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { Controller, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
-import { SegmentedControl } from '@/components/forms/SegmentedControl';
-import { TextField } from '@/components/forms/TextField';
-import { Sheet, SheetPortal } from '@/components/overlays/Sheet';
-import { formatNightDates } from '@/domain/calendar';
+import { Button } from '@/components/ui/Button';
+import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
+import { TextField } from '@/components/ui/forms/TextField';
+import { Sheet, SheetPortal } from '@/components/ui/overlays/Sheet';
+import { formatNightDates } from '@/domain/dateFormat';
 import { MAX_NOTE_LENGTH } from '@/domain/notes';
 import type { DateKey } from '@/domain/time';
-import { useDates } from '@/stores/queries';
-import { useLocale } from '@/stores/SessionContext';
+import { useLocale, useDates } from '@/stores/session/SessionContext';
 import { TagPicker } from './components/TagPicker';
 import { useNoteForm } from './hooks/useNoteForm';
 

@@ -3,15 +3,15 @@ import { useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Heading } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { useBackButton } from '@/components/overlays/useBackButton';
+import { Heading } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { useBackButton } from '@/components/ui/overlays/useBackButton';
 import { RestoreDialog } from '@/screens/restore/Restore.dialog';
-import { finishOnboarding } from '@/stores/app.actions';
-import { useHealthWording } from '@/stores/healthWording';
-import { useSession } from '@/stores/SessionContext';
-import { openHealthApp } from '@/stores/healthAccess.actions';
-import { useRestore } from '@/stores/useRestore';
+import { finishOnboarding } from '@/stores/session/lifecycle.actions';
+import { useHealthWording } from '@/stores/health/healthWording';
+import { useSession } from '@/stores/session/SessionContext';
+import { openHealthApp } from '@/stores/health/healthAccess.actions';
+import { useRestore } from '@/stores/transfer/useRestore';
 import { OnboardingPage } from './components/OnboardingPage';
 import { createPages, SLEEP_FOCUS_PAGE_INDEX } from './pages';
 
@@ -88,7 +88,7 @@ export function OnboardingScreen(): ReactElement {
         {pageIndex === SLEEP_FOCUS_PAGE_INDEX ? (
           <Button
             variant="text"
-            label={`Open ${wording.storeName}`}
+            label={`Open ${wording.healthStoreName}`}
             onPress={() => openHealthApp(session)}
           />
         ) : (

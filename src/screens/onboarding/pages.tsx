@@ -1,4 +1,4 @@
-import type { HealthWording } from '@/stores/healthWording';
+import type { HealthWording } from '@/stores/health/healthWording';
 import type { PageContent } from './components/OnboardingPage';
 import {
   CrescentPicture,
@@ -35,7 +35,7 @@ export function createPages(wording: HealthWording): PageContent[] {
       picture: <PhonePicture />,
       caption: 'No account, no server and no analytics.',
       title: 'Stays on your phone',
-      message: `Sleep Journal reads sleep and heart rate from ${wording.storeName}, and keeps everything on this phone.`,
+      message: `Sleep Journal reads sleep and heart rate from ${wording.healthStoreName}, and keeps everything on this phone.`,
     },
   ];
 }

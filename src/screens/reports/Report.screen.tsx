@@ -2,14 +2,14 @@ import CloudMoon from 'lucide-react-native/icons/cloud-moon';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
-import { AppText, Heading } from '@/components/AppText';
-import { Card } from '@/components/Card';
+import { AppText, Heading } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
 import { TrendChart } from '@/components/charts/TrendChart';
-import { EmptyState } from '@/components/EmptyState';
-import { HistoryButton } from '@/components/HistoryButton';
-import { ListSection } from '@/components/List';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { HistoryButton } from '@/navigation/HistoryButton';
+import { ListSection } from '@/components/ui/List';
 import { NightRow } from '@/components/nights/NightRow';
-import { ProgressBar } from '@/components/ProgressBar';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SkyCard } from '@/components/sky/SkyCard';
 import { PLAIN_SKY } from '@/components/sky/skyPalette';
 import { formatCount } from '@/domain/format';
@@ -18,15 +18,18 @@ import { formatPeriod } from '@/domain/periods';
 import { MIN_REPORT_NIGHTS, type Report } from '@/domain/reports/report';
 import { Screen } from '@/layouts/Screen.layout';
 import type { RootScreenProps } from '@/navigation/routes';
-import { useReportDetail } from '@/stores/queries';
-import { useLocale } from '@/stores/SessionContext';
+import { useJournalQuery } from '@/stores/session/useJournalQuery';
+import { getReportDetail } from '@/services/report.service';
+import { useOpenNight } from '@/navigation/useOpenNight';
+import { useLocale } from '@/stores/session/SessionContext';
 import { ReportMetrics } from './components/ReportMetrics';
 import { TagSection } from './components/TagSection';
 import { describeReport } from './describeReport';
 
 export function ReportScreen({ route }: RootScreenProps<'Report'>): ReactElement {
+  const openNight = useOpenNight();
   const { period } = route.params;
-  const report = useReportDetail(period);
+  const report = useJournalQuery(getReportDetail, period);
   const { trend, bestNight, hardestNight } = report;
   const isReady = report.status === 'ready';
 
@@ -49,14 +52,19 @@ export function ReportScreen({ route }: RootScreenProps<'Report'>): ReactElement
       {trend.points.length > 0 && (
         <Card>
           <Heading>{METRICS[trend.field].label}</Heading>
-          <TrendChart trend={trend} height={110} />
+          <TrendChart trend={trend} height={110} onOpenNight={openNight} />
         </Card>
       )}
       {isReady && <ReportMetrics report={report} />}
       {isReady && bestNight && hardestNight && (
         <ListSection>
-          <NightRow {...bestNight} icon={Star} title="Best night" />
-          <NightRow {...hardestNight} icon={CloudMoon} title="Hardest night" />
+          <NightRow {...bestNight} icon={Star} title="Best night" onOpenNight={openNight} />
+          <NightRow
+            {...hardestNight}
+            icon={CloudMoon}
+            title="Hardest night"
+            onOpenNight={openNight}
+          />
         </ListSection>
       )}
       {isReady && <TagSection report={report} />}

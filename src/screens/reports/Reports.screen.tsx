@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useAppState } from '@/stores/SessionContext';
+import { useSessionState } from '@/stores/session/SessionContext';
 import { Paywall } from './components/Paywall';
 import { ReportList } from './components/ReportList';
 
 export function ReportsScreen(): ReactElement {
-  return useAppState((state) => state.isPro) ? <ReportList /> : <Paywall />;
+  return useSessionState((state) => state.isPro) ? <ReportList /> : <Paywall />;
 }

@@ -1,14 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
-import { AppDialog, DialogButtons } from '@/components/overlays/AppDialog';
-import { ProgressBar } from '@/components/ProgressBar';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { AppDialog, DialogButtons } from '@/components/ui/overlays/AppDialog';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { formatCount } from '@/domain/format';
 import type { RestorePreview } from '@/services/transfer/restore.service';
-import type { RestoreControl } from '@/stores/useRestore';
+import type { RestoreControl } from '@/stores/transfer/useRestore';
 
 /** Shows the current step of a restore, from reading the file to merging it. */
 export function RestoreDialog({ restore }: { restore: RestoreControl }): ReactElement | null {

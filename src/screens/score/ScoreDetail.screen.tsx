@@ -1,39 +1,40 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { MissingNight } from '@/components/nights/MissingNight';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { MissingNightScreen } from '@/screens/night/MissingNight.screen';
 import { describeScore, ScoreRing } from '@/components/nights/ScoreRing';
 import { MIN_BASELINE_NIGHTS } from '@/domain/baseline';
-import { formatNightDates } from '@/domain/calendar';
+import { formatNightDates } from '@/domain/dateFormat';
 import { formatList } from '@/domain/format';
 import { findScorePart, SCORE_PART_NAMES } from '@/domain/score';
 import { Screen } from '@/layouts/Screen.layout';
 import type { RootScreenProps } from '@/navigation/routes';
-import { useNightReview } from '@/stores/queries';
-import { useLocale } from '@/stores/SessionContext';
+import { useJournalQuery } from '@/stores/session/useJournalQuery';
+import { getNightReview } from '@/services/night.service';
+import { useLocale } from '@/stores/session/SessionContext';
 import { ScorePartCard } from './components/ScorePartCard';
 
 export function ScoreDetailScreen({ route }: RootScreenProps<'ScoreDetail'>): ReactElement {
   const { nightId } = route.params;
   const locale = useLocale();
-  const review = useNightReview(nightId);
-  if (!review) return <MissingNight nightId={nightId} />;
+  const review = useJournalQuery(getNightReview, nightId);
+  if (!review) return <MissingNightScreen nightId={nightId} />;
 
-  const { night, score, baselinePosition } = review;
+  const { night, score, baselineProgress } = review;
   return (
     <Screen title="Sleep score" subtitle={formatNightDates(nightId, locale)}>
       <Card className="items-center gap-1 py-5">
         <View
           accessible
           role="img"
-          accessibilityLabel={describeScore(score?.total, baselinePosition)}
+          accessibilityLabel={describeScore(score?.total, baselineProgress)}
           className="mb-3"
         >
           <ScoreRing
             size={144}
             score={score?.total}
-            baselinePosition={baselinePosition}
+            baselineProgress={baselineProgress}
             caption="of 100"
           />
         </View>

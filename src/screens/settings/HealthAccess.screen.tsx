@@ -4,22 +4,22 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Watch from 'lucide-react-native/icons/watch';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { HistoryProgress, useIsReadingHistory } from '@/components/HistoryProgress';
-import { IconTile } from '@/components/Icon';
-import { ListRow, ListSection } from '@/components/List';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { BackfillProgress, useIsBackfilling } from '@/components/sync/BackfillProgress';
+import { IconTile } from '@/components/ui/Icon';
+import { ListRow, ListSection } from '@/components/ui/List';
 import { Screen } from '@/layouts/Screen.layout';
-import { describeAccessProblem, useHealthWording } from '@/stores/healthWording';
-import { useSession } from '@/stores/SessionContext';
-import { readAllHistory } from '@/stores/sync.actions';
+import { describeAccessProblem, useHealthWording } from '@/stores/health/healthWording';
+import { useSession } from '@/stores/session/SessionContext';
+import { readAllHistory } from '@/stores/health/sync.actions';
 import {
   openAccessSettings,
   openHealthApp,
   resolveAccessProblem,
-} from '@/stores/healthAccess.actions';
-import { useAccessState } from '@/stores/useAccessState';
+} from '@/stores/health/healthAccess.actions';
+import { useAccessState } from '@/stores/health/useAccessState';
 import { useAccessSummary } from './hooks/useAccessSummary';
 
 export function HealthAccessScreen(): ReactElement {
@@ -27,11 +27,11 @@ export function HealthAccessScreen(): ReactElement {
   const wording = useHealthWording();
   const { problem } = useAccessState();
   const { statusLabel, lastReadText } = useAccessSummary();
-  const isReadingHistory = useIsReadingHistory();
+  const isReadingHistory = useIsBackfilling();
   const access = problem && describeAccessProblem(problem, wording);
 
   return (
-    <Screen title="Health access" subtitle={wording.storeName}>
+    <Screen title="Health access" subtitle={wording.healthStoreName}>
       <Card className="gap-3">
         <View accessible className="flex-row items-center gap-3">
           <IconTile icon={HeartPulse} isMuted={problem !== null} />
@@ -44,13 +44,13 @@ export function HealthAccessScreen(): ReactElement {
         </View>
         <AppText variant="detail" color="muted">
           {access?.message ??
-            `Sleep Journal reads sleep and heart rate, and never writes to ${wording.storeName}.`}
+            `Sleep Journal reads sleep and heart rate, and never writes to ${wording.healthStoreName}.`}
         </AppText>
         {access?.actionLabel && (
           <Button label={access.actionLabel} onPress={() => resolveAccessProblem(session)} />
         )}
       </Card>
-      {isReadingHistory && <HistoryProgress />}
+      {isReadingHistory && <BackfillProgress />}
       {!problem && (
         <ListSection>
           <ListRow

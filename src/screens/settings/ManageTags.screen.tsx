@@ -4,19 +4,19 @@ import Tags from 'lucide-react-native/icons/tags';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '@/components/IconButton';
-import { EmptyState } from '@/components/EmptyState';
-import { ListRow, ListSection } from '@/components/List';
-import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
+import { IconButton } from '@/components/ui/IconButton';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow, ListSection } from '@/components/ui/List';
+import { ConfirmDialog } from '@/components/ui/overlays/ConfirmDialog';
 import { formatCount } from '@/domain/format';
 import type { Tag } from '@/domain/notes';
 import { Screen } from '@/layouts/Screen.layout';
-import { countTagUses, deleteTag } from '@/stores/journal.actions';
-import { useTags } from '@/stores/queries';
-import { useSession } from '@/stores/SessionContext';
+import { countTaggedNights, deleteTag } from '@/stores/notes/tag.actions';
+import { useTags } from '@/stores/notes/useTags';
+import { useSession } from '@/stores/session/SessionContext';
 import { TagLabelDialog } from './components/TagLabel.dialog';
 
-type OpenDialog = { kind: 'label'; tag?: Tag } | { kind: 'delete'; tag: Tag; useCount: number };
+type OpenDialog = { kind: 'label'; tag?: Tag } | { kind: 'delete'; tag: Tag; nightCount: number };
 
 export function ManageTagsScreen(): ReactElement {
   const session = useSession();
@@ -25,7 +25,7 @@ export function ManageTagsScreen(): ReactElement {
   const closeDialog = (): void => setDialog(null);
 
   async function confirmDeletion(tag: Tag): Promise<void> {
-    setDialog({ kind: 'delete', tag, useCount: await countTagUses(session, tag) });
+    setDialog({ kind: 'delete', tag, nightCount: await countTaggedNights(session, tag) });
   }
 
   return (
@@ -47,9 +47,9 @@ export function ManageTagsScreen(): ReactElement {
             <ConfirmDialog
               title={`Delete “${dialog.tag.label}”?`}
               message={
-                dialog.useCount === 0
+                dialog.nightCount === 0
                   ? 'No night uses this tag.'
-                  : `It will be removed from ${formatCount(dialog.useCount, 'night')}. The rest of each note stays.`
+                  : `It will be removed from ${formatCount(dialog.nightCount, 'night')}. The rest of each note stays.`
               }
               confirmLabel="Delete tag"
               onCancel={closeDialog}

@@ -4,24 +4,25 @@ import Moon from 'lucide-react-native/icons/moon';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { DateTimeField } from '@/components/forms/DateTimeField';
-import { Toggle } from '@/components/forms/Toggle';
-import { ListRow, ListSection } from '@/components/List';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { DateTimeField } from '@/components/ui/forms/DateTimeField';
+import { Toggle } from '@/components/ui/forms/Toggle';
+import { ListRow, ListSection } from '@/components/ui/List';
 import { formatClockTime } from '@/domain/format';
 import { Screen } from '@/layouts/Screen.layout';
 import type { NotificationPermission } from '@/lib/notifications/types';
 import type { ReminderKind } from '@/services/reminder.service';
-import { useSuggestedReminderMinutes } from '@/stores/queries';
+import { useJournalQuery } from '@/stores/session/useJournalQuery';
+import { suggestReminderMinutes } from '@/services/reminder.service';
 import {
   enableReminder,
   openNotificationSettings,
   updateReminder,
-} from '@/stores/reminder.actions';
-import { useAppState, useLocale, useSession } from '@/stores/SessionContext';
-import { useNotificationPermission } from '@/stores/useNotificationPermission';
+} from '@/stores/reminders/reminder.actions';
+import { useSessionState, useLocale, useSession } from '@/stores/session/SessionContext';
+import { useNotificationPermission } from '@/stores/reminders/useNotificationPermission';
 
 const REMINDERS: Record<ReminderKind, { icon: LucideIcon; title: string; description: string }> = {
   morning: {
@@ -71,8 +72,8 @@ interface ReminderCardProps {
 function ReminderCard({ kind, onPermission }: ReminderCardProps): ReactElement {
   const session = useSession();
   const locale = useLocale();
-  const reminder = useAppState((state) => state.settings.reminders[kind]);
-  const suggestedMinute = useSuggestedReminderMinutes()[kind];
+  const reminder = useSessionState((state) => state.settings.reminders[kind]);
+  const suggestedMinute = useJournalQuery(suggestReminderMinutes)[kind];
   const minuteOfDay = reminder.minuteOfDay ?? suggestedMinute;
   const { title } = REMINDERS[kind];
 

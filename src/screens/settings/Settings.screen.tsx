@@ -6,18 +6,18 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Tags from 'lucide-react-native/icons/tags';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { SegmentedControl } from '@/components/forms/SegmentedControl';
-import { ListRow, ListSection, SectionLabel } from '@/components/List';
+import { AppText } from '@/components/ui/AppText';
+import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
+import { ListRow, ListSection, SectionLabel } from '@/components/ui/List';
 import type { Entitlement } from '@/domain/entitlement';
 import { capitalize, formatCount, formatList } from '@/domain/format';
 import { Screen } from '@/layouts/Screen.layout';
-import type { Settings } from '@/lib/storage/schemas';
+import type { Settings } from '@/domain/settings';
+import { useTags } from '@/stores/notes/useTags';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
-import { setTheme } from '@/stores/app.actions';
-import { useTags } from '@/stores/queries';
-import { useAppState, useSession } from '@/stores/SessionContext';
-import { usePurchaseRestore } from '@/stores/usePurchaseRestore';
+import { setTheme } from '@/stores/session/lifecycle.actions';
+import { useSessionState, useSession } from '@/stores/session/SessionContext';
+import { usePurchaseRestore } from '@/stores/billing/usePurchaseRestore';
 import { DataSection } from './components/DataSection';
 import { useAccessSummary } from './hooks/useAccessSummary';
 
@@ -36,8 +36,8 @@ const PLAN_DESCRIPTIONS: Record<Entitlement['kind'], string | undefined> = {
 export function SettingsScreen(): ReactElement {
   const session = useSession();
   const navigation = useRootNavigation();
-  const settings = useAppState((state) => state.settings);
-  const planKind = useAppState(({ isPro, entitlement }) => (isPro ? entitlement.kind : 'none'));
+  const settings = useSessionState((state) => state.settings);
+  const planKind = useSessionState(({ isPro, entitlement }) => (isPro ? entitlement.kind : 'none'));
   const { statusLabel, lastReadText } = useAccessSummary();
   const { isRestoring, startRestore } = usePurchaseRestore();
 
@@ -99,7 +99,7 @@ export function SettingsScreen(): ReactElement {
         />
       </ListSection>
       <AppText variant="caption" color="muted" className="text-center">
-        Sleep Journal {session.services.device.appVersion}
+        Sleep Journal {session.adapters.device.appVersion}
       </AppText>
     </Screen>
   );

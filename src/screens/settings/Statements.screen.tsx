@@ -8,11 +8,11 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Watch from 'lucide-react-native/icons/watch';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Heading } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { IconTile } from '@/components/Icon';
+import { AppText, Heading } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/Icon';
 import { Screen } from '@/layouts/Screen.layout';
-import { useHealthWording } from '@/stores/healthWording';
+import { useHealthWording } from '@/stores/health/healthWording';
 
 export function DisclaimerScreen(): ReactElement {
   return (
@@ -33,7 +33,7 @@ export function DisclaimerScreen(): ReactElement {
 }
 
 export function PrivacyScreen(): ReactElement {
-  const { storeName } = useHealthWording();
+  const { healthStoreName } = useHealthWording();
   return (
     <Screen title="Privacy">
       <Statement icon={Smartphone} title="Stays on your phone">
@@ -41,7 +41,7 @@ export function PrivacyScreen(): ReactElement {
         purchases use the network.
       </Statement>
       <Statement icon={HeartPulse} title="What is read">
-        {`Sleep and heart rate are read from ${storeName} to explain your nights. Nothing is written there.`}
+        {`Sleep and heart rate are read from ${healthStoreName} to explain your nights. Nothing is written there.`}
       </Statement>
       <Statement icon={CloudOff} title="Not in cloud backups">
         Your journal is kept out of this phone’s backups. To keep your notes or move to a new phone,

@@ -1,23 +1,25 @@
+import { useOpenNight } from '@/navigation/useOpenNight';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/Button';
-import { useControls } from '@/components/controls';
-import { HistoryButton } from '@/components/HistoryButton';
-import { HistoryProgress, useIsReadingHistory } from '@/components/HistoryProgress';
-import { ListSection } from '@/components/List';
+import { Button } from '@/components/ui/Button';
+import { useControls } from '@/components/ui/controls';
+import { HistoryButton } from '@/navigation/HistoryButton';
+import { BackfillProgress, useIsBackfilling } from '@/components/sync/BackfillProgress';
+import { ListSection } from '@/components/ui/List';
 import { NightRow } from '@/components/nights/NightRow';
 import { NoteCard } from '@/components/nights/NoteCard';
 import { ReadingCard } from '@/components/nights/ReadingCard';
-import { useColor } from '@/components/useColor';
-import { formatLongDate } from '@/domain/calendar';
+import { useColor } from '@/components/ui/useColor';
+import { formatLongDate } from '@/domain/dateFormat';
 import type { DateKey } from '@/domain/time';
 import { Screen } from '@/layouts/Screen.layout';
 import { ManualNightSheet } from '@/screens/manual-night/ManualNight.sheet';
 import { TagSheet } from '@/screens/note/Tag.sheet';
-import { useDates, useTodayOverview } from '@/stores/queries';
-import { useAppState, useLocale, useSession } from '@/stores/SessionContext';
-import { startSync } from '@/stores/sync.actions';
-import { useAccessState } from '@/stores/useAccessState';
+import { useJournalQuery } from '@/stores/session/useJournalQuery';
+import { getTodayOverview } from '@/services/today.service';
+import { useSessionState, useLocale, useSession, useDates } from '@/stores/session/SessionContext';
+import { startSync } from '@/stores/health/sync.actions';
+import { useAccessState } from '@/stores/health/useAccessState';
 import { AccessBanner, DataLossBanner } from './components/Banners';
 import { MetricChips } from './components/MetricChips';
 import { NoNight } from './components/NoNight';
@@ -26,13 +28,15 @@ import { SyncSpinner } from './components/SyncSpinner';
 import { WeekStrip } from './components/WeekStrip';
 
 export function TodayScreen(): ReactElement {
+  const openNight = useOpenNight();
   const session = useSession();
   const { RefreshControl } = useControls();
   const { today, lastNightId, tonightId } = useDates();
-  const { latest, isLastNight, recentDays, pendingNote, tonightNote } = useTodayOverview();
+  const { latest, isLastNight, recentDays, pendingNote, tonightNote } =
+    useJournalQuery(getTodayOverview);
   const { problem, hasSyncedBefore } = useAccessState();
-  const dataLossKinds = useAppState((state) => state.dataLossKinds);
-  const isReadingHistory = useIsReadingHistory();
+  const dataLossKinds = useSessionState((state) => state.dataLossKinds);
+  const isReadingHistory = useIsBackfilling();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [noteNightId, setNoteNightId] = useState<DateKey | null>(null);
   const [manualNightId, setManualNightId] = useState<DateKey | null>(null);
@@ -85,7 +89,7 @@ export function TodayScreen(): ReactElement {
     >
       {dataLossKinds.length > 0 && <DataLossBanner kinds={dataLossKinds} />}
       {hasAccessBanner && <AccessBanner problem={problem} />}
-      {isReadingHistory && <HistoryProgress />}
+      {isReadingHistory && <BackfillProgress />}
       {lastNight && <ScoreCard review={lastNight} tonightNote={tonightNote} />}
       {lastNight && <ReadingCard title="Last night" review={lastNight} />}
       {lastNight && <MetricChips review={lastNight} />}
@@ -101,6 +105,7 @@ export function TodayScreen(): ReactElement {
             night={latest.night}
             score={latest.score?.total ?? null}
             tags={latest.note?.tags ?? []}
+            onOpenNight={openNight}
           />
         </ListSection>
       )}

@@ -1,18 +1,17 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { Card } from '@/components/Card';
-import { ChipSelect } from '@/components/forms/ChipSelect';
-import { SegmentedControl } from '@/components/forms/SegmentedControl';
-import { HistoryButton } from '@/components/HistoryButton';
-import { LoadingState } from '@/components/LoadingState';
-import { PeriodPager } from '@/components/PeriodPager';
+import { Card } from '@/components/ui/Card';
+import { ChipSelect } from '@/components/ui/forms/ChipSelect';
+import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
+import { HistoryButton } from '@/navigation/HistoryButton';
+import { PeriodPager } from '@/components/periods/PeriodPager';
 import { capitalize } from '@/domain/format';
 import { METRIC_FIELDS, METRICS, type MetricField } from '@/domain/metrics';
 import { getPeriod, PERIOD_KINDS, type CustomPeriod, type Period } from '@/domain/periods';
 import { getEarlierDate, shiftDate, type DateKey } from '@/domain/time';
 import { Screen } from '@/layouts/Screen.layout';
-import { useDates, useDefaultTrendField } from '@/stores/queries';
-import { useLocale } from '@/stores/SessionContext';
-import { useTrend } from '@/stores/useTrend';
+import { useJournalQuery } from '@/stores/session/useJournalQuery';
+import { getDefaultTrendField, getTrend } from '@/services/trend.service';
+import { useLocale, useDates } from '@/stores/session/SessionContext';
 import { CustomRangeFields } from './components/CustomRangeFields';
 import { Extremes } from './components/Extremes';
 import { TrendBody } from './components/TrendBody';
@@ -27,7 +26,7 @@ const RANGE_OPTIONS = [...PERIOD_KINDS, 'custom' as const].map((value) => ({
 export function TrendsScreen(): ReactElement {
   const locale = useLocale();
   const { lastNightId } = useDates();
-  const defaultField = useDefaultTrendField();
+  const defaultField = useJournalQuery(getDefaultTrendField);
   const [chosenField, setChosenField] = useState<MetricField | null>(null);
   const [kind, setKind] = useState<Period['kind']>('month');
   /** A date in the period that the user paged to, or null to follow last night. */
@@ -43,7 +42,7 @@ export function TrendsScreen(): ReactElement {
     () => (kind === 'custom' ? customPeriod : getPeriod(kind, pagedDate ?? lastNightId, locale)),
     [kind, customPeriod, pagedDate, lastNightId, locale],
   );
-  const trend = useTrend(field, period);
+  const trend = useJournalQuery(getTrend, field, period);
 
   function selectKind(nextKind: Period['kind']): void {
     setKind(nextKind);
@@ -74,9 +73,9 @@ export function TrendsScreen(): ReactElement {
         ) : (
           <PeriodPager period={period} onChange={({ start }) => setPagedDate(start)} />
         )}
-        {trend ? <TrendBody trend={trend} /> : <LoadingState message="Loading nights…" />}
+        <TrendBody trend={trend} />
       </Card>
-      {trend && trend.highest !== trend.lowest && <Extremes trend={trend} />}
+      {trend.highest !== trend.lowest && <Extremes trend={trend} />}
     </Screen>
   );
 }

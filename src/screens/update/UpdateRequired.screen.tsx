@@ -1,7 +1,7 @@
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyState } from '@/components/ui/EmptyState';
 
 export function UpdateRequiredScreen(): ReactElement {
   return (

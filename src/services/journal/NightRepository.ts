@@ -1,17 +1,15 @@
-import { uniq } from 'es-toolkit/array';
-import type { MetricField } from '@/domain/metrics';
+import sortedIndex from 'es-toolkit/compat/sortedIndex';
+import { union } from 'es-toolkit/array';
+import { getMetricValue, type MetricField } from '@/domain/metrics';
+import type { HeartSample } from '@/domain/nights/heart';
 import { buildManualNight } from '@/domain/nights/manualNight';
-import type { BuiltNight, Night, Timeline } from '@/domain/nights/types';
-import type { HeartSample } from '@/domain/samples';
-import { fromDayNumber, getEarlierDate, isDateKey, toDayNumber } from '@/domain/time';
-import type { DateKey, DateRange } from '@/domain/time';
-import type { RecordedNight } from '@/lib/storage/schemas';
-import { ONLY_ROW } from '@/lib/storage/Table';
-import type { Tables } from '@/lib/storage/tables';
-import { NightIndex } from './NightIndex';
-import { getSummaryKey, STORED_SUMMARY_KINDS } from './periodSummaryKeys';
+import { isCounted } from '@/domain/nights/types';
+import type { BuiltNight, Night, RecordedNight, Timeline } from '@/domain/nights/types';
+import { shiftDate, type DateKey, type DateRange } from '@/domain/time';
+import type { Tables } from '@/lib/storage/createTables';
 
 const EMPTY_TIMELINE: Timeline = { segments: [], naps: [] };
+const MAX_LOOKBACK_DAYS = 365;
 
 /** All that is stored of one recorded night. */
 export interface NightRecord {
@@ -20,26 +18,32 @@ export interface NightRecord {
   heart: HeartSample[];
 }
 
-/**
- * The nights as the user sees them: recorded nights combined with manual nights and exclusions.
- * Every write to those three tables goes through `changeNights`.
- */
+/** The nights as the user sees them: recorded nights combined with the user's own entries. */
 export class NightRepository {
-  /** Increases with every change. */
+  /** Increases with every write that changes a night. */
   changeCount = 0;
 
-  private readonly nightsByDayNumber = new Map<number, Night | undefined>();
-  private loadedIndex: NightIndex | null = null;
+  private readonly nightsById = new Map<DateKey, Night | undefined>();
+  private sortedIds: DateKey[] | null = null;
 
-  constructor(private readonly tables: Tables) {}
+  constructor(private readonly tables: Tables) {
+    for (const table of [tables.nights, tables.timelines, tables.manualNights, tables.exclusions]) {
+      table.subscribe((id) => {
+        this.changeCount++;
+        this.nightsById.delete(id);
+        this.sortedIds = null;
+      });
+    }
+  }
 
   getNight(id: DateKey): Night | undefined {
-    const dayNumber = toDayNumber(id);
-    return this.index.hasNight(dayNumber) ? this.getNightOfDay(dayNumber) : undefined;
+    if (!this.nightsById.has(id)) this.nightsById.set(id, this.readNight(id));
+    return this.nightsById.get(id);
   }
 
   getTimeline(id: DateKey): Timeline {
-    return this.buildManualNight(id)?.timeline ?? this.getRecordedTimeline(id);
+    const recorded = this.tables.nights.getRow(id);
+    return this.buildManualNight(id, recorded)?.timeline ?? this.getRecordedTimeline(id);
   }
 
   getRecordedTimeline(id: DateKey): Timeline {
@@ -50,170 +54,93 @@ export class NightRepository {
     return this.tables.heart.getRow(id) ?? [];
   }
 
-  countNights(): number {
-    return this.index.countNights();
+  /** Returns the ids of the recorded and manual nights, sorted, those of unreadable ones too. */
+  listNightIds(): readonly DateKey[] {
+    const { nights, manualNights } = this.tables;
+    this.sortedIds ??= union(nights.listIds(), manualNights.listIds()).sort();
+    return this.sortedIds;
   }
 
-  /** Returns the nights in `range`, oldest first, excluded ones too. */
+  /** Returns the nights in `range`, oldest first, excluded and partial ones too. */
   listNights({ start, end }: DateRange): Night[] {
-    const nights: Night[] = [];
-    const lastDayNumber = toDayNumber(end);
-    for (let dayNumber = toDayNumber(start); dayNumber <= lastDayNumber; dayNumber++) {
-      const night = this.index.hasNight(dayNumber) && this.getNightOfDay(dayNumber);
-      if (night) nights.push(night);
-    }
-    return nights;
+    const ids = this.listNightIds();
+    return ids
+      .slice(sortedIndex(ids, start), sortedIndex(ids, shiftDate(end, 1)))
+      .flatMap((id) => this.getNight(id) ?? []);
   }
 
   listCountedNights(range: DateRange): Night[] {
-    return this.listNights(range).filter(({ isExcluded }) => !isExcluded);
+    return this.listNights(range).filter(isCounted);
   }
 
-  /** Returns at most `limit` counted nights before `id` that have `field`, newest first. */
+  /** Returns at most `limit` counted nights with `field` in the 365 days before `id`, newest first. */
   listCountedNightsBefore(id: DateKey, field: MetricField, limit: number): Night[] {
-    const { index } = this;
+    const ids = this.listNightIds();
+    const oldestId = shiftDate(id, -MAX_LOOKBACK_DAYS);
     const nights: Night[] = [];
-    let dayNumber: number | undefined = toDayNumber(id);
-    while (nights.length < limit) {
-      dayNumber = index.findDayBefore(dayNumber, field);
-      if (dayNumber === undefined) break;
-      const night = this.getNightOfDay(dayNumber);
-      if (night && !night.isExcluded && night.metrics[field] !== null) nights.push(night);
+    for (let index = sortedIndex(ids, id) - 1; nights.length < limit; index--) {
+      const earlierId = ids[index];
+      if (earlierId === undefined || earlierId < oldestId) break;
+      const night = this.getNight(earlierId);
+      if (night && isCounted(night) && getMetricValue(night, field) !== null) nights.push(night);
     }
     return nights;
   }
 
   findNightBefore(id: DateKey): Night | undefined {
-    return this.findReadableNight(toDayNumber(id), (day) => this.index.findDayBefore(day));
+    const ids = this.listNightIds();
+    return this.findReadableNight(ids.slice(0, sortedIndex(ids, id)).reverse());
   }
 
   findNightAfter(id: DateKey): Night | undefined {
-    return this.findReadableNight(toDayNumber(id), (day) => this.index.findDayAfter(day));
+    const ids = this.listNightIds();
+    return this.findReadableNight(ids.slice(sortedIndex(ids, shiftDate(id, 1))));
   }
 
   findFirstNightId(): DateKey | undefined {
-    const dayNumber = this.index.findDayAfter(-Infinity);
-    return dayNumber === undefined ? undefined : fromDayNumber(dayNumber);
-  }
-
-  /** Returns the ids of the recorded and manual nights, sorted. Its cost grows with the journal. */
-  listNightIds(): DateKey[] {
-    const rowIds = [...this.tables.nights.listIds(), ...this.tables.manualNights.listIds()];
-    // A corrupt key need not be a date.
-    return uniq(rowIds).filter(isDateKey).sort();
+    return this.findReadableNight(this.listNightIds())?.id;
   }
 
   /** Writes the night last, so that a visible night always has its timeline and heart rate. */
   saveRecords(records: readonly NightRecord[]): void {
-    this.changeNights(
-      records.map(({ night }) => night.id),
-      () => {
-        for (const { night, timeline, heart } of records) {
-          this.tables.heart.setRow(night.id, heart);
-          this.tables.timelines.setRow(night.id, timeline);
-          this.tables.nights.setRow(night.id, night);
-        }
-      },
-    );
+    for (const { night, timeline, heart } of records) {
+      this.tables.heart.setRow(night.id, heart);
+      this.tables.timelines.setRow(night.id, timeline);
+      this.tables.nights.setRow(night.id, night);
+    }
   }
 
   removeRecords(ids: readonly DateKey[]): void {
-    this.changeNights(ids, () => {
-      for (const id of ids) {
-        this.tables.nights.removeRow(id);
-        this.tables.timelines.removeRow(id);
-        this.tables.heart.removeRow(id);
-      }
-    });
-  }
-
-  /**
-   * Runs `writeRows`, which changes the nights `ids`. What derives from those nights is removed
-   * first, so an interruption at any write leaves nothing stale: the next read rebuilds it.
-   */
-  changeNights(ids: readonly DateKey[], writeRows: () => void): void {
-    if (ids.length === 0) return;
-    const { index } = this;
-    this.changeCount++;
-    this.invalidateSummaries(ids);
-    this.tables.nightIndex.removeRow(ONLY_ROW);
-    try {
-      writeRows();
-    } finally {
-      for (const dayNumber of ids.map(toDayNumber)) {
-        this.nightsByDayNumber.delete(dayNumber);
-        index.setNight(dayNumber, this.getNightOfDay(dayNumber)?.metrics);
-      }
-    }
-    this.tables.nightIndex.setRow(ONLY_ROW, index.toRow());
-  }
-
-  /** Stores the index if it had to be rebuilt, so that the next launch need not rebuild it. */
-  saveRebuiltIndex(): void {
-    if (!this.tables.nightIndex.getRow(ONLY_ROW)) {
-      this.tables.nightIndex.setRow(ONLY_ROW, this.index.toRow());
+    for (const id of ids) {
+      this.tables.nights.removeRow(id);
+      this.tables.timelines.removeRow(id);
+      this.tables.heart.removeRow(id);
     }
   }
 
-  private get index(): NightIndex {
-    this.loadedIndex ??= this.loadIndex();
-    return this.loadedIndex;
-  }
-
-  private loadIndex(): NightIndex {
-    const row = this.tables.nightIndex.getRow(ONLY_ROW);
-    const index = new NightIndex(row);
-    if (row) return index;
-    for (const dayNumber of this.listNightIds().map(toDayNumber)) {
-      index.setNight(dayNumber, this.getNightOfDay(dayNumber)?.metrics);
-    }
-    return index;
-  }
-
-  private findReadableNight(
-    startDayNumber: number,
-    findNextDay: (dayNumber: number) => number | undefined,
-  ): Night | undefined {
-    for (let day = findNextDay(startDayNumber); day !== undefined; day = findNextDay(day)) {
-      const night = this.getNightOfDay(day);
-      if (night) return night;
-    }
-    return undefined;
-  }
-
-  private getNightOfDay(dayNumber: number): Night | undefined {
-    if (!this.nightsByDayNumber.has(dayNumber)) {
-      this.nightsByDayNumber.set(dayNumber, this.readNight(fromDayNumber(dayNumber)));
-    }
-    return this.nightsByDayNumber.get(dayNumber);
+  private findReadableNight(ids: readonly DateKey[]): Night | undefined {
+    const readableId = ids.find((id) => this.getNight(id));
+    return readableId === undefined ? undefined : this.getNight(readableId);
   }
 
   private readNight(id: DateKey): Night | undefined {
     const isExcluded = this.tables.exclusions.getRow(id)?.isExcluded ?? false;
-    const manual = this.buildManualNight(id);
-    if (manual) {
-      return { ...manual.summary, origin: 'manual', importedAt: manual.updatedAt, isExcluded };
-    }
     const recorded = this.tables.nights.getRow(id);
-    return recorded && { ...recorded, isExcluded };
+    const manual = this.buildManualNight(id, recorded);
+    const night = manual
+      ? { ...manual.summary, origin: 'manual' as const, importedAt: manual.updatedAt }
+      : recorded;
+    return night && { ...night, isExcluded, isCorrected: false };
   }
 
-  /** Returns undefined when `id` has no manual night, or watch data that takes its place. */
-  private buildManualNight(id: DateKey): (BuiltNight & { updatedAt: number }) | undefined {
-    const recorded = this.tables.nights.getRow(id);
+  /** Returns undefined when `id` has no manual night, or watch data that supersedes it. */
+  private buildManualNight(
+    id: DateKey,
+    recorded: RecordedNight | undefined,
+  ): (BuiltNight & { updatedAt: number }) | undefined {
     const manual = recorded?.source === 'watch' ? undefined : this.tables.manualNights.getRow(id);
     if (!manual) return undefined;
     const built = buildManualNight(manual, recorded ? this.getRecordedTimeline(id).segments : []);
     return built && { ...built, updatedAt: manual.updatedAt };
-  }
-
-  private invalidateSummaries(ids: readonly DateKey[]): void {
-    const earliestId = ids.reduce(getEarlierDate);
-    const watermark = this.tables.summaryWatermark.getRow(ONLY_ROW);
-    if (watermark && earliestId < watermark.date) {
-      this.tables.summaryWatermark.setRow(ONLY_ROW, { date: earliestId });
-    }
-    const keys = ids.flatMap((id) => STORED_SUMMARY_KINDS.map((kind) => getSummaryKey(kind, id)));
-    for (const key of uniq(keys)) this.tables.periodSummaries.removeRow(key);
   }
 }

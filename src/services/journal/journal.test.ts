@@ -1,3 +1,4 @@
+import { FakeLogger } from '../../../dev/FakeLogger';
 import { createFilledPhone } from '../../../tests/logic/createFilledPhone';
 import { readRawStorage } from '../../../tests/logic/journalContent';
 import { TestPhone, TODAY } from '../../../tests/logic/TestPhone';
@@ -28,7 +29,7 @@ describe('an erase', () => {
     phone.erase();
     expect(readRawStorage(phone)).toContain('Neighbours had a party');
     phone.relaunch();
-    expect(readRawStorage(phone).split('\n')).toEqual(['formatVersion', '1', 'generation', '1/1']);
+    expect(readRawStorage(phone).split('\n')).toEqual(['generation', '1/1', 'formatVersion', '2']);
   });
 
   test('keeps what is saved after it', async () => {
@@ -58,10 +59,10 @@ describe('an erase', () => {
 
 test('data of a later format version is not opened, and stays as it is', async () => {
   const { storage } = await createFilledPhone();
-  const meta = storage.openStore('meta');
-  meta.setString('formatVersion', '2');
+  const meta = storage.openFile('meta');
+  meta.setString('formatVersion', '3');
   meta.setString('generation', '1/1');
-  const before = storage.clone();
-  expect(openJournal(storage, () => {})).toBeNull();
-  expect(storage.stores).toEqual(before.stores);
+  const original = storage.clone();
+  expect(openJournal(storage, new FakeLogger(), () => {})).toBeNull();
+  expect(storage.files).toEqual(original.files);
 });

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit/array';
-import type { NightNote } from '@/domain/notes';
+import { isNoteEmpty, type NightNote } from '@/domain/notes';
 import type { DateKey } from '@/domain/time';
-import type { Tables } from '@/lib/storage/tables';
+import type { Tables } from '@/lib/storage/createTables';
 
 /** Returns the note without the ids of missing tags, or undefined when nothing is left of it. */
 export function readNote(tables: Tables, nightId: DateKey): NightNote | undefined {
@@ -18,7 +18,7 @@ export function writeNote(tables: Tables, note: NightNote): void {
 
 function normalizeNote(tables: Tables, note: NightNote): NightNote | undefined {
   const tagIds = uniq(note.tagIds).filter((id) => tables.tags.getRow(id));
-  if (tagIds.length === 0 && note.text === '') return undefined;
   const triedTip = note.triedTip && tagIds.includes(note.triedTip.tagId) ? note.triedTip : null;
-  return { ...note, tagIds, triedTip };
+  const normalized = { ...note, tagIds, triedTip };
+  return isNoteEmpty(normalized) ? undefined : normalized;
 }

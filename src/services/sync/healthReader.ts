@@ -12,12 +12,16 @@ export interface SyncContext {
   clock: Clock;
 }
 
-export type SyncFailureReason = 'timeout' | 'read' | 'storage';
+export interface SyncFailure {
+  kind: 'failed';
+  reason: 'timeout' | 'read' | 'write';
+  cause: unknown;
+}
 
 export type SyncOutcome =
   | { kind: 'completed' }
   | { kind: 'noAccess'; status: Exclude<HealthAccessStatus, 'granted'> }
-  | { kind: 'failed'; reason: SyncFailureReason }
+  | SyncFailure
   | { kind: 'erased' };
 
 /** Ends a sync early with `outcome`. */
@@ -41,7 +45,7 @@ export async function readValue<Value>(read: () => Promise<HealthResult<Value>>)
     case 'denied':
       throw new SyncInterruption({ kind: 'noAccess', status: 'denied' });
     case 'failed':
-      throw new SyncInterruption({ kind: 'failed', reason: 'read' });
+      throw new SyncInterruption({ kind: 'failed', reason: 'read', cause: result.cause });
   }
 }
 
@@ -50,6 +54,6 @@ async function callWithTimeout<Value>(call: () => Promise<Value>): Promise<Value
     return await withTimeout(call, READ_TIMEOUT_MS);
   } catch (error) {
     const reason = error instanceof TimeoutError ? 'timeout' : 'read';
-    throw new SyncInterruption({ kind: 'failed', reason });
+    throw new SyncInterruption({ kind: 'failed', reason, cause: error });
   }
 }

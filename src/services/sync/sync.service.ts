@@ -1,6 +1,6 @@
 import { countDates, getEarlierDate, getLaterDate, shiftDate, type DateKey } from '@/domain/time';
-import type { SyncState } from '@/lib/storage/schemas';
-import { ONLY_ROW } from '@/lib/storage/Table';
+import type { SyncState } from '@/domain/syncState';
+import { SINGLETON_ROW_ID } from '@/lib/storage/Table';
 import type { Journal } from '../journal/journal';
 import { getDateAt, getToday } from '../journal/view';
 import { readValue, requireAccess, SyncInterruption } from './healthReader';
@@ -16,7 +16,7 @@ const OVERLAP_DAY_COUNT = 2;
 export type SyncMode = 'incremental' | 'refresh' | 'full';
 
 /** Runs once the recent nights are stored, and after each chunk, with the fraction of history read. */
-export type OnSyncProgress = (historyFraction: number) => void;
+export type OnSyncProgress = (backfillFraction: number) => void;
 
 /** Reads the health store into the journal. The caller runs one sync at a time. */
 export async function syncHealthStore(
@@ -29,13 +29,13 @@ export async function syncHealthStore(
     await requireAccess(context);
     const readableStart = (await readValue(() => health.getReadableHistoryStart())) ?? -Infinity;
     const state = await syncRecentNights(context, mode, readableStart);
-    await syncHistory(context, state, readableStart, onProgress);
-    return { kind: journal.stores.isErased ? 'erased' : 'completed' };
+    await backfillNights(context, state, readableStart, onProgress);
+    return { kind: journal.generation.isErased ? 'erased' : 'completed' };
   } catch (error) {
-    if (journal.stores.isErased) return { kind: 'erased' };
+    if (journal.generation.isErased) return { kind: 'erased' };
     return error instanceof SyncInterruption
       ? error.outcome
-      : { kind: 'failed', reason: 'storage' };
+      : { kind: 'failed', reason: 'write', cause: error };
   }
 }
 
@@ -48,11 +48,15 @@ async function syncRecentNights(
   const { journal, clock } = context;
   const { syncState } = journal.tables;
   const startedAt = clock.getTime();
-  const previous = syncState.getRow(ONLY_ROW);
+  const previous = syncState.getRow(SINGLETON_ROW_ID);
   const firstId = getFirstRecentNightId(context, mode, previous);
   const oldestReadNightId = previous && mode !== 'full' ? previous.oldestReadNightId : firstId;
   if (previous) {
-    syncState.setRow(ONLY_ROW, { ...previous, oldestReadNightId, unfinishedNightId: firstId });
+    syncState.setRow(SINGLETON_ROW_ID, {
+      ...previous,
+      oldestReadNightId,
+      unfinishedNightId: firstId,
+    });
   }
 
   const lastId = shiftDate(getToday(clock), 1);
@@ -61,9 +65,8 @@ async function syncRecentNights(
     await syncRange(context, { start, end }, readableStart);
   }
 
-  journal.nights.saveRebuiltIndex();
   const state = { lastSyncAt: startedAt, oldestReadNightId, unfinishedNightId: null };
-  syncState.setRow(ONLY_ROW, state);
+  syncState.setRow(SINGLETON_ROW_ID, state);
   return state;
 }
 
@@ -92,7 +95,7 @@ function getFirstRecentNightId(
 }
 
 /** Reads older nights, newest first, back to the store's earliest sample. It resumes by itself. */
-async function syncHistory(
+async function backfillNights(
   context: SyncContext,
   state: SyncState,
   readableStart: number,
@@ -100,7 +103,7 @@ async function syncHistory(
 ): Promise<void> {
   const { journal, health, clock } = context;
   const saveOldestReadNightId = (oldestReadNightId: DateKey): void =>
-    journal.tables.syncState.setRow(ONLY_ROW, { ...state, oldestReadNightId });
+    journal.tables.syncState.setRow(SINGLETON_ROW_ID, { ...state, oldestReadNightId });
 
   onProgress(1);
   const earliestTime = await readValue(() => health.getEarliestSleepTime());
@@ -128,5 +131,5 @@ async function syncHistory(
 }
 
 export function getLastSyncTime({ tables }: Journal): number | null {
-  return tables.syncState.getRow(ONLY_ROW)?.lastSyncAt ?? null;
+  return tables.syncState.getRow(SINGLETON_ROW_ID)?.lastSyncAt ?? null;
 }

@@ -1,10 +1,10 @@
 import { groupBy } from 'es-toolkit/array';
 import { range as listIntegers } from 'es-toolkit/math';
-import { getNightUtcOffsetMin } from '@/domain/calendar';
+import { getNightUtcOffsetMin } from '@/domain/dateFormat';
 import { buildNights } from '@/domain/nights/buildNights';
-import { getLowestBpm, selectHeartSamples } from '@/domain/nights/heart';
+import { getLowestBpm, selectHeartSamples, type HeartSample } from '@/domain/nights/heart';
 import type { BuiltNight, NightSummary } from '@/domain/nights/types';
-import type { HeartSample, SleepSample } from '@/domain/samples';
+import type { SleepSample } from '@/domain/samples';
 import { DAY_MS, HOUR_MS, isDateInRange, listDates, shiftDate } from '@/domain/time';
 import type { DateKey, DateRange } from '@/domain/time';
 import { processInBatches, yieldToUi } from '@/lib/scheduling';

@@ -46,6 +46,7 @@ test('a night is written with ISO times and its metrics', async () => {
       utcOffsetMin: 0,
       wakeUtcOffsetMin: 0,
       isManual: false,
+      isPartial: false,
       metrics: {
         totalSleepMin: 480,
         timeInBedMin: 480,

@@ -57,7 +57,7 @@ async function writeJournal(
     let writtenItemCount = 0;
     file.appendText(`,\n"${name}":[`);
     await processInBatches(items, batchSize, (batch) => {
-      if (journal.stores.isErased) throw new Error('The journal was erased during the export');
+      if (journal.generation.isErased) throw new Error('The journal was erased during the export');
       const lines = batch.flatMap(createRows).map((row) => `\n${JSON.stringify(row)}`);
       if (lines.length > 0) {
         file.appendText(separator + lines.join(','));

@@ -1,62 +1,40 @@
 import { z } from 'zod';
-import { noteTextSchema, tagLabelSchema } from '@/domain/notes';
-import * as stored from '@/lib/storage/schemas';
+import { exclusionRow } from '@/domain/nights/exclusion';
+import { heartSampleRow } from '@/domain/nights/heart';
+import { manualNightRow } from '@/domain/nights/manualNight';
+import { hasTimeInBed, recordedNightRow, timelineRow } from '@/domain/nights/types';
+import { noteRow, noteTextSchema, tagLabelSchema, tagRow } from '@/domain/notes';
+import { dateKeySchema, isOrdered } from '@/domain/rowSchema';
 
-// The rows of an export file: the stored rows with ISO 8601 times. docs/export-format.md has each field.
+// The rows of an export file, derived from the stored rows. docs/export-format.md has each field.
 
 export const EXPORT_VERSION = 1;
 
-const isoInstant = z.iso.datetime({ offset: true }).transform((text) => Date.parse(text));
-const nightId = z.iso.date().refine((date) => date >= '1970' && date < '2200');
-const intervalShape = { start: isoInstant, end: isoInstant };
+const nightId = dateKeySchema.refine((date) => date >= '1970' && date < '2200');
+const { origin, ...nightShape } = recordedNightRow.exported.shape;
+const { segments, ...timelineShape } = timelineRow.exported.shape;
 
-const napSchema = z.object(intervalShape).check(stored.isOrdered);
-
-const segmentSchema = z
-  .object(stored.segmentSchema.shape)
-  .extend({ ...intervalShape, nightId })
-  .check(stored.isOrdered);
+const segmentSchema = z.object({ nightId, ...segments.element.shape }).check(isOrdered);
 
 const nightSchema = z
-  .object(stored.nightSchema.shape)
-  .omit({ origin: true })
-  .extend({
-    id: nightId,
-    inBedStart: isoInstant,
-    inBedEnd: isoInstant,
-    sleepOnset: isoInstant.nullable(),
-    finalWake: isoInstant.nullable(),
-    importedAt: isoInstant,
-    isManual: z.boolean().default(false),
-    naps: z.array(napSchema).default([]),
-  })
-  .check(stored.hasTimeInBed);
+  .object({ ...nightShape, ...timelineShape, id: nightId, isManual: z.boolean().default(false) })
+  .check(hasTimeInBed);
 
-const manualNightSchema = z
-  .object(stored.manualNightSchema.shape)
-  .extend({
-    ...intervalShape,
-    nightId,
-    updatedAt: isoInstant,
-    /** The phone-only night that the entry is combined with, which `nights` does not hold. */
-    recorded: z.object({ night: nightSchema, segments: z.array(segmentSchema) }).nullable(),
-  })
-  .check(stored.isOrdered, stored.formsNight);
+/** The recorded night beneath an entry of the user, which `nights` does not hold. */
+const recordedSchema = z.object({ night: nightSchema, segments: z.array(segmentSchema) });
 
 /** The tables that a restore reads. It recomputes `reports`. */
 export const ROW_SCHEMAS = {
   nights: nightSchema,
   segments: segmentSchema,
-  heart: stored.heartSampleSchema.extend({ nightId, time: isoInstant }),
-  notes: stored.noteSchema.extend({
+  heart: z.object({ nightId, ...heartSampleRow.exported.shape }),
+  notes: noteRow.exported.extend({ nightId, text: noteTextSchema }),
+  tags: tagRow.exported.extend({ label: tagLabelSchema }),
+  manualNights: manualNightRow.exported.safeExtend({
     nightId,
-    text: noteTextSchema,
-    triedTip: stored.noteSchema.shape.triedTip.default(null),
-    updatedAt: isoInstant,
+    recorded: recordedSchema.nullable(),
   }),
-  tags: stored.tagSchema.extend({ label: tagLabelSchema, createdAt: isoInstant }),
-  manualNights: manualNightSchema,
-  exclusions: z.object({ nightId, updatedAt: isoInstant }),
+  exclusions: z.object({ nightId, ...exclusionRow.exported.shape }),
 };
 
 export type TableName = keyof typeof ROW_SCHEMAS;

@@ -20,7 +20,7 @@ export interface ReportRow extends Pick<
 }
 
 export function createNightRow(
-  night: Omit<Night, 'isExcluded'>,
+  night: Omit<Night, 'isExcluded' | 'isCorrected'>,
   { naps }: Timeline,
 ): FileRow<'nights'> {
   return {
@@ -31,6 +31,7 @@ export function createNightRow(
     finalWake: night.finalWake === null ? null : formatInstant(night.finalWake),
     importedAt: formatInstant(night.importedAt),
     ...pick(night, ['source', 'hasStages', 'sourceName', 'utcOffsetMin', 'wakeUtcOffsetMin']),
+    isPartial: night.isPartial,
     isManual: night.origin === 'manual',
     metrics: night.metrics,
     naps: naps.map(formatInterval),
@@ -58,7 +59,7 @@ export function createHeartRows({ nights }: Journal, nightId: DateKey): FileRow<
 
 export function createNoteRow(note: NightNote): FileRow<'notes'> {
   return {
-    ...pick(note, ['nightId', 'tagIds', 'text', 'triedTip']),
+    ...pick(note, ['nightId', 'tagIds', 'text', 'rating', 'triedTip']),
     updatedAt: formatInstant(note.updatedAt),
   };
 }

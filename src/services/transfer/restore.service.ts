@@ -1,5 +1,5 @@
 import { uniqBy } from 'es-toolkit/array';
-import { getLabelKey, type NightNote } from '@/domain/notes';
+import { getLabelKey, isNoteEmpty, type NightNote } from '@/domain/notes';
 import type { DateKey } from '@/domain/time';
 import type { PickedFile } from '@/lib/files/types';
 import { processInBatches } from '@/lib/scheduling';
@@ -73,20 +73,16 @@ export async function restoreBackup(
   await processInBatches(changes.notes, ENTRY_BATCH_SIZE, (batch) => {
     for (const note of filterNewer(batch, tables.notes)) writeNote(tables, translateTagIds(note));
   });
-  await processInBatches(changes.manualNights, NIGHT_BATCH_SIZE, (batch) =>
-    nights.changeNights(listNightIds(batch), () => {
-      for (const manual of filterNewer(batch, tables.manualNights)) {
-        tables.manualNights.setRow(manual.nightId, manual);
-      }
-    }),
-  );
-  await processInBatches(changes.exclusions, NIGHT_BATCH_SIZE, (batch) =>
-    nights.changeNights(listNightIds(batch), () => {
-      for (const { nightId, updatedAt } of filterNewer(batch, tables.exclusions)) {
-        tables.exclusions.setRow(nightId, { isExcluded: true, updatedAt });
-      }
-    }),
-  );
+  await processInBatches(changes.manualNights, NIGHT_BATCH_SIZE, (batch) => {
+    for (const manual of filterNewer(batch, tables.manualNights)) {
+      tables.manualNights.setRow(manual.nightId, manual);
+    }
+  });
+  await processInBatches(changes.exclusions, NIGHT_BATCH_SIZE, (batch) => {
+    for (const { nightId, updatedAt } of filterNewer(batch, tables.exclusions)) {
+      tables.exclusions.setRow(nightId, { isExcluded: true, updatedAt });
+    }
+  });
 
   let writtenCount = 0;
   await processInBatches(changes.records, NIGHT_BATCH_SIZE, (batch) => {
@@ -103,7 +99,7 @@ async function selectChanges(journal: Journal, backup: Backup): Promise<Backup> 
   return {
     records: await filterInBatches(backup.records, (batch) => filterNeededRecords(batch, journal)),
     notes: await filterInBatches(
-      backup.notes.filter(({ tagIds, text }) => tagIds.length > 0 || text !== ''),
+      backup.notes.filter((note) => !isNoteEmpty(note)),
       (batch) => filterNewer(batch, tables.notes),
     ),
     tags: uniqBy(backup.tags, ({ label }) => getLabelKey(label)).filter(
@@ -160,8 +156,4 @@ function createTagIdTranslator(journal: Journal, backup: Backup): (note: NightNo
       triedTip: triedTip && triedTagId ? { ...triedTip, tagId: triedTagId } : null,
     };
   };
-}
-
-function listNightIds(rows: readonly { nightId: DateKey }[]): DateKey[] {
-  return rows.map(({ nightId }) => nightId);
 }

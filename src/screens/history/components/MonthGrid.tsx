@@ -3,16 +3,15 @@ import { clamp, range } from 'es-toolkit/math';
 import { cn } from 'heroui-native/utils';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, FIXED_SHAPE_FONT_SCALE } from '@/components/AppText';
+import { AppText, FIXED_SHAPE_FONT_SCALE } from '@/components/ui/AppText';
 import { describeCalendarDay, formatDayScore } from '@/components/nights/nightText';
-import { Touchable } from '@/components/Touchable';
-import { formatDate } from '@/domain/calendar';
+import { Touchable } from '@/components/ui/Touchable';
+import { formatDate } from '@/domain/dateFormat';
 import { getPeriod, type CalendarPeriod } from '@/domain/periods';
 import { countDates, listDates, type DateKey } from '@/domain/time';
 import { useOpenNight } from '@/navigation/useOpenNight';
 import type { CalendarDay } from '@/services/night.service';
-import { useDates } from '@/stores/queries';
-import { useLocale } from '@/stores/SessionContext';
+import { useLocale, useDates } from '@/stores/session/SessionContext';
 
 interface MonthGridProps {
   month: CalendarPeriod;

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { getY, type ValueAxis } from '@/components/charts/axes';
 import { BARE_PLOT_PROPS, GiftedPlot } from '@/components/charts/GiftedPlot';
-import { useColor } from '@/components/useColor';
+import { useColor } from '@/components/ui/useColor';
 import type { Interval } from '@/domain/intervals';
-import type { HeartSample } from '@/domain/samples';
+import type { HeartSample } from '@/domain/nights/heart';
 import { getFraction, splitHeartRuns } from '../timelineModel';
 
 export const HEART_HEIGHT = 64;

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { G, Line, Rect } from 'react-native-svg';
-import { useColor } from '@/components/useColor';
+import { useColor } from '@/components/ui/useColor';
 import { getBounds, type Interval } from '@/domain/intervals';
 import type { Segment } from '@/domain/nights/types';
 import type { SleepStage } from '@/domain/samples';

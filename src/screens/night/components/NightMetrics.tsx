@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { MetricTable, type MetricRow } from '@/components/MetricTable';
+import { MetricTable, type MetricRow } from '@/components/metrics/MetricTable';
 import { describeComparison } from '@/components/nights/nightText';
-import { formatMetric, getMetricLabel, METRIC_FIELDS } from '@/domain/metrics';
+import { formatMetric, getShownField, METRIC_FIELDS, METRICS } from '@/domain/metrics';
 import type { NightReview } from '@/services/night.service';
-import { useLocale } from '@/stores/SessionContext';
+import { useLocale } from '@/stores/session/SessionContext';
 
 export function NightMetrics({
   review: { night, comparisons },
@@ -14,7 +14,8 @@ export function NightMetrics({
   const rows = METRIC_FIELDS.map((field): MetricRow => {
     const value = night.metrics[field];
     return {
-      label: getMetricLabel(field, night.source === 'phoneOnly'),
+      label:
+        METRICS[field === 'onsetMinutesFromMidnight' ? getShownField(night, field) : field].label,
       value: value === null ? null : formatMetric(field, value, locale),
       basis: value === null ? null : describeComparison(comparisons[field], locale),
       tone: comparisons[field]?.tone ?? 'neutral',

@@ -1,14 +1,14 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { Toggle } from '@/components/forms/Toggle';
-import { ListRow, ListSection } from '@/components/List';
-import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
+import { Toggle } from '@/components/ui/forms/Toggle';
+import { ListRow, ListSection } from '@/components/ui/List';
+import { ConfirmDialog } from '@/components/ui/overlays/ConfirmDialog';
 import type { Night } from '@/domain/nights/types';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { ManualNightSheet } from '@/screens/manual-night/ManualNight.sheet';
-import { deleteManualNight, setNightExcluded } from '@/stores/journal.actions';
-import { useSession } from '@/stores/SessionContext';
+import { deleteManualNight, setNightExcluded } from '@/stores/nights/night.actions';
+import { useSession } from '@/stores/session/SessionContext';
 
 interface NightOptionsProps {
   night: Night;

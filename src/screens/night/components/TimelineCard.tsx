@@ -2,20 +2,20 @@ import { clamp } from 'es-toolkit/math';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { AppText, Heading } from '@/components/AppText';
-import { Card } from '@/components/Card';
+import { AppText, Heading } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
 import { getValueAxis, getY } from '@/components/charts/axes';
 import { BottomAxis, SideAxis } from '@/components/charts/AxisLabels';
 import { createScrubGesture, createTapGesture } from '@/components/charts/scrubGesture';
 import { useWidth } from '@/components/charts/useWidth';
-import { formatNightTimes } from '@/domain/calendar';
+import { formatNightTimes } from '@/domain/dateFormat';
 import { formatDuration } from '@/domain/format';
 import { getBounds } from '@/domain/intervals';
 import { MIN_AWAKENING_MS } from '@/domain/nights/measureNight';
 import { getStageMinutes } from '@/domain/nights/segments';
 import type { Night, Segment } from '@/domain/nights/types';
-import type { HeartSample } from '@/domain/samples';
-import { useLocale } from '@/stores/SessionContext';
+import type { HeartSample } from '@/domain/nights/heart';
+import { useLocale } from '@/stores/session/SessionContext';
 import { describeMoment, getHourLabels, listLanes, STAGES } from '../timelineModel';
 import { HEART_HEIGHT, HeartLine } from './HeartLine';
 import { Hypnogram, LANE_HEIGHT } from './Hypnogram';
@@ -99,7 +99,7 @@ export function TimelineCard({ night, segments, heartSamples }: TimelineCardProp
           )}
         </View>
         <View className="flex-1">
-          <GestureDetector gesture={gesture} touchAction="pan-y">
+          <GestureDetector gesture={gesture}>
             <View
               accessible
               role="img"

@@ -4,11 +4,11 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { CHIP_CLASSES, ChoiceChip } from '@/components/forms/ChoiceChip';
-import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
-import { useTags } from '@/stores/queries';
+import { AppText } from '@/components/ui/AppText';
+import { CHIP_CLASSES, ChoiceChip } from '@/components/ui/forms/ChoiceChip';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { useTags } from '@/stores/notes/useTags';
 
 /** More tags than this would push the text field and the save button off the screen. */
 const COLLAPSED_TAG_COUNT = 10;

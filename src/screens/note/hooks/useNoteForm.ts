@@ -6,10 +6,11 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { noteTextSchema, tagLabelSchema } from '@/domain/notes';
 import type { DateKey } from '@/domain/time';
-import type { NoteDraft } from '@/services/note.service';
-import { addTag, saveNotes } from '@/stores/journal.actions';
-import { useNoteLookup } from '@/stores/queries';
-import { useSession } from '@/stores/SessionContext';
+import { getNote, type NoteDraft } from '@/services/note.service';
+import { addTag } from '@/stores/notes/tag.actions';
+import { saveNotes } from '@/stores/notes/note.actions';
+import { getJournal } from '@/stores/session/session';
+import { useSession } from '@/stores/session/SessionContext';
 
 const formSchema = z.object({
   /** One draft for each night that the sheet offers, so that switching nights loses nothing. */
@@ -35,11 +36,10 @@ export function useNoteForm(
   onSaved: () => void,
 ): NoteForm {
   const session = useSession();
-  const getNote = useNoteLookup();
   const [draftIndex, selectDraft] = useState(initialIndex);
   const [savedDrafts] = useState(() =>
     nightIds
-      .map(getNote)
+      .map((nightId) => getNote(getJournal(session), nightId))
       .map((note): NoteDraft => ({ tagIds: note?.tagIds ?? [], text: note?.text ?? '' })),
   );
   const form = useForm<FormValues>({

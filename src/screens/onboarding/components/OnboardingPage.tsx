@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { AppText, Heading } from '@/components/AppText';
+import { AppText, Heading } from '@/components/ui/AppText';
 import { SKY_PANEL_CLASSES, SkyCard } from '@/components/sky/SkyCard';
 import { NIGHT_SKY } from '@/components/sky/skyPalette';
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Heading } from '@/components/AppText';
-import { Badge } from '@/components/Badge';
-import { Card } from '@/components/Card';
-import { Bar } from '@/components/ProgressBar';
+import { AppText, Heading } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Bar } from '@/components/ui/ProgressBar';
 import { describeFinding, describeNightCounts, type TagFinding } from '@/domain/findings';
 import { formatMetric } from '@/domain/metrics';
-import { useLocale } from '@/stores/SessionContext';
+import { useLocale } from '@/stores/session/SessionContext';
 
 export function FindingCard({ finding }: { finding: TagFinding }): ReactElement {
   const locale = useLocale();

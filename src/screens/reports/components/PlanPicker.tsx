@@ -3,15 +3,15 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { Badge } from '@/components/Badge';
-import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import { formatCount } from '@/domain/format';
 import type { Product, ProductId } from '@/lib/billing/types';
-import { purchaseProduct } from '@/stores/billing.actions';
-import { usePlayHaptic, useSession } from '@/stores/SessionContext';
+import { purchaseProduct } from '@/stores/billing/billing.actions';
+import { usePlayHaptic, useSession } from '@/stores/session/SessionContext';
 
 interface PlanText {
   title: string;

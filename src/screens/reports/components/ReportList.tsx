@@ -1,14 +1,16 @@
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
-import { EmptyState } from '@/components/EmptyState';
-import { SegmentedControl } from '@/components/forms/SegmentedControl';
-import { formatLongDate } from '@/domain/calendar';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
+import { formatLongDate } from '@/domain/dateFormat';
 import { capitalize } from '@/domain/format';
 import { getPeriodId, PERIOD_KINDS, type PeriodKind } from '@/domain/periods';
 import { SCREEN_PADDING, ScreenFrame } from '@/layouts/Screen.layout';
-import { useFirstNightId, useNextReportDate, useReportPeriods } from '@/stores/queries';
-import { useLocale } from '@/stores/SessionContext';
+import { useFirstNightId } from '@/stores/nights/useFirstNightId';
+import { useJournalQuery } from '@/stores/session/useJournalQuery';
+import { getNextReportDate, listReportPeriods } from '@/services/report.service';
+import { useLocale } from '@/stores/session/SessionContext';
 import { ReportRow } from './ReportRow';
 
 const PAGE_SIZE = 30;
@@ -38,7 +40,7 @@ export function ReportList(): ReactElement {
 function FilteredReports({ filter }: { filter: Filter }): ReactElement {
   const kinds = useMemo(() => (filter === 'all' ? PERIOD_KINDS : [filter]), [filter]);
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const periods = useReportPeriods(kinds, limit);
+  const periods = useJournalQuery(listReportPeriods, kinds, limit);
   return (
     <FlatList
       data={periods}
@@ -54,7 +56,7 @@ function FilteredReports({ filter }: { filter: Filter }): ReactElement {
 }
 
 function NoReports({ kinds }: { kinds: readonly PeriodKind[] }): ReactElement {
-  const dateText = formatLongDate(useNextReportDate(kinds), useLocale());
+  const dateText = formatLongDate(useJournalQuery(getNextReportDate, kinds), useLocale());
   const hasNights = useFirstNightId() !== undefined;
   return (
     <EmptyState

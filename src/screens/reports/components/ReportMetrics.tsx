@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { MetricTable, type MetricRow } from '@/components/MetricTable';
+import { MetricTable, type MetricRow } from '@/components/metrics/MetricTable';
 import {
   formatChange,
   formatMetric,
-  getMetricLabel,
+  METRICS,
   getChangeTone,
   METRIC_FIELDS,
 } from '@/domain/metrics';
 import { getDisplayedChange, type Report } from '@/domain/reports/report';
-import { useLocale } from '@/stores/SessionContext';
+import { useLocale } from '@/stores/session/SessionContext';
 
 export function ReportMetrics({ report }: { report: Report }): ReactElement {
   const locale = useLocale();
@@ -17,7 +17,7 @@ export function ReportMetrics({ report }: { report: Report }): ReactElement {
     const delta = report.deltas.find(({ metric }) => metric === field);
     const change = delta ? getDisplayedChange(delta) : 0;
     return {
-      label: getMetricLabel(field, report.durationField === 'timeInBedMin'),
+      label: METRICS[field].label,
       value: median === null ? null : formatMetric(field, median, locale),
       basis: delta ? formatChange(field, change) : null,
       tone: getChangeTone(field, change),

@@ -1,20 +1,21 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import { formatMetric } from '@/domain/metrics';
 import { formatPeriod, type CalendarPeriod } from '@/domain/periods';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
-import { useReport } from '@/stores/queries';
-import { useLocale } from '@/stores/SessionContext';
+import { useJournalQuery } from '@/stores/session/useJournalQuery';
+import { getReport } from '@/services/report.service';
+import { useLocale } from '@/stores/session/SessionContext';
 import { describeReport } from '../describeReport';
 
 export const ReportRow = memo(function ReportRow(period: CalendarPeriod): ReactElement {
   const locale = useLocale();
   const navigation = useRootNavigation();
-  const report = useReport(period);
+  const report = useJournalQuery(getReport, period);
   const title = formatPeriod(period, locale);
   const isReady = report.status === 'ready';
   const median = report.medians[report.durationField];

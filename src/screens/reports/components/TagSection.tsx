@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { ListRow, ListSection, SectionLabel } from '@/components/List';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { ListRow, ListSection, SectionLabel } from '@/components/ui/List';
 import { formatCount } from '@/domain/format';
 import { explainMissingFinding } from '@/domain/reports/tagUsage';
 import type { ReportWithFindings } from '@/services/report.service';

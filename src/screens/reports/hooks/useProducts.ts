@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { BillingResult, Product } from '@/lib/billing/types';
-import { loadProducts } from '@/stores/billing.actions';
-import { useSession } from '@/stores/SessionContext';
+import { loadProducts } from '@/stores/billing/billing.actions';
+import { useSession } from '@/stores/session/SessionContext';
 
 export interface ProductsState {
   /** Null while loading. */

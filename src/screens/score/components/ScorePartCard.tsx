@@ -4,17 +4,17 @@ import Eye from 'lucide-react-native/icons/eye';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { IconTile } from '@/components/Icon';
-import { Bar } from '@/components/ProgressBar';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/Icon';
+import { Bar } from '@/components/ui/ProgressBar';
 import { MIN_BASELINE_NIGHTS } from '@/domain/baseline';
 import { capitalize, formatCount, formatDurationInWords } from '@/domain/format';
 import type { Locale } from '@/domain/locale';
-import { formatMetric, getMetricLabel } from '@/domain/metrics';
+import { formatMetric, METRICS } from '@/domain/metrics';
 import type { Night } from '@/domain/nights/types';
 import { SCORE_WEIGHTS, type ScorePart, type ScorePartName } from '@/domain/score';
-import { useLocale } from '@/stores/SessionContext';
+import { useLocale } from '@/stores/session/SessionContext';
 
 const ICONS: Record<ScorePartName, LucideIcon> = {
   duration: Clock,
@@ -78,7 +78,7 @@ function describeInput({ name, comparison }: ScorePart, night: Night, locale: Lo
     case 'duration':
       return `${field === 'totalSleepMin' ? 'Slept' : 'In bed'} ${valueText}, against your usual ${usualText}`;
     case 'consistency': {
-      const action = `${getMetricLabel(field, night.source === 'phoneOnly')} at ${valueText}`;
+      const action = `${METRICS[field].label} at ${valueText}`;
       if (displayedDifference === 0) return `${action}, your usual time`;
       return `${action}, ${formatDurationInWords(Math.abs(displayedDifference))} from your usual ${usualText}`;
     }

@@ -2,15 +2,14 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { ListRow, ListSection } from '@/components/List';
-import { AppDialog } from '@/components/overlays/AppDialog';
-import { ProgressBar } from '@/components/ProgressBar';
-import { formatCount } from '@/domain/format';
+import { ListRow, ListSection } from '@/components/ui/List';
+import { AppDialog } from '@/components/ui/overlays/AppDialog';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { RestoreDialog } from '@/screens/restore/Restore.dialog';
-import { useMomentText, useNightCount } from '@/stores/queries';
-import { useAppState } from '@/stores/SessionContext';
-import { useExport } from '@/stores/useExport';
-import { useRestore } from '@/stores/useRestore';
+import { useMomentText } from '@/stores/session/useMomentText';
+import { useSessionState } from '@/stores/session/SessionContext';
+import { useExport } from '@/stores/transfer/useExport';
+import { useRestore } from '@/stores/transfer/useRestore';
 import { EraseDialog } from './Erase.dialog';
 
 /** Export, restore and erase. */
@@ -18,8 +17,7 @@ export function DataSection(): ReactElement {
   const { percent, startExport } = useExport();
   const restore = useRestore();
   const [isErasing, setIsErasing] = useState(false);
-  const lastExportText = useMomentText(useAppState((state) => state.settings.lastExportAt));
-  const nightsText = formatCount(useNightCount(), 'night');
+  const lastExportText = useMomentText(useSessionState((state) => state.settings.lastExportAt));
 
   return (
     <>
@@ -27,7 +25,7 @@ export function DataSection(): ReactElement {
         <ListRow
           icon={Share}
           title="Export JSON"
-          description={`${nightsText} · ${lastExportText ? `Last exported ${lastExportText}` : 'Never exported'}`}
+          description={lastExportText ? `Last exported ${lastExportText}` : 'Never exported'}
           onPress={startExport}
         />
         <ListRow

@@ -1,22 +1,22 @@
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { TextField } from '@/components/forms/TextField';
-import { AppDialog, DialogButtons } from '@/components/overlays/AppDialog';
-import { eraseAllData } from '@/stores/app.actions';
-import { useHealthWording } from '@/stores/healthWording';
-import { useSession } from '@/stores/SessionContext';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { TextField } from '@/components/ui/forms/TextField';
+import { AppDialog, DialogButtons } from '@/components/ui/overlays/AppDialog';
+import { eraseAllData } from '@/stores/session/lifecycle.actions';
+import { useHealthWording } from '@/stores/health/healthWording';
+import { useSession } from '@/stores/session/SessionContext';
 
 const CONFIRMATION_WORD = 'ERASE';
 const PROMPT = `Type ${CONFIRMATION_WORD} to confirm`;
 
 export function EraseDialog({ onClose }: { onClose: () => void }): ReactElement {
-  const { storeName } = useHealthWording();
+  const { healthStoreName } = useHealthWording();
   return (
     <AppDialog
       title="Erase all data?"
-      message={`This removes every night, note, tag and reminder from Sleep Journal, and can’t be undone. ${storeName} and your purchases are untouched.`}
+      message={`This removes every night, note, tag and reminder from Sleep Journal, and can’t be undone. ${healthStoreName} and your purchases are untouched.`}
       onDismiss={onClose}
     >
       <EraseForm onClose={onClose} />

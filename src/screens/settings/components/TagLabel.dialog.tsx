@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { Button } from '@/components/Button';
-import { TextField } from '@/components/forms/TextField';
-import { AppDialog, DialogButtons } from '@/components/overlays/AppDialog';
+import { Button } from '@/components/ui/Button';
+import { TextField } from '@/components/ui/forms/TextField';
+import { AppDialog, DialogButtons } from '@/components/ui/overlays/AppDialog';
 import { findTagByLabel, MAX_LABEL_LENGTH, tagLabelSchema, type Tag } from '@/domain/notes';
-import { addTag, renameTag } from '@/stores/journal.actions';
-import { useTags } from '@/stores/queries';
-import { useSession } from '@/stores/SessionContext';
+import { addTag, renameTag } from '@/stores/notes/tag.actions';
+import { useTags } from '@/stores/notes/useTags';
+import { useSession } from '@/stores/session/SessionContext';
 
 interface TagLabelDialogProps {
   /** The tag to rename, or undefined to add one. */

@@ -1,6 +1,7 @@
 import type { HealthAccessStatus } from '@/lib/health/types';
-import { useLastSyncTime, useMomentText } from '@/stores/queries';
-import { useAppState } from '@/stores/SessionContext';
+import { useLastSyncTime } from '@/stores/health/useAccessState';
+import { useMomentText } from '@/stores/session/useMomentText';
+import { useSessionState } from '@/stores/session/SessionContext';
 
 const STATUS_LABELS: Record<HealthAccessStatus, string> = {
   granted: 'Connected',
@@ -18,7 +19,7 @@ export interface AccessSummary {
 }
 
 export function useAccessSummary(): AccessSummary {
-  const statusLabel = useAppState(({ accessStatus, hasSyncFailed }) => {
+  const statusLabel = useSessionState(({ accessStatus, hasSyncFailed }) => {
     if (hasSyncFailed) return 'Couldn’t be read';
     return accessStatus ? STATUS_LABELS[accessStatus] : 'Checking…';
   });

@@ -2,18 +2,18 @@ import HeartOff from 'lucide-react-native/icons/heart-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import type { DataLossKind } from '@/lib/storage/tables';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import type { DataLossKind } from '@/lib/storage/createTables';
 import {
   describeAccessProblem,
   useHealthWording,
   type AccessProblem,
-} from '@/stores/healthWording';
-import { dismissDataLoss } from '@/stores/session';
-import { useSession } from '@/stores/SessionContext';
-import { readAllHistory } from '@/stores/sync.actions';
-import { resolveAccessProblem } from '@/stores/healthAccess.actions';
+} from '@/stores/health/healthWording';
+import { dismissDataLoss } from '@/stores/session/session';
+import { useSession } from '@/stores/session/SessionContext';
+import { readAllHistory } from '@/stores/health/sync.actions';
+import { resolveAccessProblem } from '@/stores/health/healthAccess.actions';
 
 const DATA_LOSS_MESSAGES: Record<DataLossKind, string> = {
   nights: 'A saved night is damaged.',

@@ -9,18 +9,18 @@ import Moon from 'lucide-react-native/icons/moon';
 import Waves from 'lucide-react-native/icons/waves';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { Tile, TileGrid } from '@/components/Tile';
-import { Figure } from '@/components/Figure';
-import { Icon } from '@/components/Icon';
-import { TONE_COLORS } from '@/components/toneColors';
+import { AppText } from '@/components/ui/AppText';
+import { Tile, TileGrid } from '@/components/ui/Tile';
+import { Figure } from '@/components/ui/Figure';
+import { Icon } from '@/components/ui/Icon';
+import { TONE_COLORS } from '@/components/ui/toneColors';
 import { describeComparison, formatUsual } from '@/components/nights/nightText';
-import { useColor } from '@/components/useColor';
+import { useColor } from '@/components/ui/useColor';
 import type { Comparison } from '@/domain/baseline';
-import { formatMetric, getMetricLabel, type MetricField } from '@/domain/metrics';
+import { formatMetric, getShownField, METRICS, type Metrics } from '@/domain/metrics';
 import { useOpenNight } from '@/navigation/useOpenNight';
 import type { NightReview } from '@/services/night.service';
-import { useLocale } from '@/stores/SessionContext';
+import { useLocale } from '@/stores/session/SessionContext';
 
 export function MetricChips({ review }: { review: NightReview }): ReactElement {
   const isPhoneOnly = review.night.source === 'phoneOnly';
@@ -40,7 +40,7 @@ export function MetricChips({ review }: { review: NightReview }): ReactElement {
 
 interface MetricChipProps {
   review: NightReview;
-  field: MetricField;
+  field: keyof Metrics;
   icon: LucideIcon;
 }
 
@@ -52,7 +52,7 @@ function MetricChip({
   const locale = useLocale();
   const openNight = useOpenNight();
   const isPhoneOnly = night.source === 'phoneOnly';
-  const title = field === 'totalSleepMin' ? 'Duration' : getMetricLabel(field, isPhoneOnly);
+  const title = field === 'totalSleepMin' ? 'Duration' : METRICS[getShownField(night, field)].label;
   const value = night.metrics[field];
   const comparison = comparisons[field];
   const tileProps = { icon, title, onPress: () => openNight(night.id) };

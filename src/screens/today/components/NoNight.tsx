@@ -2,19 +2,19 @@ import BedDouble from 'lucide-react-native/icons/bed-double';
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { AppText, Heading } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
+import { AppText, Heading } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
 import { SkyCard } from '@/components/sky/SkyCard';
 import { NIGHT_SKY } from '@/components/sky/skyPalette';
 import {
   describeAccessProblem,
   useHealthWording,
   type AccessProblem,
-} from '@/stores/healthWording';
-import { useAppState, useSession } from '@/stores/SessionContext';
-import { startSync } from '@/stores/sync.actions';
-import { resolveAccessProblem } from '@/stores/healthAccess.actions';
+} from '@/stores/health/healthWording';
+import { useSessionState, useSession } from '@/stores/session/SessionContext';
+import { startSync } from '@/stores/health/sync.actions';
+import { resolveAccessProblem } from '@/stores/health/healthAccess.actions';
 
 interface NoNightProps {
   /** Null when access is granted, or when a banner already explains it. */
@@ -26,13 +26,13 @@ interface NoNightProps {
 export function NoNight({ accessProblem, onAddNight }: NoNightProps): ReactElement {
   const session = useSession();
   const wording = useHealthWording();
-  const hasSyncFailed = useAppState((state) => state.hasSyncFailed);
-  const isReading = useAppState((state) => state.accessStatus === null && !state.hasSyncFailed);
+  const hasSyncFailed = useSessionState((state) => state.hasSyncFailed);
+  const isReading = useSessionState((state) => state.accessStatus === null && !state.hasSyncFailed);
   const access = accessProblem && describeAccessProblem(accessProblem, wording);
 
   const readMessage = hasSyncFailed
-    ? `${wording.storeName} couldn’t be read just now, so last night may still turn up.`
-    : `Wear your watch to bed, and the night shows up here once it reaches ${wording.storeName}.`;
+    ? `${wording.healthStoreName} couldn’t be read just now, so last night may still turn up.`
+    : `Wear your watch to bed, and the night shows up here once it reaches ${wording.healthStoreName}.`;
   return (
     <View className="gap-5">
       <SkyCard sky={NIGHT_SKY} className="h-28 min-[360px]:h-44 items-center justify-center">
@@ -48,7 +48,7 @@ export function NoNight({ accessProblem, onAddNight }: NoNightProps): ReactEleme
         </Heading>
         <AppText color="muted" className="text-center">
           {isReading
-            ? `Checking ${wording.storeName} for last night.`
+            ? `Checking ${wording.healthStoreName} for last night.`
             : (access?.message ?? readMessage)}
         </AppText>
       </View>

@@ -3,19 +3,19 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
 import { describeScore, ScoreRing } from '@/components/nights/ScoreRing';
 import { SKY_PANEL_CLASSES, SkyCard } from '@/components/sky/SkyCard';
-import { Touchable } from '@/components/Touchable';
-import { formatNightTimes } from '@/domain/calendar';
+import { Touchable } from '@/components/ui/Touchable';
+import { formatNightTimes } from '@/domain/dateFormat';
 import { findTagByLabel } from '@/domain/notes';
 import type { Tip } from '@/domain/reading/tips';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { NightReview } from '@/services/night.service';
 import type { NoteWithTags } from '@/services/note.service';
-import { tryTip } from '@/stores/journal.actions';
-import { useLocale, useSession } from '@/stores/SessionContext';
+import { tryTip } from '@/stores/notes/note.actions';
+import { useLocale, useSession } from '@/stores/session/SessionContext';
 
 const TRIAL_ROW_CLASSES =
   'min-h-11 flex-row items-center justify-center gap-1.5 border-t border-white/15 px-3';
@@ -27,7 +27,7 @@ interface ScoreCardProps {
 
 export function ScoreCard({ review, tonightNote }: ScoreCardProps): ReactElement {
   const navigation = useRootNavigation();
-  const { night, score, reading, baselinePosition } = review;
+  const { night, score, reading, baselineProgress } = review;
   const times = formatNightTimes(night, useLocale());
   const subtitle = night.source === 'phoneOnly' ? `In bed ${times}` : times;
 
@@ -52,7 +52,7 @@ export function ScoreCard({ review, tonightNote }: ScoreCardProps): ReactElement
         </View>
       </Touchable>
       <Touchable
-        accessibilityLabel={describeScore(score?.total, baselinePosition)}
+        accessibilityLabel={describeScore(score?.total, baselineProgress)}
         accessibilityHint="Shows how the score is made"
         onPress={() => navigation.navigate('ScoreDetail', { nightId: night.id })}
         className="self-center"
@@ -61,7 +61,7 @@ export function ScoreCard({ review, tonightNote }: ScoreCardProps): ReactElement
           isOnSky
           size={156}
           score={score?.total}
-          baselinePosition={baselinePosition}
+          baselineProgress={baselineProgress}
           caption="Sleep score"
         />
       </Touchable>

@@ -1,13 +1,13 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useColor } from '@/components/useColor';
-import { useAppState } from '@/stores/SessionContext';
+import { useColor } from '@/components/ui/useColor';
+import { useSessionState } from '@/stores/session/SessionContext';
 
 /** Most syncs end sooner than this, and a spinner would only flicker. */
 const DELAY_MS = 400;
 
 export function SyncSpinner(): ReactElement | null {
-  const isSyncing = useAppState((state) => state.syncMode !== null);
+  const isSyncing = useSessionState((state) => state.syncMode !== null);
   return isSyncing ? <DelayedSpinner /> : null;
 }
 

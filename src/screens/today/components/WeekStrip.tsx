@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, FIXED_SHAPE_FONT_SCALE } from '@/components/AppText';
-import { Card } from '@/components/Card';
+import { AppText, FIXED_SHAPE_FONT_SCALE } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
 import { describeCalendarDay, formatDayScore } from '@/components/nights/nightText';
 import { Ring } from '@/components/nights/ScoreRing';
-import { Touchable } from '@/components/Touchable';
-import { formatDate } from '@/domain/calendar';
+import { Touchable } from '@/components/ui/Touchable';
+import { formatDate } from '@/domain/dateFormat';
 import type { DateKey } from '@/domain/time';
 import { useOpenNight } from '@/navigation/useOpenNight';
 import type { CalendarDay } from '@/services/night.service';
-import { useLocale } from '@/stores/SessionContext';
+import { useLocale } from '@/stores/session/SessionContext';
 
 interface WeekStripProps {
   days: CalendarDay[];

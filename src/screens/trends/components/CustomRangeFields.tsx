@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { DateTimeField, MINIMUM_PICKER_DATE } from '@/components/forms/DateTimeField';
+import { DateTimeField, MINIMUM_PICKER_DATE } from '@/components/ui/forms/DateTimeField';
 import type { CustomPeriod } from '@/domain/periods';
-import { useDates } from '@/stores/queries';
+import { useDates } from '@/stores/session/SessionContext';
 
 interface CustomRangeFieldsProps {
   period: CustomPeriod;

@@ -1,14 +1,14 @@
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import type { ReactElement } from 'react';
-import { AppText } from '@/components/AppText';
-import { Tile, TileGrid } from '@/components/Tile';
-import { Figure } from '@/components/Figure';
-import { formatFullDate, formatShortDate, isSameYear } from '@/domain/calendar';
+import { AppText } from '@/components/ui/AppText';
+import { Tile, TileGrid } from '@/components/ui/Tile';
+import { Figure } from '@/components/ui/Figure';
+import { formatFullDate, formatShortDate, isSameYear } from '@/domain/dateFormat';
 import { formatMetric, METRICS, type MetricUnit } from '@/domain/metrics';
 import type { Trend } from '@/domain/trend';
 import { useOpenNight } from '@/navigation/useOpenNight';
-import { useLocale } from '@/stores/SessionContext';
+import { useLocale } from '@/stores/session/SessionContext';
 
 const TITLES: Record<MetricUnit, { highest: string; lowest: string }> = {
   duration: { highest: 'Longest', lowest: 'Shortest' },

@@ -2,18 +2,20 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Watch from 'lucide-react-native/icons/watch';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/AppText';
+import { AppText } from '@/components/ui/AppText';
 import { TrendChart } from '@/components/charts/TrendChart';
-import { EmptyState } from '@/components/EmptyState';
-import { TONE_COLORS } from '@/components/toneColors';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { TONE_COLORS } from '@/components/ui/toneColors';
 import { formatCount } from '@/domain/format';
 import { formatChange, formatMetric, getChangeTone, METRICS } from '@/domain/metrics';
 import { describeComparisonPeriod } from '@/domain/periods';
 import type { TrendOverview } from '@/services/trend.service';
-import { useLocale } from '@/stores/SessionContext';
+import { useOpenNight } from '@/navigation/useOpenNight';
+import { useLocale } from '@/stores/session/SessionContext';
 
 /** The median, its change and the chart, or the reason that there is none. */
 export function TrendBody({ trend }: { trend: TrendOverview }): ReactElement {
+  const openNight = useOpenNight();
   const locale = useLocale();
   const { field, median, change } = trend;
   const { label, requirement } = METRICS[field];
@@ -61,7 +63,7 @@ export function TrendBody({ trend }: { trend: TrendOverview }): ReactElement {
           )}
         </View>
       )}
-      <TrendChart trend={trend} height={180} />
+      <TrendChart trend={trend} height={180} onOpenNight={openNight} />
     </>
   );
 }

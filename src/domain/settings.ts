@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { DEFAULT_BASELINE_WINDOW, MIN_BASELINE_NIGHTS } from './baseline';
+import { storedInstant } from './rowSchema';
+import { MINUTES_PER_DAY } from './time';
+
+const reminderSchema = z
+  .object({
+    isEnabled: z.boolean(),
+    /** Null until the reminder is first switched on. */
+    minuteOfDay: z.int().nonnegative().lt(MINUTES_PER_DAY).nullable(),
+  })
+  .default({ isEnabled: false, minuteOfDay: null });
+
+/** Settings belong to one phone and are not exported. */
+export const settingsSchema = z.object({
+  onboarded: z.boolean(),
+  baselineWindow: z.int().min(MIN_BASELINE_NIGHTS).default(DEFAULT_BASELINE_WINDOW),
+  theme: z.enum(['system', 'light', 'dark']).default('system'),
+  lastExportAt: storedInstant.nullable().default(null),
+  reminders: z.object({ morning: reminderSchema, windDown: reminderSchema }).prefault({}),
+});
+export type Settings = z.infer<typeof settingsSchema>;

@@ -1,0 +1,103 @@
+import { z } from 'zod';
+import { cachedEntitlementSchema, type CachedEntitlement } from '@/domain/entitlement';
+import { exclusionRow, type Exclusion } from '@/domain/nights/exclusion';
+import { heartSampleRow, type HeartSample } from '@/domain/nights/heart';
+import { manualNightRow, type ManualNight } from '@/domain/nights/manualNight';
+import { recordedNightRow, timelineRow } from '@/domain/nights/types';
+import type { RecordedNight, Timeline } from '@/domain/nights/types';
+import { noteRow, tagRow, type NightNote, type Tag } from '@/domain/notes';
+import { settingsSchema, type Settings } from '@/domain/settings';
+import { syncStateSchema, type SyncState } from '@/domain/syncState';
+import type { Logger } from '../logger/types';
+import type { Generation } from './Generation';
+import { Table, type TableDefinition } from './Table';
+
+/** What the user loses with an unreadable row. */
+export type DataLossKind = 'nights' | 'entries' | 'settings';
+
+export interface Tables {
+  settings: Table<Settings>;
+  entitlement: Table<CachedEntitlement>;
+  tags: Table<Tag>;
+  notes: Table<NightNote>;
+  manualNights: Table<ManualNight>;
+  exclusions: Table<Exclusion>;
+  nights: Table<RecordedNight>;
+  timelines: Table<Timeline>;
+  heart: Table<HeartSample[]>;
+  syncState: Table<SyncState>;
+}
+
+export function createTables(
+  generation: Generation,
+  logger: Logger,
+  onDataLoss: (kind: DataLossKind) => void,
+): Tables {
+  /** `lossKind` is null for a table whose rows the app fetches again by itself. */
+  function createTable<Row>(
+    lossKind: DataLossKind | null,
+    definition: TableDefinition<Row>,
+  ): Table<Row> {
+    return new Table(generation, definition, (key, cause) => {
+      logger.logError(`Reading row "${key}" failed`, cause);
+      if (lossKind) onDataLoss(lossKind);
+    });
+  }
+
+  return {
+    settings: createTable('settings', {
+      fileName: 'settings',
+      keyPrefix: 'settings',
+      schema: settingsSchema,
+    }),
+    entitlement: createTable(null, {
+      fileName: 'settings',
+      keyPrefix: 'entitlement',
+      schema: cachedEntitlementSchema,
+    }),
+    tags: createTable('entries', {
+      fileName: 'settings',
+      keyPrefix: 'tag',
+      schema: tagRow.stored,
+      idField: 'id',
+    }),
+    notes: createTable('entries', {
+      fileName: 'entries',
+      keyPrefix: 'note',
+      schema: noteRow.stored,
+      idField: 'nightId',
+    }),
+    manualNights: createTable('entries', {
+      fileName: 'entries',
+      keyPrefix: 'manual',
+      schema: manualNightRow.stored,
+      idField: 'nightId',
+    }),
+    exclusions: createTable('entries', {
+      fileName: 'entries',
+      keyPrefix: 'exclusion',
+      schema: exclusionRow.stored,
+    }),
+    nights: createTable('nights', {
+      fileName: 'nights',
+      keyPrefix: 'night',
+      schema: recordedNightRow.stored,
+      idField: 'id',
+    }),
+    timelines: createTable('nights', {
+      fileName: 'timelines',
+      keyPrefix: 'timeline',
+      schema: timelineRow.stored,
+    }),
+    heart: createTable('nights', {
+      fileName: 'heart',
+      keyPrefix: 'heart',
+      schema: z.array(heartSampleRow.stored),
+    }),
+    syncState: createTable(null, {
+      fileName: 'nights',
+      keyPrefix: 'sync',
+      schema: syncStateSchema,
+    }),
+  };
+}

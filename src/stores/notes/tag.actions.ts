@@ -1,0 +1,25 @@
+import { findTagByLabel, type Tag } from '@/domain/notes';
+import * as tagService from '@/services/tag.service';
+import { commitChange, reportSaveError } from '../session/commitChange';
+import { getJournal, refreshView, type Session } from '../session/session';
+
+/** Returns the tag with `label`, new or existing, or undefined when the write failed. */
+export function addTag(session: Session, label: string): Tag | undefined {
+  commitChange(session, (journal, now) => tagService.findOrCreateTag(journal, label, now));
+  return findTagByLabel(tagService.listTags(getJournal(session)), label);
+}
+
+export function renameTag(session: Session, tag: Tag, label: string): boolean {
+  return commitChange(session, (journal) => tagService.renameTag(journal, tag, label));
+}
+
+export function countTaggedNights(session: Session, tag: Tag): Promise<number> {
+  return tagService.countTaggedNights(getJournal(session), tag.id);
+}
+
+export async function deleteTag(session: Session, tag: Tag): Promise<void> {
+  const deletion = tagService.deleteTag(getJournal(session), tag.id);
+  // The tag is gone at once. Only the clean-up of notes continues.
+  refreshView(session);
+  await deletion.catch((error) => reportSaveError(session, error));
+}

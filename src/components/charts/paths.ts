@@ -1,0 +1,29 @@
+export interface Rectangle {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+/** Returns SVG path data for `rectangles`, with corner radii of at most `maxRadius`. */
+export function createRectanglesPath(rectangles: readonly Rectangle[], maxRadius: number): string {
+  return rectangles
+    .map(({ left, top, width, height }) => {
+      const radius = round(Math.min(maxRadius, width / 2, height / 2));
+      const innerWidth = round(width - 2 * radius);
+      const innerHeight = round(height - 2 * radius);
+      const arc = `a${radius} ${radius} 0 0 1`;
+      return [
+        `M${round(left + radius)} ${round(top)}`,
+        `h${innerWidth}${arc} ${radius} ${radius}`,
+        `v${innerHeight}${arc} ${-radius} ${radius}`,
+        `h${-innerWidth}${arc} ${-radius} ${-radius}`,
+        `v${-innerHeight}${arc} ${radius} ${-radius}z`,
+      ].join('');
+    })
+    .join('');
+}
+
+function round(coordinate: number): number {
+  return Math.round(coordinate * 100) / 100;
+}

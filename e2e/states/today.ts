@@ -5,7 +5,6 @@ export const TODAY_STATES: Record<string, ScreenState> = {
   'today-noon': {
     options: { locale: 'uk' },
     now: new Date('2027-01-21T12:00:00-05:00'),
-    steps: [press('I’ll try it')],
   },
   'today-dusk': { options: { scenario: 'noStages' }, now: new Date('2027-01-22T19:00:00-05:00') },
   'today-phone-only': {

@@ -51,8 +51,7 @@ export function reviewNight({ journal, locale }: JournalView, night: Night): Nig
     journal,
     journal.nights.listCountedNightsBefore(nextId, 'timeInBedMin', findingNightCount).reverse(),
   );
-  const triedTip = note?.triedTip ?? null;
-  const reading = writeReading({ night, baselineSource, tags, triedTip, recentNights, locale });
+  const reading = writeReading({ night, baselineSource, tags, recentNights, locale });
   const comparisons = Object.fromEntries(
     METRIC_FIELDS.map((field) => [field, compareLikeWithLike(night, baselineSource, field)]),
   ) as NightReview['comparisons'];

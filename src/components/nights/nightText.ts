@@ -32,11 +32,13 @@ export function describeComparison(comparison: Comparison | null, locale: Locale
 export function describeCalendarDay({ date, scoredNight }: CalendarDay, locale: Locale): string {
   const dateText = formatLongDate(date, locale);
   if (!scoredNight) return `${dateText}, no night`;
+  if (scoredNight.night.isPartial) return `${dateText}, partial night`;
   const scoreText = scoredNight.score === null ? 'no score yet' : `score ${scoredNight.score}`;
   return `${dateText}, ${scoreText}${scoredNight.night.isExcluded ? ', left out' : ''}`;
 }
 
-/** A day's score, a dot for a night without one, or a dash for no night. */
+/** A day's score, a question mark for a partial night, a dot for no score, or a dash for no night. */
 export function formatDayScore({ scoredNight }: CalendarDay): string {
-  return scoredNight ? String(scoredNight.score ?? '•') : '–';
+  if (!scoredNight) return '–';
+  return scoredNight.night.isPartial ? '?' : String(scoredNight.score ?? '•');
 }

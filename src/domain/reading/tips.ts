@@ -1,7 +1,6 @@
 import type { TagFinding } from '../findings';
 import { formatClockTime } from '../format';
 import type { MetricField } from '../metrics';
-import { truncateLabel } from '../notes';
 import { toMinuteOfDay } from '../time';
 import type { Aspect, AspectComparison } from './deviations';
 import type { PhraseContext } from './phrases';
@@ -9,15 +8,24 @@ import { pickVariant, type Variants } from './variants';
 
 const WIND_DOWN_LEAD_MIN = 30;
 
-/** What "I'll try it" records: the tag for tonight's note and the metric to follow up. */
 export interface TipTrial {
   tagLabel: string;
   metric: MetricField;
 }
 
+/** What "Try it" starts. */
+export interface TipExperiment {
+  /** The action, such as "No coffee after 2:00 PM". */
+  label: string;
+  /** The metric that the action aims at. */
+  metric: MetricField;
+  /** A night that carries this tag counts as a night without the action. */
+  avoidedTagId: string | null;
+}
+
 export interface Tip {
   text: string;
-  trial: TipTrial | null;
+  experiment: TipExperiment | null;
 }
 
 /** Formats the time that lies `leadMin` before the user's usual sleep onset. */
@@ -148,13 +156,13 @@ const FORMING_PHONE_TIPS: Variants<string> = [
 
 export function selectFormingTip({ night }: PhraseContext): Tip {
   const tips = night.source === 'watch' ? FORMING_WATCH_TIPS : FORMING_PHONE_TIPS;
-  return { text: pickVariant(tips, night.id), trial: null };
+  return { text: pickVariant(tips, night.id), experiment: null };
 }
 
-export function createFindingTip({ tagLabel, metric }: TagFinding): Tip {
+export function createFindingTip({ tagId, tagLabel, metric }: TagFinding): Tip {
   return {
     text: `If you can, steer clear of “${tagLabel}” today.`,
-    trial: { tagLabel: truncateLabel(`Avoided ${tagLabel}`), metric },
+    experiment: { label: `No ${tagLabel}`, metric, avoidedTagId: tagId },
   };
 }
 
@@ -166,9 +174,9 @@ export function selectDeviationTip(
 ): Tip {
   const generalSituation = deviations.length > 0 ? 'good' : 'ordinary';
   const situation = deviations.find(({ tone }) => tone === 'negative')?.aspect ?? generalSituation;
-  const { write, ...trial } = pickVariant(TIPS[situation], night.id);
+  const { write, tagLabel, metric } = pickVariant(TIPS[situation], night.id);
   const text = write((leadMin) => formatClockTime(getLeadMinute(usualOnset, leadMin), locale));
-  return { text, trial };
+  return { text, experiment: { label: tagLabel, metric, avoidedTagId: null } };
 }
 
 /** Returns the minute of the day at which to start winding down. */

@@ -5,11 +5,11 @@ import { formatSentence } from '../format';
 import type { Locale } from '../locale';
 import { getTone } from '../metrics';
 import type { Night } from '../nights/types';
-import type { Tag, TriedTip } from '../notes';
+import type { Tag } from '../notes';
 import { compareAspects, findPersistentAspect, rankDeviations, type Aspect } from './deviations';
 import { writeHeadline } from './headline';
 import { writeComparisonClauses, writeFormingClauses } from './metricClauses';
-import { describeTags, describeTriedTip } from './tagClauses';
+import { describeTags } from './tagClauses';
 import { createFindingTip, selectDeviationTip, selectFormingTip, type Tip } from './tips';
 
 export const FINDING_NIGHT_COUNT = 90;
@@ -27,7 +27,6 @@ export interface ReadingInput {
   baselineSource: BaselineSource;
   /** The tags of the night's note. */
   tags: readonly Tag[];
-  triedTip: TriedTip | null;
   /** The 90 counted nights that end with `night`, oldest first. Unused when `tags` is empty. */
   recentNights: readonly TaggedNight[];
   locale: Locale;
@@ -75,16 +74,8 @@ export function writeReading(input: ReadingInput): Reading {
   };
 }
 
-function writeNoteClauses(input: ReadingInput, finding: TagFinding | undefined): string[] {
-  const { tags, triedTip, baselineSource } = input;
-  const triedTag = tags.find(({ id }) => id === triedTip?.tagId);
-  const namedTags = tags.filter((tag) => tag !== triedTag || tag.id === finding?.tagId);
-  return [
-    ...(triedTip && triedTag
-      ? [describeTriedTip(triedTag, triedTip.metric, baselineSource, input)]
-      : []),
-    ...(namedTags.length > 0 ? [describeTags(namedTags, finding)] : []),
-  ];
+function writeNoteClauses({ tags }: ReadingInput, finding: TagFinding | undefined): string[] {
+  return tags.length > 0 ? [describeTags(tags, finding)] : [];
 }
 
 function writeDoctorClauses({ night, baselineSource }: ReadingInput): string[] {

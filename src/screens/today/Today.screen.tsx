@@ -25,7 +25,8 @@ import { MetricChips } from './components/MetricChips';
 import { NoNight } from './components/NoNight';
 import { ScoreCard } from './components/ScoreCard';
 import { SyncSpinner } from './components/SyncSpinner';
-import { WeekStrip } from './components/WeekStrip';
+import { WeekStrip } from '@/components/nights/WeekStrip';
+import { Card } from '@/components/ui/Card';
 
 export function TodayScreen(): ReactElement {
   const openNight = useOpenNight();
@@ -90,7 +91,7 @@ export function TodayScreen(): ReactElement {
       {dataLossKinds.length > 0 && <DataLossBanner kinds={dataLossKinds} />}
       {hasAccessBanner && <AccessBanner problem={problem} />}
       {isReadingHistory && <BackfillProgress />}
-      {lastNight && <ScoreCard review={lastNight} tonightNote={tonightNote} />}
+      {lastNight && <ScoreCard review={lastNight} />}
       {lastNight && <ReadingCard title="Last night" review={lastNight} />}
       {lastNight && <MetricChips review={lastNight} />}
       {!lastNight && (
@@ -133,7 +134,16 @@ export function TodayScreen(): ReactElement {
           }
         />
       )}
-      {latest && <WeekStrip days={recentDays} onAddNight={setManualNightId} />}
+      {latest && (
+        <Card className="px-1">
+          <WeekStrip
+            days={recentDays}
+            onOpenDay={({ date, scoredNight }) =>
+              scoredNight ? openNight(date) : setManualNightId(date)
+            }
+          />
+        </Card>
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
@@ -9,23 +8,16 @@ import { describeScore, ScoreRing } from '@/components/nights/ScoreRing';
 import { SKY_PANEL_CLASSES, SkyCard } from '@/components/sky/SkyCard';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatNightTimes } from '@/domain/dateFormat';
-import { findTagByLabel } from '@/domain/notes';
 import type { Tip } from '@/domain/reading/tips';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { NightReview } from '@/services/night.service';
-import type { NoteWithTags } from '@/services/note.service';
-import { tryTip } from '@/stores/notes/note.actions';
-import { useLocale, useSession } from '@/stores/session/SessionContext';
-
-const TRIAL_ROW_CLASSES =
-  'min-h-11 flex-row items-center justify-center gap-1.5 border-t border-white/15 px-3';
+import { useLocale } from '@/stores/session/SessionContext';
 
 interface ScoreCardProps {
   review: NightReview;
-  tonightNote: NoteWithTags | undefined;
 }
 
-export function ScoreCard({ review, tonightNote }: ScoreCardProps): ReactElement {
+export function ScoreCard({ review }: ScoreCardProps): ReactElement {
   const navigation = useRootNavigation();
   const { night, score, reading, baselineProgress } = review;
   const times = formatNightTimes(night, useLocale());
@@ -65,20 +57,12 @@ export function ScoreCard({ review, tonightNote }: ScoreCardProps): ReactElement
           caption="Sleep score"
         />
       </Touchable>
-      <TipPanel tip={reading.tip} tonightNote={tonightNote} />
+      <TipPanel tip={reading.tip} />
     </SkyCard>
   );
 }
 
-function TipPanel({
-  tip,
-  tonightNote,
-}: { tip: Tip } & Pick<ScoreCardProps, 'tonightNote'>): ReactElement {
-  const session = useSession();
-  const { trial } = tip;
-  const triedTags = tonightNote?.tags.filter(({ id }) => id === tonightNote.triedTip?.tagId) ?? [];
-  const isTried = trial !== null && findTagByLabel(triedTags, trial.tagLabel) !== undefined;
-
+function TipPanel({ tip }: { tip: Tip }): ReactElement {
   return (
     <View className={SKY_PANEL_CLASSES}>
       <View accessible className="flex-row items-center gap-3 p-3">
@@ -92,25 +76,6 @@ function TipPanel({
           </AppText>
         </View>
       </View>
-      {isTried && (
-        <View className={TRIAL_ROW_CLASSES}>
-          <Icon icon={Check} color="white" size={16} />
-          <AppText variant="detail" color="white" className="shrink">
-            Noted. See how it went tomorrow.
-          </AppText>
-        </View>
-      )}
-      {trial && !isTried && (
-        <Touchable
-          accessibilityLabel="I’ll try it"
-          onPress={() => tryTip(session, trial)}
-          className={TRIAL_ROW_CLASSES}
-        >
-          <AppText variant="detail" color="white" className="font-semibold">
-            I’ll try it
-          </AppText>
-        </Touchable>
-      )}
     </View>
   );
 }

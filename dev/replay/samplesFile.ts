@@ -4,7 +4,8 @@ import { z } from 'zod';
 import { tagLabelSchema } from '@/domain/notes';
 import { DEVICE_TYPES, SLEEP_STAGES } from '@/domain/samples';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
-import type { Fixture } from '../fixtures/generateNights';
+import type { HealthData } from '../FakeHealthSource';
+import type { NoteFixture } from '../fixtures/generateNights';
 
 const DEFAULT_DELAY_MS = 6 * HOUR_MS;
 
@@ -28,19 +29,33 @@ const sleepSampleSchema = z
     utcOffsetMin: parseUtcOffset(start),
   }));
 
-const fileSchema = z.object({
+const launchSchema = z.object({
   timeZone: z.string().refine(isTimeZone, 'expected an IANA time zone'),
   now: instant.optional(),
   sleepSamples: z.array(sleepSampleSchema),
   heartSamples: z.array(z.object({ time: instant, bpm: z.number() })).default([]),
+});
+
+const fileSchema = launchSchema.extend({
   notes: z
     .array(z.object({ nightId: z.iso.date(), tagLabels: z.array(tagLabelSchema) }))
     .default([]),
+  restoreFile: z.string().optional(),
+  earlierSyncs: z.array(launchSchema).default([]),
 });
 
-export interface SamplesFile extends Fixture {
+/** The phone's clock and the whole content of its health store at one launch. */
+export interface Launch extends HealthData {
   timeZone: string;
   now: number;
+}
+
+export interface SamplesFile extends Launch {
+  notes: NoteFixture[];
+  /** The path of an export that is restored before any sync. */
+  restoreFile?: string;
+  /** Oldest first. */
+  earlierSyncs: Launch[];
 }
 
 /** Parses a file in the replay format. Throws an error of one line that names the field. */
@@ -50,9 +65,16 @@ export function parseSamplesFile(bytes: Uint8Array): SamplesFile {
     const [issue] = result.error.issues;
     throw new Error(`${z.core.toDotPath(issue?.path ?? []) || 'file'}: ${issue?.message}`);
   }
-  const { sleepSamples, now } = result.data;
-  const lastEnd = maxBy(sleepSamples, ({ end }) => end)?.end ?? Date.now();
-  return { ...result.data, now: now ?? lastEnd + DEFAULT_DELAY_MS };
+  const file = result.data;
+  return {
+    ...file,
+    now: getLaunchTime(file),
+    earlierSyncs: file.earlierSyncs.map((launch) => ({ ...launch, now: getLaunchTime(launch) })),
+  };
+}
+
+function getLaunchTime({ now, sleepSamples }: z.infer<typeof launchSchema>): number {
+  return now ?? (maxBy(sleepSamples, ({ end }) => end)?.end ?? Date.now()) + DEFAULT_DELAY_MS;
 }
 
 function parseUtcOffset(isoText: string): number {

@@ -17,12 +17,12 @@ const MIN_PANEL_WINDOW_WIDTH = 760;
 export function Preview(): ReactElement {
   const hasPanel = useWindowDimensions().width >= MIN_PANEL_WINDOW_WIDTH;
   const [options, setOptions] = useState(readOptions);
-  const [adapters, setServices] = useState<FakeAdapters | null>(null);
+  const [adapters, setAdapters] = useState<FakeAdapters | null>(null);
   const [launchCount, setLaunchCount] = useState(0);
   const [message, setMessage] = useState('');
 
   useEffect(() => {
-    void installApp(readOptions(), null).then(setServices);
+    void installApp(readOptions(), null).then(setAdapters);
   }, []);
 
   function relaunchApp(): void {
@@ -30,8 +30,8 @@ export function Preview(): ReactElement {
   }
 
   async function reinstallApp(file: SamplesFile | null): Promise<void> {
-    setServices(null);
-    setServices(await installApp(readOptions(), file));
+    setAdapters(null);
+    setAdapters(await installApp(readOptions(), file));
     relaunchApp();
     setMessage(file ? `Loaded ${formatCount(file.sleepSamples.length, 'sleep sample')}.` : '');
   }

@@ -33,17 +33,36 @@ export function getMedian(field: MetricField, values: readonly number[]): number
   return METRICS[field].unit === 'clock' ? wrapClockMinutes(median) : median;
 }
 
-/** Two-sided Mann-Whitney U test by the plain normal approximation, with ties counted as half. */
+/** Two-sided Mann-Whitney U test of `a` against `b`. */
 export function isDifferenceSignificant(a: number[], b: number[], significance: number): boolean {
-  const u = wilcoxonRankSum(a, b) - (a.length * (a.length + 1)) / 2;
-  const pairCount = a.length * b.length;
-  const standardDeviation = Math.sqrt((pairCount * (a.length + b.length + 1)) / 12);
-  return Math.abs(u - pairCount / 2) / standardDeviation > probit(1 - significance / 2);
+  return Math.abs(getRankZScore(a, b)) > probit(1 - significance / 2);
+}
+
+/** Returns the Mann-Whitney z, which is positive when `a` tends to exceed `b`. */
+export function getRankZScore(a: number[], b: number[]): number {
+  return toZScore(wilcoxonRankSum(a, b), a.length, b.length);
+}
+
+/** The plain normal approximation of U, from the first sample's `rankSum` in the pooled samples. */
+export function toZScore(rankSum: number, count: number, otherCount: number): number {
+  const pooledCount = count + otherCount;
+  const expectedRankSum = (count * (pooledCount + 1)) / 2;
+  return (rankSum - expectedRankSum) / Math.sqrt((count * otherCount * (pooledCount + 1)) / 12);
+}
+
+/** Returns the rank of each of `values`, from 1. Equal values share the mean of their ranks. */
+export function listRanks(values: readonly number[]): number[] {
+  const sorted = [...values].sort((a, b) => a - b);
+  return values.map((value) => (sorted.indexOf(value) + sorted.lastIndexOf(value)) / 2 + 1);
+}
+
+/** Returns `values` on one linear scale, so that clock times can be ranked and subtracted. */
+export function toLinearValues(field: MetricField, values: readonly number[]): number[] {
+  return METRICS[field].unit === 'clock' ? unwrapClockTimes(values) : [...values];
 }
 
 function sortValues(field: MetricField, values: readonly number[]): number[] {
-  const linearValues = METRICS[field].unit === 'clock' ? unwrapClockTimes(values) : [...values];
-  return linearValues.sort((a, b) => a - b);
+  return toLinearValues(field, values).sort((a, b) => a - b);
 }
 
 /** Shifts each time by whole days so that it lies within 720 minutes of the circular mean. */

@@ -28,6 +28,10 @@ export function fromDayNumber(dayNumber: number): DateKey {
   return new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
 }
 
+export function isWeekend(date: DateKey): boolean {
+  return [0, 6].includes(new Date(date).getUTCDay());
+}
+
 export function shiftDate(date: DateKey, dayCount: number): DateKey {
   return fromDayNumber(toDayNumber(date) + dayCount);
 }

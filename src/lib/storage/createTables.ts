@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { acceptedChangeRow, type AcceptedChange } from '@/domain/change/sustainedChange';
 import { cachedEntitlementSchema, type CachedEntitlement } from '@/domain/entitlement';
 import { exclusionRow, type Exclusion } from '@/domain/nights/exclusion';
 import { heartSampleRow, type HeartSample } from '@/domain/nights/heart';
@@ -22,6 +23,7 @@ export interface Tables {
   notes: Table<NightNote>;
   manualNights: Table<ManualNight>;
   exclusions: Table<Exclusion>;
+  acceptedChanges: Table<AcceptedChange>;
   nights: Table<RecordedNight>;
   timelines: Table<Timeline>;
   heart: Table<HeartSample[]>;
@@ -77,6 +79,12 @@ export function createTables(
       fileName: 'entries',
       keyPrefix: 'exclusion',
       schema: exclusionRow.stored,
+    }),
+    acceptedChanges: createTable('entries', {
+      fileName: 'entries',
+      keyPrefix: 'acceptedChange',
+      schema: acceptedChangeRow.stored,
+      idField: 'since',
     }),
     nights: createTable('nights', {
       fileName: 'nights',

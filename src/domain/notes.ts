@@ -8,6 +8,10 @@ import type { DateKey } from './time';
 export const MAX_LABEL_LENGTH = 30;
 export const MAX_NOTE_LENGTH = 280;
 
+const EMPTY_LABEL_MESSAGE = 'Give the tag a name.';
+/** U+2800 is the blank Braille pattern, which Unicode classes as a symbol. */
+const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
 export const STARTER_TAG_LABELS = [
   'Coffee',
   'Phone in bed',
@@ -53,6 +57,11 @@ export function isNoteEmpty(note: NightNote): boolean {
   return isEqual({ ...note, updatedAt: 0 }, createEmptyNote(note.nightId));
 }
 
+/** False for a missing note, and for one that holds only a rating. */
+export function hasTagsOrText(note: NightNote | undefined): boolean {
+  return note !== undefined && (note.tagIds.length > 0 || note.text !== '');
+}
+
 /** Counts characters as a reader does: an emoji or an accented letter is one. */
 export function countCharacters(text: string): number {
   return countGraphemes(text);
@@ -81,14 +90,17 @@ export function findTagByLabel(tags: readonly Tag[], label: string): Tag | undef
   return tags.find((tag) => getLabelKey(tag.label) === key);
 }
 
+/** Accepts every label that a release has stored. A typed label needs `newLabelSchema`. */
 export const tagLabelSchema = z
   .string()
   .overwrite(cleanLabel)
-  .min(1, 'Give the tag a name.')
+  .min(1, EMPTY_LABEL_MESSAGE)
   .refine(
     (label) => countCharacters(label) <= MAX_LABEL_LENGTH,
     `A tag can have up to ${MAX_LABEL_LENGTH} characters.`,
   );
+
+export const newLabelSchema = tagLabelSchema.regex(VISIBLE_CHARACTER, EMPTY_LABEL_MESSAGE);
 
 export const noteTextSchema = z
   .string()

@@ -38,7 +38,7 @@ test('a note over 280 characters is refused and the stored one stays', () => {
 test('a deleted note is gone', () => {
   const phone = new TestPhone();
   phone.saveNote(TODAY, ['Coffee']);
-  deleteNote(phone.journal, TODAY);
+  deleteNote(phone.journal, TODAY, phone.now);
   expect(phone.getNoteContent(TODAY)).toBeUndefined();
 });
 

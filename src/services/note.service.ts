@@ -1,15 +1,25 @@
+import { xor } from 'es-toolkit/array';
 import type { TaggedNight } from '@/domain/findings';
 import type { Night } from '@/domain/nights/types';
+import { getUsualWakeMinute } from '@/domain/noteNight';
 import { createEmptyNote, noteTextSchema, type NightNote, type Tag } from '@/domain/notes';
 import type { TipTrial } from '@/domain/reading/tips';
 import type { DateKey } from '@/domain/time';
 import type { Journal } from './journal/journal';
 import { readNote, writeNote } from './journal/noteRows';
 import { getUpdateTime } from './journal/updateTime';
+import type { JournalView } from './journal/view';
 import { findOrCreateTag } from './tag.service';
 
+const WAKE_NIGHT_COUNT = 7;
+
 export type NoteChanges = Partial<Omit<NightNote, 'nightId' | 'updatedAt'>>;
-export type NoteDraft = Pick<NightNote, 'tagIds' | 'text'>;
+
+/** A note as it is edited. It names tags by label, because a new tag exists only once it is saved. */
+export interface NoteDraft {
+  tagLabels: string[];
+  text: string;
+}
 
 export interface NoteWithTags extends NightNote {
   tags: Tag[];
@@ -18,6 +28,21 @@ export interface NoteWithTags extends NightNote {
 export function getNote({ tables }: Journal, nightId: DateKey): NoteWithTags | undefined {
   const note = readNote(tables, nightId);
   return note && { ...note, tags: note.tagIds.flatMap((id) => tables.tags.getRow(id) ?? []) };
+}
+
+export function findNote({ journal }: JournalView, nightId: DateKey): NoteWithTags | undefined {
+  return getNote(journal, nightId);
+}
+
+export function getNoteDraft(journal: Journal, nightId: DateKey): NoteDraft {
+  const note = getNote(journal, nightId);
+  return { tagLabels: note?.tags.map(({ label }) => label) ?? [], text: note?.text ?? '' };
+}
+
+export function findUsualWakeMinute({ journal, tonightId }: JournalView): number | null {
+  return getUsualWakeMinute(
+    journal.nights.listCountedNightsBefore(tonightId, 'timeInBedMin', WAKE_NIGHT_COUNT),
+  );
 }
 
 export function attachTagIds({ tables }: Journal, nights: readonly Night[]): TaggedNight[] {
@@ -37,8 +62,20 @@ export function saveNote(
   writeNote(tables, { ...note, text, updatedAt: getUpdateTime(previous, now) });
 }
 
-export function deleteNote({ tables }: Journal, nightId: DateKey): void {
-  tables.notes.removeRow(nightId);
+/** Creates the tags of `draft` that do not exist yet. */
+export function saveDraft(journal: Journal, nightId: DateKey, draft: NoteDraft, now: number): void {
+  const tagIds = draft.tagLabels.map((label) => findOrCreateTag(journal, label, now).id);
+  saveNote(journal, nightId, { tagIds, text: draft.text }, now);
+}
+
+export function toggleTag(journal: Journal, nightId: DateKey, tagId: string, now: number): void {
+  const tagIds = xor(readNote(journal.tables, nightId)?.tagIds ?? [], [tagId]);
+  saveNote(journal, nightId, { tagIds }, now);
+}
+
+/** Removes the tags and the text. The rating stays. */
+export function deleteNote(journal: Journal, nightId: DateKey, now: number): void {
+  saveNote(journal, nightId, { tagIds: [], text: '' }, now);
 }
 
 /** Adds the tag of `trial` to the note of `nightId`, whose reading then follows the tip up. */

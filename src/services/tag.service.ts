@@ -1,13 +1,30 @@
-import { findTagByLabel, STARTER_TAG_LABELS, tagLabelSchema, type Tag } from '@/domain/notes';
+import { orderBy } from 'es-toolkit/array';
+import { findTagByLabel, newLabelSchema, STARTER_TAG_LABELS, type Tag } from '@/domain/notes';
+import { listDates, shiftDate, type DateKey } from '@/domain/time';
 import { processInBatches } from '@/lib/scheduling';
 import type { Journal } from './journal/journal';
 import { writeNote } from './journal/noteRows';
+import type { JournalView } from './journal/view';
 
 const NOTE_BATCH_SIZE = 200;
+const RECENT_USE_DAY_COUNT = 60;
 
 /** Returns the tags in order of creation. */
 export function listTags({ tables }: Journal): Tag[] {
   return tables.tags.listRows().sort((a, b) => a.createdAt - b.createdAt);
+}
+
+/** Orders the tags by their uses in the 60 days up to `end`, then by latest use, then by creation. */
+export function listTagsByRecentUse({ journal }: JournalView, end: DateKey): Tag[] {
+  const usedIds = listDates({ start: shiftDate(end, 1 - RECENT_USE_DAY_COUNT), end }).map(
+    (date) => journal.tables.notes.getRow(date)?.tagIds ?? [],
+  );
+  const usages = listTags(journal).map((tag) => ({
+    tag,
+    useCount: usedIds.filter((ids) => ids.includes(tag.id)).length,
+    lastUseIndex: usedIds.findLastIndex((ids) => ids.includes(tag.id)),
+  }));
+  return orderBy(usages, ['useCount', 'lastUseIndex'], ['desc', 'desc']).map(({ tag }) => tag);
 }
 
 /** Returns the tag with `label`, and creates it when there is none. */
@@ -16,13 +33,14 @@ export function findOrCreateTag(journal: Journal, label: string, now: number): T
   const existing = findTagByLabel(tags, label);
   if (existing) return existing;
   // Strictly increasing times keep tags of the same millisecond in order.
-  return createTag(journal, label, Math.max(now, ...tags.map((tag) => tag.createdAt + 1)));
+  const createdAt = Math.max(now, ...tags.map((tag) => tag.createdAt + 1));
+  return createTag(journal, newLabelSchema.parse(label), createdAt);
 }
 
-/** The caller has checked that no tag has `label`. */
+/** The caller has validated `label`, and checked that no tag has it. */
 export function createTag({ tables }: Journal, label: string, createdAt: number): Tag {
   const id = `${createdAt.toString(36)}-${Math.random().toString(36).slice(2, 10)}`;
-  const tag = { id, label: tagLabelSchema.parse(label), createdAt };
+  const tag = { id, label, createdAt };
   tables.tags.setRow(id, tag);
   return tag;
 }
@@ -38,7 +56,7 @@ export function renameTag(journal: Journal, tag: Tag, label: string): void {
   if (owner && owner.id !== tag.id) {
     throw new RangeError(`The label already belongs to tag ${owner.id}`);
   }
-  journal.tables.tags.setRow(tag.id, { ...tag, label: tagLabelSchema.parse(label) });
+  journal.tables.tags.setRow(tag.id, { ...tag, label: newLabelSchema.parse(label) });
 }
 
 export async function countTaggedNights({ tables }: Journal, tagId: string): Promise<number> {

@@ -1,26 +1,31 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { hasTagsOrText } from '@/domain/notes';
 import type { NoteWithTags } from '@/services/note.service';
-import { deleteNote } from '@/stores/notes/note.actions';
-import { useSession } from '@/stores/session/SessionContext';
 import { AppText, Heading } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Card } from '../ui/Card';
-import { ConfirmDialog } from '../ui/overlays/ConfirmDialog';
+import { DeleteNoteDialog } from './DeleteNote.dialog';
 
 interface NoteCardProps {
   title: string;
-  note: NoteWithTags;
+  note: NoteWithTags | undefined;
   onEdit: () => void;
 }
 
+/** Shows the tags and text of `note`, or the "Add note" button when it has neither. */
 export function NoteCard({ title, note, onEdit }: NoteCardProps): ReactElement {
-  const session = useSession();
   const [isConfirming, setIsConfirming] = useState(false);
   const noteName = title.toLowerCase();
+  const closeDialog = (): void => setIsConfirming(false);
+  if (!note || !hasTagsOrText(note)) {
+    return <Button variant="tertiary" icon={Plus} label="Add note" onPress={onEdit} />;
+  }
 
   return (
     <Card>
@@ -42,16 +47,7 @@ export function NoteCard({ title, note, onEdit }: NoteCardProps): ReactElement {
       )}
       {note.text !== '' && <AppText color="muted">{note.text}</AppText>}
       {isConfirming && (
-        <ConfirmDialog
-          title="Delete this note?"
-          message="Its text and tags are removed from this night. The night itself stays."
-          confirmLabel="Delete note"
-          onCancel={() => setIsConfirming(false)}
-          onConfirm={() => {
-            setIsConfirming(false);
-            deleteNote(session, note.nightId);
-          }}
-        />
+        <DeleteNoteDialog nightId={note.nightId} onCancel={closeDialog} onDeleted={closeDialog} />
       )}
     </Card>
   );

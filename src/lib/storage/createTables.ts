@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { acceptedChangeRow, type AcceptedChange } from '@/domain/change/sustainedChange';
 import { cachedEntitlementSchema, type CachedEntitlement } from '@/domain/entitlement';
+import { experimentRow, type Experiment } from '@/domain/experiment';
 import { exclusionRow, type Exclusion } from '@/domain/nights/exclusion';
 import { heartSampleRow, type HeartSample } from '@/domain/nights/heart';
 import { manualNightRow, type ManualNight } from '@/domain/nights/manualNight';
@@ -21,6 +22,7 @@ export interface Tables {
   entitlement: Table<CachedEntitlement>;
   tags: Table<Tag>;
   notes: Table<NightNote>;
+  experiments: Table<Experiment>;
   manualNights: Table<ManualNight>;
   exclusions: Table<Exclusion>;
   acceptedChanges: Table<AcceptedChange>;
@@ -68,6 +70,12 @@ export function createTables(
       keyPrefix: 'note',
       schema: noteRow.stored,
       idField: 'nightId',
+    }),
+    experiments: createTable('entries', {
+      fileName: 'entries',
+      keyPrefix: 'experiment',
+      schema: experimentRow.stored,
+      idField: 'id',
     }),
     manualNights: createTable('entries', {
       fileName: 'entries',

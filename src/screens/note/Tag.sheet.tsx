@@ -1,14 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { Controller, useFormState } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
+import { DeleteNoteDialog } from '@/components/nights/DeleteNote.dialog';
 import { Button } from '@/components/ui/Button';
-import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
 import { TextField } from '@/components/ui/forms/TextField';
 import { Sheet, SheetPortal } from '@/components/ui/overlays/Sheet';
 import { formatNightDates } from '@/domain/dateFormat';
 import { MAX_NOTE_LENGTH } from '@/domain/notes';
 import type { DateKey } from '@/domain/time';
-import { useLocale, useDates } from '@/stores/session/SessionContext';
+import { useLocale } from '@/stores/session/SessionContext';
+import { NewTagField } from './components/NewTagField';
+import { NightSwitch } from './components/NightSwitch';
 import { TagPicker } from './components/TagPicker';
 import { useNoteForm } from './hooks/useNoteForm';
 
@@ -19,6 +21,7 @@ interface TagSheetProps {
   onClose: () => void;
 }
 
+/** Adds, edits or deletes the tags and text of one date, with or without a night. */
 export function TagSheet(props: TagSheetProps): ReactElement {
   return (
     <SheetPortal>
@@ -29,77 +32,38 @@ export function TagSheet(props: TagSheetProps): ReactElement {
 
 function NoteEditor({ nightId, offersTonight, onClose }: TagSheetProps): ReactElement {
   const locale = useLocale();
-  const { lastNightId, tonightId } = useDates();
-  // The nights stay fixed if the date rolls over while the sheet is open.
-  const [nightIds] = useState(offersTonight ? [lastNightId, tonightId] : [nightId]);
+  const form = useNoteForm(nightId, onClose);
   const [isAddingTag, setIsAddingTag] = useState(false);
-  const note = useNoteForm(nightIds, nightIds.indexOf(nightId), onClose);
-  const { control } = note.form;
-  const { isDirty } = useFormState({ control });
-  const selectedNightId = nightIds[note.draftIndex] ?? nightId;
+  const [isDeleting, setIsDeleting] = useState(false);
 
   function submitNewTag(): void {
-    if (note.submitNewTag()) setIsAddingTag(false);
+    if (form.submitNewTag()) setIsAddingTag(false);
   }
 
   return (
     <Sheet
-      title={note.isEditingSavedNote ? 'Edit note' : 'Add note'}
-      subtitle={formatNightDates(selectedNightId, locale)}
-      hasUnsavedChanges={isDirty}
+      title={form.hasSavedNote ? 'Edit note' : 'Add note'}
+      subtitle={formatNightDates(form.nightId, locale)}
+      hasUnsavedChanges={form.hasChanges}
       onClose={onClose}
     >
-      {offersTonight && (
-        <SegmentedControl
-          accessibilityLabel="Night"
-          options={nightIds.map((value, index) => ({
-            value,
-            label: index === 0 ? 'Last night' : 'Tonight',
-          }))}
-          value={selectedNightId}
-          onChange={(value) => note.selectDraft(nightIds.indexOf(value))}
-        />
-      )}
+      {offersTonight && <NightSwitch form={form} />}
       <Controller
-        key={`tags-${selectedNightId}`}
-        control={control}
-        name={`drafts.${note.draftIndex}.tagIds`}
+        control={form.control}
+        name="tagLabels"
         render={({ field }) => (
           <TagPicker
-            selectedIds={field.value}
+            labels={form.offeredLabels}
+            selectedLabels={field.value}
             onChange={field.onChange}
             onNewTag={isAddingTag ? undefined : () => setIsAddingTag(true)}
           />
         )}
       />
-      {isAddingTag && (
-        <View className="flex-row items-start gap-2">
-          <View className="flex-1">
-            <Controller
-              control={control}
-              name="newLabel"
-              render={({ field, fieldState }) => (
-                <TextField
-                  isInSheet
-                  autoFocus
-                  accessibilityLabel="Tag name"
-                  placeholder="Tag name"
-                  returnKeyType="done"
-                  value={field.value}
-                  onChangeText={field.onChange}
-                  onSubmitEditing={submitNewTag}
-                  error={fieldState.error?.message}
-                />
-              )}
-            />
-          </View>
-          <Button variant="tertiary" label="Add" onPress={submitNewTag} />
-        </View>
-      )}
+      {isAddingTag && <NewTagField control={form.control} onSubmit={submitNewTag} />}
       <Controller
-        key={`text-${selectedNightId}`}
-        control={control}
-        name={`drafts.${note.draftIndex}.text`}
+        control={form.control}
+        name="text"
         render={({ field, fieldState }) => (
           <TextField
             isInSheet
@@ -113,7 +77,19 @@ function NoteEditor({ nightId, offersTonight, onClose }: TagSheetProps): ReactEl
           />
         )}
       />
-      <Button label="Save" onPress={note.submitNotes} />
+      <View className="gap-1">
+        <Button label="Save" onPress={form.submitNote} />
+        {form.hasSavedNote && (
+          <Button variant="text" label="Delete this note" onPress={() => setIsDeleting(true)} />
+        )}
+      </View>
+      {isDeleting && (
+        <DeleteNoteDialog
+          nightId={form.nightId}
+          onCancel={() => setIsDeleting(false)}
+          onDeleted={onClose}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,12 +1,10 @@
-import { findTagByLabel, type Tag } from '@/domain/notes';
+import type { Tag } from '@/domain/notes';
 import * as tagService from '@/services/tag.service';
 import { commitChange, reportSaveError } from '../session/commitChange';
 import { getJournal, refreshView, type Session } from '../session/session';
 
-/** Returns the tag with `label`, new or existing, or undefined when the write failed. */
-export function addTag(session: Session, label: string): Tag | undefined {
-  commitChange(session, (journal, now) => tagService.findOrCreateTag(journal, label, now));
-  return findTagByLabel(tagService.listTags(getJournal(session)), label);
+export function addTag(session: Session, label: string): boolean {
+  return commitChange(session, (journal, now) => tagService.findOrCreateTag(journal, label, now));
 }
 
 export function renameTag(session: Session, tag: Tag, label: string): boolean {

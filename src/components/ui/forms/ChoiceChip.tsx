@@ -19,6 +19,9 @@ interface ChoiceChipProps {
 export function ChoiceChip({ label, role, isSelected, onPress }: ChoiceChipProps): ReactElement {
   const playHaptic = usePlayHaptic();
   const color = isSelected ? 'accent-foreground' : 'foreground';
+  const hasCheck = isSelected && role === 'checkbox';
+  // The check takes its space from the padding, so that a tap never moves the other chips.
+  const spacing = hasCheck ? 'gap-1 px-[9px]' : 'px-[18px]';
   return (
     <Touchable
       role={role}
@@ -28,9 +31,9 @@ export function ChoiceChip({ label, role, isSelected, onPress }: ChoiceChipProps
         playHaptic('selection');
         onPress();
       }}
-      className={cn(CHIP_CLASSES, isSelected ? 'bg-accent' : 'bg-default')}
+      className={cn(CHIP_CLASSES, spacing, isSelected ? 'bg-accent' : 'bg-default')}
     >
-      {isSelected && role === 'checkbox' && <Icon icon={Check} color={color} size={16} />}
+      {hasCheck && <Icon icon={Check} color={color} size={14} />}
       <AppText variant="detail" color={color} className="shrink font-medium">
         {label}
       </AppText>

@@ -3,62 +3,45 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { CHIP_CLASSES, ChoiceChip } from '@/components/ui/forms/ChoiceChip';
+import { CHIP_CLASSES } from '@/components/ui/forms/ChoiceChip';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { useTags } from '@/stores/notes/useTags';
+import { TagChips } from './TagChips';
 
 /** More tags than this would push the text field and the save button off the screen. */
 const COLLAPSED_TAG_COUNT = 10;
 
 interface TagPickerProps {
-  selectedIds: string[];
-  onChange: (selectedIds: string[]) => void;
+  labels: string[];
+  selectedLabels: string[];
+  onChange: (selectedLabels: string[]) => void;
   /** Omit it to hide the "New tag" chip. */
   onNewTag?: () => void;
 }
 
-export function TagPicker({ selectedIds, onChange, onNewTag }: TagPickerProps): ReactElement {
-  const tags = useTags();
-  const [isExpanded, setIsExpanded] = useState(false);
-  /** Keeps a deselected chip in view. */
-  const [pressedIds, setPressedIds] = useState<string[]>([]);
-  const visibleTags = tags.filter(
-    ({ id }, index) =>
-      isExpanded ||
-      index < COLLAPSED_TAG_COUNT ||
-      selectedIds.includes(id) ||
-      pressedIds.includes(id),
-  );
-  const hiddenCount = tags.length - visibleTags.length;
-
-  function toggleTag(id: string): void {
-    setPressedIds([...pressedIds, id]);
-    onChange(xor(selectedIds, [id]));
-  }
-
+export function TagPicker(props: TagPickerProps): ReactElement {
+  const { labels, selectedLabels, onChange, onNewTag } = props;
+  const [limit, setLimit] = useState(COLLAPSED_TAG_COUNT);
   return (
-    <View className="flex-row flex-wrap gap-2">
-      {visibleTags.map(({ id, label }) => (
-        <ChoiceChip
-          key={id}
-          role="checkbox"
-          label={label}
-          isSelected={selectedIds.includes(id)}
-          onPress={() => toggleTag(id)}
-        />
-      ))}
-      {hiddenCount > 0 && (
-        <ActionChip
-          icon={ChevronDown}
-          label={`${hiddenCount} more`}
-          onPress={() => setIsExpanded(true)}
-        />
+    <TagChips
+      labels={labels}
+      selectedLabels={selectedLabels}
+      limit={limit}
+      onToggle={(label) => onChange(xor(selectedLabels, [label]))}
+      renderActions={(hiddenCount) => (
+        <>
+          {hiddenCount > 0 && (
+            <ActionChip
+              icon={ChevronDown}
+              label={`${hiddenCount} more`}
+              onPress={() => setLimit(Infinity)}
+            />
+          )}
+          {onNewTag && <ActionChip icon={Plus} label="New tag" onPress={onNewTag} />}
+        </>
       )}
-      {onNewTag && <ActionChip icon={Plus} label="New tag" onPress={onNewTag} />}
-    </View>
+    />
   );
 }
 

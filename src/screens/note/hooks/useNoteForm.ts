@@ -1,90 +1,109 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { union } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { union, xor } from 'es-toolkit/array';
 import { useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm, useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
-import { noteTextSchema, tagLabelSchema } from '@/domain/notes';
+import { getLabelKey, newLabelSchema, noteTextSchema } from '@/domain/notes';
 import type { DateKey } from '@/domain/time';
-import { getNote, type NoteDraft } from '@/services/note.service';
-import { addTag } from '@/stores/notes/tag.actions';
-import { saveNotes } from '@/stores/notes/note.actions';
+import { getNoteDraft } from '@/services/note.service';
+import { listTagsByRecentUse } from '@/services/tag.service';
+import { saveDraft } from '@/stores/notes/note.actions';
 import { getJournal } from '@/stores/session/session';
-import { useSession } from '@/stores/session/SessionContext';
+import { useDates, useSession } from '@/stores/session/SessionContext';
+import { useJournalQuery } from '@/stores/session/useJournalQuery';
 
 const formSchema = z.object({
-  /** One draft for each night that the sheet offers, so that switching nights loses nothing. */
-  drafts: z.array(z.object({ tagIds: z.array(z.string()), text: noteTextSchema })),
+  tagLabels: z.array(z.string()),
+  text: noteTextSchema,
   newLabel: z.string(),
 });
-type FormValues = z.infer<typeof formSchema>;
+export type NoteFormValues = z.infer<typeof formSchema>;
 
 export interface NoteForm {
-  form: UseFormReturn<FormValues>;
-  /** The index of the night being edited, in the `nightIds` of `useNoteForm`. */
-  draftIndex: number;
-  selectDraft: (index: number) => void;
-  isEditingSavedNote: boolean;
-  /** Selects the tag named in `newLabel`, new or existing. Returns false on a failure. */
+  control: Control<NoteFormValues>;
+  /** The one night that `submitNote` saves. */
+  nightId: DateKey;
+  /** The user's tags, then those typed in this form, which exist only once the note is saved. */
+  offeredLabels: string[];
+  hasSavedNote: boolean;
+  hasChanges: boolean;
+  /** True when `selectNight(nextId)` would discard typed text. */
+  wouldLoseText: (nextId: DateKey) => boolean;
+  /** Loads the note of `nextId`. Text typed into an empty note moves to another empty one. */
+  selectNight: (nextId: DateKey) => void;
+  /** Selects the tag named in `newLabel`, new or existing. Returns false for an invalid label. */
   submitNewTag: () => boolean;
-  submitNotes: () => Promise<void>;
+  submitNote: () => Promise<void>;
 }
 
-export function useNoteForm(
-  nightIds: DateKey[],
-  initialIndex: number,
-  onSaved: () => void,
-): NoteForm {
+export function useNoteForm(initialNightId: DateKey, onSaved: () => void): NoteForm {
   const session = useSession();
-  const [draftIndex, selectDraft] = useState(initialIndex);
-  const [savedDrafts] = useState(() =>
-    nightIds
-      .map((nightId) => getNote(getJournal(session), nightId))
-      .map((note): NoteDraft => ({ tagIds: note?.tagIds ?? [], text: note?.text ?? '' })),
-  );
-  const form = useForm<FormValues>({
+  const tags = useJournalQuery(listTagsByRecentUse, useDates().tonightId);
+  const [nightId, setNightId] = useState(initialNightId);
+  const [saved, setSaved] = useState(() => getNoteDraft(getJournal(session), nightId));
+  const [typedLabels, setTypedLabels] = useState<string[]>([]);
+  const { control, setValue, setError, handleSubmit } = useForm<NoteFormValues>({
     resolver: zodResolver(formSchema),
     mode: 'onChange',
-    defaultValues: { drafts: savedDrafts, newLabel: '' },
+    defaultValues: { ...saved, newLabel: '' },
   });
+  const offeredLabels = union(
+    tags.map(({ label }) => label),
+    typedLabels,
+  );
+  const [tagLabels, text, newLabel] = useWatch({
+    control,
+    name: ['tagLabels', 'text', 'newLabel'],
+  });
+  const isTextChanged = text.trim() !== saved.text;
+
+  function isNoteChanged(selectedLabels: string[]): boolean {
+    return isTextChanged || xor(selectedLabels, saved.tagLabels).length > 0;
+  }
+
+  function canMoveText(nextId: DateKey): boolean {
+    return saved.text === '' && getNoteDraft(getJournal(session), nextId).text === '';
+  }
+
+  function selectNight(nextId: DateKey): void {
+    const next = getNoteDraft(getJournal(session), nextId);
+    if (!canMoveText(nextId)) setValue('text', next.text, { shouldValidate: true });
+    setValue('tagLabels', next.tagLabels);
+    setSaved(next);
+    setNightId(nextId);
+  }
 
   function submitNewTag(): boolean {
-    const label = tagLabelSchema.safeParse(form.getValues('newLabel'));
-    if (!label.success) {
-      form.setError('newLabel', { message: label.error.issues[0]?.message });
+    const parsed = newLabelSchema.safeParse(newLabel);
+    if (!parsed.success) {
+      setError('newLabel', { message: parsed.error.issues[0]?.message });
       return false;
     }
-    const tag = addTag(session, label.data);
-    if (!tag) return false;
-    const field = `drafts.${draftIndex}.tagIds` as const;
-    form.setValue(field, union(form.getValues(field), [tag.id]), { shouldDirty: true });
-    form.setValue('newLabel', '', { shouldDirty: true });
+    const key = getLabelKey(parsed.data);
+    const label = offeredLabels.find((offered) => getLabelKey(offered) === key) ?? parsed.data;
+    setTypedLabels([...typedLabels, label]);
+    setValue('tagLabels', union(tagLabels, [label]));
+    setValue('newLabel', '');
     return true;
   }
 
-  function saveChangedDrafts({ drafts }: FormValues): void {
-    const changedDrafts = new Map<DateKey, NoteDraft>();
-    nightIds.forEach((nightId, index) => {
-      const draft = drafts[index];
-      if (draft && !isEqual(draft, savedDrafts[index])) changedDrafts.set(nightId, draft);
-    });
-    if (changedDrafts.size === 0 || saveNotes(session, changedDrafts)) onSaved();
-  }
-
-  async function submitNotes(): Promise<void> {
+  async function submitNote(): Promise<void> {
     // A label that was typed but not added is meant to be part of the note.
-    if (form.getValues('newLabel').trim() !== '' && !submitNewTag()) return;
-    await form.handleSubmit(saveChangedDrafts, (errors) =>
-      selectDraft(
-        Math.max(
-          nightIds.findIndex((_, index) => errors.drafts?.[index]),
-          0,
-        ),
-      ),
-    )();
+    if (newLabel.trim() !== '' && !submitNewTag()) return;
+    await handleSubmit((draft) => {
+      if (!isNoteChanged(draft.tagLabels) || saveDraft(session, nightId, draft)) onSaved();
+    })();
   }
 
-  const savedDraft = savedDrafts[draftIndex];
-  const isEditingSavedNote = !isEqual(savedDraft, { tagIds: [], text: '' });
-  return { form, draftIndex, selectDraft, isEditingSavedNote, submitNewTag, submitNotes };
+  return {
+    control,
+    nightId,
+    offeredLabels,
+    hasSavedNote: saved.tagLabels.length > 0 || saved.text !== '',
+    hasChanges: isNoteChanged(tagLabels) || newLabel.trim() !== '',
+    wouldLoseText: (nextId) => isTextChanged && !canMoveText(nextId),
+    selectNight,
+    submitNewTag,
+    submitNote,
+  };
 }

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/forms/TextField';
 import { AppDialog, DialogButtons } from '@/components/ui/overlays/AppDialog';
-import { findTagByLabel, MAX_LABEL_LENGTH, tagLabelSchema, type Tag } from '@/domain/notes';
+import { findTagByLabel, MAX_LABEL_LENGTH, newLabelSchema, type Tag } from '@/domain/notes';
 import { addTag, renameTag } from '@/stores/notes/tag.actions';
 import { useTags } from '@/stores/notes/useTags';
 import { useSession } from '@/stores/session/SessionContext';
@@ -32,7 +32,7 @@ function TagLabelForm({ tag, onClose }: TagLabelDialogProps): ReactElement {
   const session = useSession();
   const otherTags = useTags().filter(({ id }) => id !== tag?.id);
   const schema = z.object({
-    label: tagLabelSchema.refine(
+    label: newLabelSchema.refine(
       (label) => !findTagByLabel(otherTags, label),
       'You already have a tag with this name.',
     ),
@@ -44,7 +44,7 @@ function TagLabelForm({ tag, onClose }: TagLabelDialogProps): ReactElement {
   const { field, fieldState } = useController({ control, name: 'label' });
 
   const submitLabel = handleSubmit(({ label }) => {
-    const isSaved = tag ? renameTag(session, tag, label) : addTag(session, label) !== undefined;
+    const isSaved = tag ? renameTag(session, tag, label) : addTag(session, label);
     if (isSaved) onClose();
   });
 

@@ -1,0 +1,41 @@
+import { median } from 'simple-statistics';
+import type { NightSummary } from './nights/types';
+import { getMinuteOfDay, type DateKey } from './time';
+
+const NOON_MINUTE = 12 * 60;
+const SWITCH_MINUTE = 14 * 60;
+const SWITCH_DELAY_AFTER_WAKE_MIN = 2 * 60;
+
+interface JournalDates {
+  today: DateKey;
+  lastNightId: DateKey;
+  tonightId: DateKey;
+}
+
+/** The night that Today's note and the experiment's question are about. */
+export interface NoteNight {
+  nightId: DateKey;
+  /** The night's name inside a sentence. */
+  name: 'last night' | 'tonight' | 'today’s sleep' | 'tomorrow’s sleep';
+}
+
+/** Returns the median minute of the day at which the user got up, or null without `nights`. */
+export function getUsualWakeMinute(nights: readonly NightSummary[]): number | null {
+  const minutes = nights.map((night) => getMinuteOfDay(night.inBedEnd, night.wakeUtcOffsetMin));
+  return minutes.length > 0 ? median(minutes) : null;
+}
+
+/** Last night until 14:00, or until 2 hours after a later usual wake time, and tonight after. */
+export function selectNoteNight(
+  { today, lastNightId, tonightId }: JournalDates,
+  minuteOfDay: number,
+  usualWakeMinute: number | null,
+): NoteNight {
+  const wakeMinute = usualWakeMinute ?? 0;
+  const switchMinute = Math.max(SWITCH_MINUTE, wakeMinute + SWITCH_DELAY_AFTER_WAKE_MIN);
+  // After midnight and before sleep, last night is yesterday's.
+  const isLastNight = lastNightId === today && minuteOfDay < switchMinute;
+  const nightId = isLastNight ? lastNightId : tonightId;
+  if (wakeMinute < NOON_MINUTE) return { nightId, name: isLastNight ? 'last night' : 'tonight' };
+  return { nightId, name: nightId === today ? 'today’s sleep' : 'tomorrow’s sleep' };
+}

@@ -1,0 +1,65 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { AppText, Heading } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import type { NoteNight } from '@/domain/noteNight';
+import { findTagByLabel } from '@/domain/notes';
+import { shiftDate, type DateKey } from '@/domain/time';
+import { findNote } from '@/services/note.service';
+import { listTagsByRecentUse } from '@/services/tag.service';
+import { toggleNightTag } from '@/stores/notes/note.actions';
+import { useNoteNight } from '@/stores/notes/useNoteNight';
+import { useSession } from '@/stores/session/SessionContext';
+import { useJournalQuery } from '@/stores/session/useJournalQuery';
+import { TagChips } from './components/TagChips';
+import { TagSheet } from './Tag.sheet';
+
+const QUICK_TAG_COUNT = 5;
+
+const TITLES: Record<NoteNight['name'], string> = {
+  'last night': 'Last night’s note',
+  tonight: 'Tonight’s note',
+  'today’s sleep': 'Note for today’s sleep',
+  'tomorrow’s sleep': 'Note for tomorrow’s sleep',
+};
+
+export function QuickNoteCard(): ReactElement {
+  const session = useSession();
+  const { nightId, name } = useNoteNight();
+  const note = useJournalQuery(findNote, nightId);
+  // The order ignores this night, so that a tap does not change it.
+  const tags = useJournalQuery(listTagsByRecentUse, shiftDate(nightId, -1));
+  const [editedNightId, setEditedNightId] = useState<DateKey | null>(null);
+
+  function toggleLabel(label: string): void {
+    const tag = findTagByLabel(tags, label);
+    if (tag) toggleNightTag(session, nightId, tag.id);
+  }
+
+  return (
+    <Card className="gap-3">
+      <Heading>{TITLES[name]}</Heading>
+      {tags.length > 0 && (
+        <TagChips
+          key={nightId}
+          labels={tags.map(({ label }) => label)}
+          selectedLabels={note?.tags.map(({ label }) => label) ?? []}
+          limit={QUICK_TAG_COUNT}
+          onToggle={toggleLabel}
+        />
+      )}
+      {note?.text ? <AppText color="muted">{note.text}</AppText> : null}
+      <Button
+        variant="tertiary"
+        icon={note?.text ? Pencil : Plus}
+        label={note?.text ? 'Edit note' : 'Add note'}
+        onPress={() => setEditedNightId(nightId)}
+      />
+      {editedNightId && (
+        <TagSheet offersTonight nightId={editedNightId} onClose={() => setEditedNightId(null)} />
+      )}
+    </Card>
+  );
+}

@@ -131,6 +131,28 @@ const CLOCK_BANS = [
   "CallExpression[callee.name='Date']",
 ].map((selector) => ({ selector, message: 'The domain takes the current time as a parameter.' }));
 
+const FONT_SIZE_CLASS = String.raw`/(^|[\s:])text-(xs|sm|base|lg|\d?xl|\[\d)/`;
+const FONT_SIZE_BANS = [
+  `Literal[value=${FONT_SIZE_CLASS}]`,
+  `TemplateElement[value.raw=${FONT_SIZE_CLASS}]`,
+  "Property[key.name='fontSize']",
+].map((selector) => ({
+  selector,
+  message: 'Font sizes live in AppText. Use one of its variants.',
+}));
+
+const IGNORED_ARIA_BANS = [
+  {
+    selector: "JSXAttribute[name.name='aria-live']",
+    message: 'Text ignores aria-live, and iOS has no live regions. Call useAnnouncement.',
+  },
+  {
+    selector:
+      "JSXOpeningElement[name.name=/^(ScrollView|FlatList|ActivityIndicator|Svg)$/] > JSXAttribute[name.name='aria-hidden']",
+    message: 'This component ignores aria-hidden on a phone. Put it on a View around it.',
+  },
+];
+
 const RETURN_TYPE_REQUIREMENT = {
   selector: 'FunctionDeclaration:not([returnType])',
   message: 'A function declaration needs an explicit return type.',
@@ -196,6 +218,11 @@ module.exports = defineConfig([
     files: UI_DIRECTORIES.map((directory) => `${directory}/**/*.{ts,tsx}`),
     ignores: TEST_FILES,
     rules: restrictImports(ADAPTER_BAN, LOWER_LAYER_VALUE_BAN),
+  },
+  {
+    files: UI_DIRECTORIES.map((directory) => `${directory}/**/*.{ts,tsx}`),
+    ignores: [...TEST_FILES, 'src/components/ui/AppText.tsx'],
+    rules: restrictSyntax(...WEB_BRANCH_BANS, ...FONT_SIZE_BANS, ...IGNORED_ARIA_BANS),
   },
   {
     files: ['src/domain/**/*.{ts,tsx}'],

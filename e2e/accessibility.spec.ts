@@ -25,7 +25,11 @@ async function listSmallControls(page: Page): Promise<string[]> {
     .evaluateAll((elements: HTMLElement[]) =>
       elements
         .filter((element) => !element.closest('[aria-hidden=true]') && element.offsetWidth > 0)
-        .filter((element) => Math.min(element.offsetWidth, element.offsetHeight) < 44)
+        .filter((element) => {
+          // react-native-web drops the 8 points of `hitSlop` on each side of a switch.
+          const hitSlop = element.role === 'switch' ? 16 : 0;
+          return Math.min(element.offsetWidth, element.offsetHeight) + hitSlop < 44;
+        })
         .map((element) => element.ariaLabel ?? element.outerHTML),
     );
   return labels.filter((label) => !CHART_BAR_LABEL.test(label));

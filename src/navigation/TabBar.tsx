@@ -39,9 +39,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           >
             <Icon icon={icon} color={color} size={24} />
             <AppText
+              variant="footnote"
               color={color}
               maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
-              className={isSelected ? 'font-semibold text-xs leading-4' : 'text-xs leading-4'}
+              className={isSelected ? 'font-semibold' : undefined}
             >
               {name}
             </AppText>

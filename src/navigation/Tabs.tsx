@@ -11,10 +11,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export function Tabs(): ReactElement {
   return (
-    <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
-    >
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Trends" component={TrendsScreen} />
       <Tab.Screen name="Reports" component={ReportsScreen} />

@@ -39,9 +39,7 @@ export function MetricTable({ label, rows }: { label: string; rows: MetricRow[] 
               Not measured
             </AppText>
           ) : (
-            <AppText variant="strong" className="text-[17px]">
-              {row.value}
-            </AppText>
+            <AppText variant="subheading">{row.value}</AppText>
           )}
         </View>
       ))}

@@ -2,8 +2,8 @@ import { Button as HeroButton } from 'heroui-native/button';
 import { cn } from 'heroui-native/utils';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { Icon } from './Icon';
+import { Spinner } from './Spinner';
 import { useColor, type ColorName } from './useColor';
 
 const CONTENT_COLORS = {
@@ -34,7 +34,7 @@ export function Button(props: ButtonProps): ReactElement {
       onPress={onPress}
       className={cn('h-auto min-h-12 py-2.5', variant === 'text' && 'bg-transparent')}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={color} />}
+      {isBusy && <Spinner color={CONTENT_COLORS[variant]} />}
       {icon && !isBusy && <Icon icon={icon} color={CONTENT_COLORS[variant]} />}
       <HeroButton.Label className="shrink text-center font-semibold" style={{ color }}>
         {label}

@@ -5,11 +5,9 @@ import { AppText } from './AppText';
 export function Figure({ text }: { text: string }): ReactElement {
   const unit = / [A-Za-z]+$/.exec(text)?.[0] ?? '';
   return (
-    <AppText variant="figure" className="text-[20px] leading-8 min-[360px]:text-[25px]">
+    <AppText variant="tileFigure">
       {text.slice(0, text.length - unit.length)}
-      <AppText variant="strong" className="text-sm leading-8 tracking-normal">
-        {unit}
-      </AppText>
+      <AppText variant="unit">{unit}</AppText>
     </AppText>
   );
 }

@@ -1,5 +1,6 @@
+import { PressableFeedback } from 'heroui-native/pressable-feedback';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type AccessibilityProps } from 'react-native';
+import type { AccessibilityProps } from 'react-native';
 
 interface TouchableProps extends AccessibilityProps {
   accessibilityLabel: string;
@@ -9,22 +10,7 @@ interface TouchableProps extends AccessibilityProps {
   children: ReactNode;
 }
 
-/**
- * A control that shrinks and dims while it is pressed. It has no animated values of its own,
- * because History mounts over sixty at once.
- */
-export function Touchable({
-  role = 'button',
-  isDisabled,
-  className = '',
-  ...props
-}: TouchableProps): ReactElement {
-  return (
-    <Pressable
-      role={role}
-      disabled={isDisabled}
-      className={`${className} active:scale-[0.98] active:opacity-70`}
-      {...props}
-    />
-  );
+/** HeroUI's pressable, which shrinks while it is pressed, with a required label. */
+export function Touchable({ role = 'button', ...props }: TouchableProps): ReactElement {
+  return <PressableFeedback role={role} {...props} />;
 }

@@ -1,11 +1,17 @@
+import { FieldError as HeroFieldError } from 'heroui-native/field-error';
 import type { ReactElement } from 'react';
-import { AppText } from '../AppText';
+import { useAnnouncement } from '../useAnnouncement';
 
-export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
-  if (!message) return null;
+/** Shows and speaks `message`. Keep it mounted while the field is valid. */
+export function FieldError({ message }: { message: string | undefined }): ReactElement {
+  useAnnouncement(message);
   return (
-    <AppText variant="detail" color="danger" role="alert" aria-live="polite" className="px-1">
+    <HeroFieldError
+      isInvalid={Boolean(message)}
+      className="shrink px-1"
+      textProps={{ role: 'alert' }}
+    >
       {message}
-    </AppText>
+    </HeroFieldError>
   );
 }

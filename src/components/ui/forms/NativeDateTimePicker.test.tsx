@@ -26,25 +26,31 @@ const DATE_PROPS = {
   maximumDate: '2026-03-20',
 };
 
-test('passes the limits of a date as local midnights', () => {
+test('passes a date and its limits as UTC midnights', () => {
   expect(openSystemPicker(DATE_PROPS)).toMatchObject({
-    value: new Date(2026, 2, 10),
-    minimumDate: new Date(2026, 2, 1),
-    maximumDate: new Date(2026, 2, 20),
+    timeZoneName: 'UTC',
+    value: new Date('2026-03-10T00:00Z'),
+    minimumDate: new Date('2026-03-01T00:00Z'),
+    maximumDate: new Date('2026-03-20T00:00Z'),
   });
 });
 
-test('reports a picked date as its local date', () => {
+test.each(['00:00', '23:30'])('reports a date picked at %s UTC as its UTC date', (time) => {
   const onChange = jest.fn();
-  openSystemPicker({ ...DATE_PROPS, onChange }).onValueChange({}, new Date(2026, 2, 12, 23, 30));
+  openSystemPicker({ ...DATE_PROPS, onChange }).onValueChange({}, new Date(`2026-03-12T${time}Z`));
   expect(onChange).toHaveBeenCalledWith('2026-03-12');
 });
 
-test('reports a picked time as the minute of the day', () => {
+test('passes a time in UTC', () => {
+  expect(openSystemPicker({ mode: 'time', value: 1380 })).toMatchObject({
+    timeZoneName: 'UTC',
+    value: new Date('2001-01-01T23:00Z'),
+  });
+});
+
+test('reports a picked time as its whole UTC minute of the day', () => {
   const onChange = jest.fn();
-  openSystemPicker({ mode: 'time', value: 0, onChange }).onValueChange(
-    {},
-    new Date(2026, 2, 12, 22, 45),
-  );
+  const picker = openSystemPicker({ mode: 'time', value: 0, onChange });
+  picker.onValueChange({}, new Date('2001-01-01T22:45:30Z'));
   expect(onChange).toHaveBeenCalledWith(1365);
 });

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useUniwind } from 'uniwind';
-import { toDateKey, toLocalMidnight } from '@/domain/dateFormat';
+import { getLocalDate, getMinuteOfDay, MINUTE_MS } from '@/domain/time';
 import { useLocale } from '@/stores/session/SessionContext';
 import { AppText } from '../AppText';
 import type { DateTimePickerProps } from '../controls';
@@ -10,8 +10,12 @@ import { Touchable } from '../Touchable';
 import { useColor } from '../useColor';
 import { formatPickerValue } from './formatPickerValue';
 
+/** The date that carries a time of day. The iOS view takes the timestamp 0 to mean no value. */
+const TIME_ANCHOR_MS = Date.UTC(2001, 0, 1);
+
 interface NativeOptions {
   mode: 'date' | 'time';
+  timeZoneName: 'UTC';
   value: Date;
   minimumDate?: Date;
   maximumDate?: Date;
@@ -55,20 +59,25 @@ export function NativeDateTimePicker(props: DateTimePickerProps): ReactElement {
   );
 }
 
+/**
+ * Both modes run in UTC. In local time the system and Hermes disagree on a past date's offset
+ * wherever the zone's standard offset has changed since, and a picked time reads an hour off.
+ */
 function toNativeOptions(props: DateTimePickerProps): NativeOptions {
   if (props.mode === 'time') {
     return {
       mode: 'time',
-      // No zone changes its clocks on this date, so every time of day exists.
-      value: new Date(2001, 0, 10, 0, props.value),
-      onValueChange: (_, value) => props.onChange(value.getHours() * 60 + value.getMinutes()),
+      timeZoneName: 'UTC',
+      value: new Date(TIME_ANCHOR_MS + props.value * MINUTE_MS),
+      onValueChange: (_, value) => props.onChange(Math.floor(getMinuteOfDay(value.getTime(), 0))),
     };
   }
   return {
     mode: 'date',
-    value: toLocalMidnight(props.value),
-    minimumDate: toLocalMidnight(props.minimumDate),
-    maximumDate: toLocalMidnight(props.maximumDate),
-    onValueChange: (_, value) => props.onChange(toDateKey(value)),
+    timeZoneName: 'UTC',
+    value: new Date(props.value),
+    minimumDate: new Date(props.minimumDate),
+    maximumDate: new Date(props.maximumDate),
+    onValueChange: (_, value) => props.onChange(getLocalDate(value.getTime(), 0)),
   };
 }

@@ -1,47 +1,49 @@
-import { cn } from 'heroui-native/utils';
+import { Tabs } from 'heroui-native/tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { usePlayHaptic } from '@/stores/session/SessionContext';
 import { AppText } from '../AppText';
-import { Touchable } from '../Touchable';
 import type { SelectProps } from './selectProps';
 
+/** HeroUI's tabs as a radio group. They scroll when large text needs more than the width. */
 export function SegmentedControl<Value extends string>(props: SelectProps<Value>): ReactElement {
   const playHaptic = usePlayHaptic();
   return (
-    <View
-      role="radiogroup"
-      accessibilityLabel={props.accessibilityLabel}
-      className="flex-row flex-wrap rounded-3xl bg-default px-1"
+    <Tabs
+      value={props.value}
+      onValueChange={(value) => {
+        playHaptic('selection');
+        props.onChange(value as Value);
+      }}
     >
-      {props.options.map(({ value, label }) => {
-        const isSelected = value === props.value;
-        return (
-          <Touchable
-            key={value}
-            role="radio"
-            accessibilityLabel={label}
-            aria-checked={isSelected}
-            onPress={() => {
-              playHaptic('selection');
-              props.onChange(value);
-            }}
-            className="min-h-11 min-w-11 grow py-1"
-          >
-            <View
-              className={cn('grow justify-center rounded-3xl px-1.5', isSelected && 'bg-segment')}
+      <Tabs.List
+        role="radiogroup"
+        accessibilityLabel={props.accessibilityLabel}
+        className="self-stretch bg-default"
+      >
+        <Tabs.ScrollView>
+          <Tabs.Indicator />
+          {props.options.map(({ value, label }) => (
+            <Tabs.Trigger
+              key={value}
+              value={value}
+              role="radio"
+              accessibilityLabel={label}
+              aria-checked={value === props.value}
+              aria-selected={undefined}
+              accessibilityState={undefined}
+              className="min-h-11 min-w-11 grow px-1.5"
             >
               <AppText
                 variant="detail"
-                color={isSelected ? 'foreground' : 'muted'}
-                className="text-center font-medium"
+                color={value === props.value ? 'foreground' : 'muted'}
+                className="font-medium"
               >
                 {label}
               </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+            </Tabs.Trigger>
+          ))}
+        </Tabs.ScrollView>
+      </Tabs.List>
+    </Tabs>
   );
 }

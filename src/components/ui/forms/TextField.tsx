@@ -1,14 +1,12 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { Input } from 'heroui-native/input';
+import { TextField as HeroTextField } from 'heroui-native/text-field';
 import { cn } from 'heroui-native/utils';
 import type { ReactElement } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
-import { withUniwind } from 'uniwind';
+import { View, type TextInputProps } from 'react-native';
 import { countCharacters } from '@/domain/notes';
-import { AppText } from '../AppText';
-import { useColor } from '../useColor';
+import { AppText, INPUT_TEXT_CLASSES, MAX_FONT_SCALE } from '../AppText';
 import { FieldError } from './FieldError';
-
-const SheetTextInput = withUniwind(BottomSheetTextInput);
+import { SheetInput } from './SheetInput';
 
 interface TextFieldProps extends TextInputProps {
   accessibilityLabel: string;
@@ -16,46 +14,42 @@ interface TextFieldProps extends TextInputProps {
   error?: string;
   /** Shows a count. Longer text is kept, so that a paste loses nothing, and fails validation. */
   characterLimit?: number;
-  /** A sheet moves above the keyboard only for its own kind of input. */
   isInSheet?: boolean;
 }
 
+/** HeroUI's text field, with a required label. */
 export function TextField(props: TextFieldProps): ReactElement {
   const { error, characterLimit, isInSheet, ...inputProps } = props;
-  const Input = isInSheet ? SheetTextInput : TextInput;
-  const characterCount = countCharacters(props.value.trim());
+  const FieldInput = isInSheet ? SheetInput : Input;
   return (
-    <View className="gap-1.5">
-      <View
-        className={cn(
-          'rounded-2xl border bg-default',
-          !props.multiline && 'flex-row items-center',
-          error ? 'border-danger' : 'border-transparent',
-        )}
-      >
-        <Input
-          placeholderTextColor={useColor('muted')}
-          selectionColor={useColor('accent')}
-          maxFontSizeMultiplier={2}
-          textAlignVertical={props.multiline ? 'top' : 'center'}
-          className={cn(
-            'px-4 py-3 font-normal text-[16px] text-foreground',
-            props.multiline ? 'max-h-40 min-h-20' : 'min-h-12 min-w-0 flex-1',
-          )}
-          {...inputProps}
-        />
+    <HeroTextField isInvalid={Boolean(error)}>
+      <FieldInput
+        variant="secondary"
+        placeholderColorClassName="accent-muted"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        textAlignVertical={props.multiline ? 'top' : 'center'}
+        className={cn(INPUT_TEXT_CLASSES, 'px-4 py-3', props.multiline && 'max-h-40 min-h-20')}
+        {...inputProps}
+      />
+      <View className="flex-row gap-3">
+        <FieldError message={error} />
         {characterLimit !== undefined && (
-          <AppText
-            variant="caption"
-            color={characterCount > characterLimit ? 'danger' : 'muted'}
-            accessibilityLabel={`${characterCount} of ${characterLimit} characters`}
-            className={cn('pr-4 text-right tabular-nums', props.multiline && 'pb-2.5')}
-          >
-            {characterCount} / {characterLimit}
-          </AppText>
+          <CharacterCount count={countCharacters(props.value.trim())} limit={characterLimit} />
         )}
       </View>
-      <FieldError message={error} />
-    </View>
+    </HeroTextField>
+  );
+}
+
+function CharacterCount({ count, limit }: { count: number; limit: number }): ReactElement {
+  return (
+    <AppText
+      variant="caption"
+      color={count > limit ? 'danger' : 'muted'}
+      accessibilityLabel={`${count} of ${limit} characters`}
+      className="ml-auto px-1 tabular-nums"
+    >
+      {count} / {limit}
+    </AppText>
   );
 }

@@ -1,8 +1,7 @@
 import { Switch } from 'heroui-native/switch';
-import { cn } from 'heroui-native/utils';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
 import { usePlayHaptic } from '@/stores/session/SessionContext';
+import { useColor } from '../useColor';
 
 interface ToggleProps {
   accessibilityLabel: string;
@@ -10,34 +9,23 @@ interface ToggleProps {
   onChange: (isOn: boolean) => void;
 }
 
-/** A switch with a touch target of 44 points. */
+/** HeroUI's switch, with a required label and a touch target of 44 points. */
 export function Toggle({ accessibilityLabel, isOn, onChange }: ToggleProps): ReactElement {
   const playHaptic = usePlayHaptic();
+  const trackColors: [string, string] = [useColor('muted'), useColor('accent')];
   return (
-    <Pressable
-      role="switch"
+    <Switch
       accessibilityLabel={accessibilityLabel}
-      aria-checked={isOn}
-      onPress={() => {
+      isSelected={isOn}
+      onSelectedChange={(isSelected) => {
         playHaptic('selection');
-        onChange(!isOn);
+        onChange(isSelected);
       }}
-      className="min-h-11 justify-center"
+      hitSlop={8}
+      animation={{ backgroundColor: { value: trackColors } }}
+      className="h-7 w-13"
     >
-      <View aria-hidden pointerEvents="none">
-        <Switch
-          isSelected={isOn}
-          focusable={false}
-          animation="disable-all"
-          isAnimatedStyleActive={false}
-          className={isOn ? 'h-7 w-13 bg-accent' : 'h-7 w-13 bg-muted/50'}
-        >
-          <Switch.Thumb
-            isAnimatedStyleActive={false}
-            className={cn('h-6 bg-white shadow-none', isOn ? 'right-0.5' : 'left-0.5')}
-          />
-        </Switch>
-      </View>
-    </Pressable>
+      <Switch.Thumb className="h-6" />
+    </Switch>
   );
 }

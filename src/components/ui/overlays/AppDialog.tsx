@@ -48,7 +48,7 @@ export function AppDialog(props: AppDialogProps): ReactElement {
             >
               <Dialog.Content animation={FADE} isSwipeable={false} className="gap-4">
                 <View className="gap-1.5">
-                  <Dialog.Title className="font-semibold text-xl">{title}</Dialog.Title>
+                  <Dialog.Title className="font-semibold">{title}</Dialog.Title>
                   {message && <Dialog.Description>{message}</Dialog.Description>}
                 </View>
                 {children}

@@ -82,7 +82,7 @@ export function Sheet(props: SheetProps): ReactElement {
           >
             <View className="flex-row items-center gap-2">
               <View className="flex-1">
-                <Heading className="text-[22px] leading-7">{title}</Heading>
+                <Heading variant="headline">{title}</Heading>
                 {subtitle && (
                   <AppText variant="detail" color="muted">
                     {subtitle}

@@ -51,7 +51,7 @@ export function ScorePartCard({ name, part, night }: ScorePartCardProps): ReactE
             {title}
           </AppText>
           {part ? (
-            <AppText variant="strong" className="text-lg">
+            <AppText variant="subheading">
               {part.points.toFixed(1)}
               <AppText variant="caption" color="muted">{` of ${weight}`}</AppText>
             </AppText>

@@ -1,7 +1,8 @@
 import { range } from 'es-toolkit/math';
 import { createRandom } from '../../dev/fixtures/random';
 import { createNight, PHONE_ONLY, repeatMetrics } from '../../tests/logic/nights';
-import { describeFinding, describeNightCounts, findTagFindings } from './findings';
+import { describeFinding, describeNightCounts } from './findings';
+import { findLiveTagFindings, findTagFindings } from './findings';
 
 const COFFEE = { id: 'coffee', label: 'Coffee', createdAt: 0 };
 
@@ -119,3 +120,14 @@ test.each([6, 13])(
     expect(periodsWithPattern.length).toBeLessThanOrEqual(50);
   },
 );
+
+test('a live comparison starts at the first night with the tag', () => {
+  const nights = [
+    ...repeatMetrics(20, { deepMin: 90 }).map((changes) => ({ changes, tagIds: [] })),
+    ...repeatMetrics(5, { deepMin: 40 }).map((changes) => ({ changes, tagIds: ['coffee'] })),
+    ...repeatMetrics(6, { deepMin: 55 }).map((changes) => ({ changes, tagIds: [] })),
+  ].map(({ changes, tagIds }) => ({ ...createNight(changes), tagIds }));
+  expect(findLiveTagFindings(nights, [COFFEE])).toMatchObject([
+    { difference: -15, untaggedNightCount: 6 },
+  ]);
+});

@@ -1,113 +1,161 @@
-import { partition } from 'es-toolkit/array';
-import { formatCount, formatDurationInWords } from './format';
-import { getDirectionWord, getDisplayedDifference, METRICS } from './metrics';
+import { dropWhile, partition } from 'es-toolkit/array';
+import { formatCount, formatDuration, formatDurationInWords } from './format';
+import { compareGroups, type GroupComparison, type Strength } from './groupComparison';
+import { formatChange, getDirectionWord, getDisplayedDifference, METRICS } from './metrics';
 import type { MetricField } from './metrics';
 import type { NightSummary } from './nights/types';
 import type { Tag } from './notes';
-import { getMedian, isDifferenceSignificant, listValues } from './statistics';
 
-export const MIN_FINDING_NIGHTS = 5;
-const MIN_DIFFERENCE_PERCENT = 10;
-const SIGNIFICANCE_LEVEL = 0.01;
+/** The number of nights that a live comparison covers. */
+export const LIVE_NIGHT_COUNT = 90;
+export const FINDING_FIELDS: readonly MetricField[] = ['deepMin', 'totalSleepMin', 'awakenings'];
+export const STRENGTH_LABELS: Record<Strength, string> = {
+  strong: 'Clear pattern',
+  weak: 'Early sign',
+};
 
 export interface TaggedNight extends NightSummary {
   tagIds: readonly string[];
 }
 
-export interface TagFinding {
+export interface TagFinding extends GroupComparison {
   tagId: string;
   tagLabel: string;
-  metric: MetricField;
-  taggedMedian: number;
-  untaggedMedian: number;
-  /** Tagged minus untagged. */
-  difference: number;
-  taggedNightCount: number;
-  untaggedNightCount: number;
-  strength: 'strong' | 'weak';
+  strength: Strength;
 }
 
-/** Returns the findings of `tags` over `nights`: strong ones first, then by relative size. */
+/** What some nights say of one tag. */
+export interface TagResult {
+  tag: Tag;
+  taggedNightCount: number;
+  untaggedNightCount: number;
+  /** Strong ones first, then by relative size. */
+  findings: TagFinding[];
+  /** The metrics that were compared and do not differ. */
+  similarMetrics: GroupComparison[];
+}
+
+export function compareTag(nights: readonly TaggedNight[], tag: Tag): TagResult {
+  const [tagged, untagged] = splitByTag(nights, tag);
+  const comparisons = FINDING_FIELDS.flatMap((field) => compareGroups(tagged, untagged, field) ?? []);
+  const findings = comparisons.flatMap(({ strength, ...comparison }) =>
+    strength ? { tagId: tag.id, tagLabel: tag.label, ...comparison, strength } : [],
+  );
+  return {
+    tag,
+    taggedNightCount: tagged.length,
+    untaggedNightCount: untagged.length,
+    findings: sortFindings(findings),
+    similarMetrics: comparisons.filter(({ strength }) => strength === null),
+  };
+}
+
+/** Returns the findings of `tags` over a period's `nights`: strong ones first, then by size. */
 export function findTagFindings(
   nights: readonly TaggedNight[],
   tags: readonly Tag[],
 ): TagFinding[] {
-  return tags
-    .flatMap((tag) => {
-      const [tagged, untagged] = partition(nights, ({ tagIds }) => tagIds.includes(tag.id));
-      if (tagged.length < MIN_FINDING_NIGHTS) return [];
-      const hasEnoughWatchNights = [tagged, untagged].every(
-        (group) => listValues(group, 'totalSleepMin').length >= MIN_FINDING_NIGHTS,
-      );
-      const durationField = hasEnoughWatchNights ? 'totalSleepMin' : 'timeInBedMin';
-      const fields: MetricField[] = ['deepMin', durationField, 'awakenings'];
-      return fields.flatMap(
-        (field) =>
-          findTagFinding(tag, field, listValues(tagged, field), listValues(untagged, field)) ?? [],
-      );
-    })
-    .sort(
-      (a, b) =>
-        Number(b.strength === 'strong') - Number(a.strength === 'strong') ||
-        getRelativeSize(b) - getRelativeSize(a),
-    );
+  return sortFindings(tags.flatMap((tag) => compareTag(nights, tag).findings));
 }
 
-/** "15 minutes less deep sleep", "2 more awakenings". */
-export function describeEffect(finding: TagFinding): string {
-  const { metric } = finding;
-  const amount = getDisplayedAmount(finding);
-  const direction = getDirectionWord(metric, finding.difference);
-  return metric === 'awakenings'
-    ? `${amount} ${direction} ${amount === 1 ? 'awakening' : 'awakenings'}`
-    : `${formatDurationInWords(amount)} ${direction} ${METRICS[metric].noun}`;
+/** As `findTagFindings`, but each tag's comparison starts at its first night. Oldest night first. */
+export function findLiveTagFindings(
+  nights: readonly TaggedNight[],
+  tags: readonly Tag[],
+): TagFinding[] {
+  return sortFindings(
+    tags.flatMap((tag) => compareTag(listNightsSinceFirstUse(nights, tag), tag).findings),
+  );
 }
 
-/** "Deep sleep was 15 minutes lower." */
-export function describeFinding(finding: TagFinding): string {
-  const { metric, difference, strength } = finding;
-  const amount = formatDurationInWords(getDisplayedAmount(finding));
-  const statement =
-    metric === 'awakenings'
-      ? `You had ${describeEffect(finding)} a night.`
-      : `${METRICS[metric].label} was ${amount} ${difference > 0 ? 'higher' : 'lower'}.`;
-  return strength === 'strong' ? statement : `${statement} This could be chance.`;
+/** A night before the tag's first use is unknown, not a night without it. Oldest night first. */
+export function listNightsSinceFirstUse(nights: readonly TaggedNight[], tag: Tag): TaggedNight[] {
+  return dropWhile(nights, ({ tagIds }) => !tagIds.includes(tag.id));
+}
+
+/** Returns the nights with `tag`, then those without. */
+export function splitByTag(
+  nights: readonly TaggedNight[],
+  tag: Tag,
+): [TaggedNight[], TaggedNight[]] {
+  return partition(nights, ({ tagIds }) => tagIds.includes(tag.id));
+}
+
+export function sortFindings(findings: readonly TagFinding[]): TagFinding[] {
+  return [...findings].sort(
+    (a, b) =>
+      Number(b.strength === 'strong') - Number(a.strength === 'strong') ||
+      getRelativeSize(b) - getRelativeSize(a),
+  );
+}
+
+/** "15 minutes less deep sleep", "2 more awakenings", "falling asleep 20 minutes earlier". */
+export function describeEffect(
+  comparison: GroupComparison,
+  formatMinutes: (minutes: number) => string = formatDurationInWords,
+): string {
+  const { metric } = comparison;
+  const difference = getShownDifference(comparison);
+  const change = `${formatMinutes(Math.abs(difference))} ${getDirectionWord(metric, difference)}`;
+  switch (metric) {
+    case 'awakenings':
+      return `${formatChange(metric, difference)} awakening${Math.abs(difference) === 1 ? '' : 's'}`;
+    case 'onsetMinutesFromMidnight':
+      return `falling asleep ${change}`;
+    case 'bedtimeMinutesFromMidnight':
+      return `going to bed ${change}`;
+    case 'hrLowBpm':
+      return `a lowest heart rate ${formatChange(metric, difference)}`;
+    default:
+      return `${change} ${METRICS[metric].noun}`;
+  }
+}
+
+/** "15m less deep sleep". */
+export function describeShortEffect(comparison: GroupComparison): string {
+  return describeEffect(comparison, formatDuration);
+}
+
+/** "Deep sleep was 15 minutes lower.", followed by the caveat of a weak difference. */
+export function describeFinding(comparison: GroupComparison): string {
+  return [describeDifference(comparison), describeCaveat(comparison)].filter(Boolean).join(' ');
+}
+
+/** Says why a weak difference is not a clear pattern. Returns null for any other comparison. */
+export function describeCaveat({ strength, confoundingDayType }: GroupComparison): string | null {
+  if (strength !== 'weak') return null;
+  return confoundingDayType
+    ? `These nights mostly fall on ${confoundingDayType}s, which could explain it.`
+    : 'This could be chance.';
 }
 
 /** "9 nights with, 20 without". */
-export function describeNightCounts(finding: TagFinding): string {
-  return `${formatCount(finding.taggedNightCount, 'night')} with, ${finding.untaggedNightCount} without`;
+export function describeNightCounts(
+  counts: Pick<GroupComparison, 'taggedNightCount' | 'untaggedNightCount'>,
+): string {
+  return `${formatCount(counts.taggedNightCount, 'night')} with, ${counts.untaggedNightCount} without`;
 }
 
-function findTagFinding(
-  tag: Tag,
-  metric: MetricField,
-  tagged: number[],
-  untagged: number[],
-): TagFinding | null {
-  if (Math.min(tagged.length, untagged.length) < MIN_FINDING_NIGHTS) return null;
-  const taggedMedian = getMedian(metric, tagged);
-  const untaggedMedian = getMedian(metric, untagged);
-  if (taggedMedian === null || untaggedMedian === null) return null;
-
-  const difference = taggedMedian - untaggedMedian;
-  if (getDisplayedDifference(metric, taggedMedian, untaggedMedian) === 0) return null;
-  if (Math.abs(difference) * 100 < untaggedMedian * MIN_DIFFERENCE_PERCENT) return null;
-  return {
-    tagId: tag.id,
-    tagLabel: tag.label,
-    metric,
-    taggedMedian,
-    untaggedMedian,
-    difference,
-    taggedNightCount: tagged.length,
-    untaggedNightCount: untagged.length,
-    strength: isDifferenceSignificant(tagged, untagged, SIGNIFICANCE_LEVEL) ? 'strong' : 'weak',
-  };
+function describeDifference(comparison: GroupComparison): string {
+  const { metric } = comparison;
+  const difference = getShownDifference(comparison);
+  const minutes = formatDurationInWords(Math.abs(difference));
+  switch (metric) {
+    case 'awakenings':
+      return `You had ${describeEffect(comparison)} a night.`;
+    case 'onsetMinutesFromMidnight':
+      return `You fell asleep ${minutes} ${getDirectionWord(metric, difference)}.`;
+    case 'bedtimeMinutesFromMidnight':
+      return `You went to bed ${minutes} ${getDirectionWord(metric, difference)}.`;
+    case 'hrLowBpm':
+      return `Your lowest heart rate was ${formatChange(metric, difference)}.`;
+    default:
+      return `${METRICS[metric].label} was ${minutes} ${difference > 0 ? 'higher' : 'lower'}.`;
+  }
 }
 
-function getDisplayedAmount({ metric, taggedMedian, untaggedMedian }: TagFinding): number {
-  return Math.abs(getDisplayedDifference(metric, taggedMedian, untaggedMedian));
+function getShownDifference({ metric, taggedMedian, untaggedMedian }: GroupComparison): number {
+  return getDisplayedDifference(metric, taggedMedian, untaggedMedian);
 }
 
 function getRelativeSize({ difference, untaggedMedian }: TagFinding): number {

@@ -1,4 +1,5 @@
-import { MIN_FINDING_NIGHTS, type TaggedNight } from '../findings';
+import type { TaggedNight } from '../findings';
+import { MIN_FINDING_NIGHTS } from '../groupComparison';
 import { formatCount } from '../format';
 import type { Tag } from '../notes';
 

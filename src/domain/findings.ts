@@ -37,7 +37,9 @@ export interface TagResult {
 
 export function compareTag(nights: readonly TaggedNight[], tag: Tag): TagResult {
   const [tagged, untagged] = splitByTag(nights, tag);
-  const comparisons = FINDING_FIELDS.flatMap((field) => compareGroups(tagged, untagged, field) ?? []);
+  const comparisons = FINDING_FIELDS.flatMap(
+    (field) => compareGroups(tagged, untagged, field) ?? [],
+  );
   const findings = comparisons.flatMap(({ strength, ...comparison }) =>
     strength ? { tagId: tag.id, tagLabel: tag.label, ...comparison, strength } : [],
   );

@@ -1,16 +1,14 @@
 import { groupBy, partition } from 'es-toolkit/array';
 import { medianBy } from 'es-toolkit/math';
-import { probit } from 'simple-statistics';
 import { getDifference, getDisplayedDifference, getMetricValue } from './metrics';
 import { IN_BED_FIELDS, METRICS, type MetricField } from './metrics';
 import type { NightSummary } from './nights/types';
-import { getMedian, getRankZScore, listValues } from './statistics';
+import { getMedian, isDifferenceSignificant, listValues } from './statistics';
 import { isWeekend } from './time';
 
 export const MIN_FINDING_NIGHTS = 5;
 const MIN_DIFFERENCE_PERCENT = 10;
 const SIGNIFICANCE_LEVEL = 0.01;
-const CRITICAL_Z_SCORE = probit(1 - SIGNIFICANCE_LEVEL / 2);
 
 export type Strength = 'strong' | 'weak';
 export type DayType = 'weekend' | 'weekday';
@@ -112,10 +110,9 @@ function listObservations(
   });
 }
 
-/** Two-sided Mann-Whitney U test. */
 function isSignificant(observations: readonly Observation[]): boolean {
   const [tagged, untagged] = partition(observations, ({ isTagged }) => isTagged);
-  return Math.abs(getRankZScore(tagged.map(getValue), untagged.map(getValue))) > CRITICAL_Z_SCORE;
+  return isDifferenceSignificant(tagged.map(getValue), untagged.map(getValue), SIGNIFICANCE_LEVEL);
 }
 
 function subtractDayTypeMedians(observations: readonly Observation[]): Observation[] {

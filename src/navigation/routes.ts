@@ -18,6 +18,7 @@ export type RootParams = {
   /** Opens on the month of `date`. */
   History: { date: DateKey };
   Report: { period: CalendarPeriod };
+  Tag: { tagId: string };
   HealthAccess: undefined;
   ManageTags: undefined;
   Reminders: undefined;

@@ -1,8 +1,12 @@
 import { range } from 'es-toolkit/math';
 import { createRandom } from '../../dev/fixtures/random';
 import { createNight, PHONE_ONLY, repeatMetrics } from '../../tests/logic/nights';
-import { describeFinding, describeNightCounts } from './findings';
-import { findLiveTagFindings, findTagFindings } from './findings';
+import {
+  describeFinding,
+  describeNightCounts,
+  findLiveTagFindings,
+  findTagFindings,
+} from './findings';
 
 const COFFEE = { id: 'coffee', label: 'Coffee', createdAt: 0 };
 

@@ -1,8 +1,12 @@
 import { partition } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { createRandom } from '../../dev/fixtures/random';
-import { createEarlierNights, createNight } from '../../tests/logic/nights';
-import { PHONE_ONLY, repeatMetrics } from '../../tests/logic/nights';
+import {
+  createEarlierNights,
+  createNight,
+  PHONE_ONLY,
+  repeatMetrics,
+} from '../../tests/logic/nights';
 import { describeCaveat, describeEffect, describeFinding } from './findings';
 import { compareGroups } from './groupComparison';
 import { isWeekend, listDates } from './time';

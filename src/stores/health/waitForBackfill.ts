@@ -1,0 +1,17 @@
+import type { Session, SessionState } from '../session/session';
+
+/** Resolves once no sync is reading older nights. A sync that fails ends the wait too. */
+export function waitForBackfill({ store }: Session): Promise<void> {
+  if (!isBackfillRunning(store.getState())) return Promise.resolve();
+  return new Promise((resolve) => {
+    const unsubscribe = store.subscribe((state) => {
+      if (isBackfillRunning(state)) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
+function isBackfillRunning({ backfillFraction }: SessionState): boolean {
+  return backfillFraction !== null;
+}

@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Heading } from '@/components/ui/AppText';
+import { FadingColumn } from '@/components/ui/FadingColumn';
 import { IconButton } from '@/components/ui/IconButton';
 
 export const SCREEN_PADDING = 16;
-const FADE_MS = 200;
-const STAGGER_MS = 40;
-const MAX_STAGGER_STEPS = 5;
 /** The header does not scroll, so its text grows less than the content's. */
 const HEADER_FONT_SCALE = 1.4;
 
@@ -67,7 +64,7 @@ interface ScreenProps extends ScreenFrameProps {
   overlays?: ReactNode;
 }
 
-/** The screen container: a header, and a scrolling column in which each child fades in. */
+/** The screen container: a header, and a scrolling column of cards. Put the later ones in `Deferred`. */
 export function Screen({
   children,
   refreshControl,
@@ -80,23 +77,11 @@ export function Screen({
       <ScrollView
         refreshControl={refreshControl}
         contentContainerStyle={{
-          gap: SCREEN_PADDING,
           padding: SCREEN_PADDING,
           paddingBottom: SCREEN_PADDING + (props.isTab ? 0 : insets.bottom),
         }}
       >
-        {Children.toArray(children)
-          .filter(isValidElement)
-          .map((child, index) => (
-            <Animated.View
-              key={child.key}
-              entering={FadeIn.duration(FADE_MS).delay(
-                Math.min(index, MAX_STAGGER_STEPS) * STAGGER_MS,
-              )}
-            >
-              {child}
-            </Animated.View>
-          ))}
+        <FadingColumn>{children}</FadingColumn>
       </ScrollView>
       {overlays}
     </ScreenFrame>

@@ -1,6 +1,9 @@
-import { useMemo } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 import type { JournalView } from '@/services/journal/view';
 import { useSessionState } from './SessionContext';
+
+/** The view that the enclosing screen shows. Null outside a screen, as in a sheet. */
+export const ScreenViewContext = createContext<JournalView | null>(null);
 
 /**
  * Returns `query(view, ...parameters)`, and runs it again when the journal, the date, the locale or
@@ -10,7 +13,8 @@ export function useJournalQuery<Parameters extends unknown[], Result>(
   query: (view: JournalView, ...parameters: Parameters) => Result,
   ...parameters: Parameters
 ): Result {
-  const view = useSessionState((state) => state.view);
+  const screenView = useContext(ScreenViewContext);
+  const view = useSessionState((state) => screenView ?? state.view);
   const parameterKey = JSON.stringify(parameters);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- `parameterKey` compares `parameters` by value.
   return useMemo(() => query(view, ...parameters), [view, query, parameterKey]);

@@ -10,7 +10,7 @@ export const FIXED_SHAPE_FONT_SCALE = 1.15;
 /** The size of typed text. It sets no line height, which misplaces the caret on iOS. */
 export const INPUT_TEXT_CLASSES = 'text-[16px]';
 
-const getTextClasses = tv({
+export const getTextClasses = tv({
   variants: {
     variant: {
       hero: 'font-bold text-[34px] leading-10 tracking-tight tabular-nums',

@@ -14,23 +14,41 @@ interface TileProps {
   icon: LucideIcon;
   title: string;
   accessibilityLabel: string;
-  onPress: () => void;
+  onPress?: () => void;
   children: ReactNode;
 }
 
+const TILE_CLASSES = 'grow gap-1.5 rounded-3xl bg-surface p-4';
+
 /** A half-width card with a muted title. */
-export function Tile({ icon, title, children, ...props }: TileProps): ReactElement {
+export function Tile(props: TileProps): ReactElement {
+  const { icon, title, accessibilityLabel, onPress, children } = props;
+  const content = (
+    <>
+      <View className="flex-row items-center gap-1.5">
+        <Icon icon={icon} color="muted" size={16} />
+        <AppText variant="detail" color="muted">
+          {title}
+        </AppText>
+      </View>
+      {children}
+    </>
+  );
   return (
     <View className="min-w-[49.9%] grow p-1.5">
-      <Touchable className="grow gap-1.5 rounded-3xl bg-surface p-4" {...props}>
-        <View className="flex-row items-center gap-1.5">
-          <Icon icon={icon} color="muted" size={16} />
-          <AppText variant="detail" color="muted">
-            {title}
-          </AppText>
+      {onPress ? (
+        <Touchable
+          accessibilityLabel={accessibilityLabel}
+          onPress={onPress}
+          className={TILE_CLASSES}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible accessibilityLabel={accessibilityLabel} className={TILE_CLASSES}>
+          {content}
         </View>
-        {children}
-      </Touchable>
+      )}
     </View>
   );
 }

@@ -48,14 +48,9 @@ export class FakeFileAccess implements FileAccess {
 }
 
 export function createPickedFile(bytes: Uint8Array): PickedFile {
-  let offset = 0;
   return {
     sizeBytes: bytes.length,
-    readBytes: (maxByteCount) => {
-      const chunk = bytes.subarray(offset, offset + maxByteCount);
-      offset += chunk.length;
-      return chunk;
-    },
+    readText: async () => new TextDecoder('utf-8', { ignoreBOM: true }).decode(bytes),
     close: () => {},
   };
 }

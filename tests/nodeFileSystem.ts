@@ -5,7 +5,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
-export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' } as const;
+export const FileMode = { WriteOnly: 'w' } as const;
 
 class Entry {
   readonly uri: string;
@@ -37,14 +37,13 @@ export class File extends Entry {
     fs.writeFileSync(this.filePath, '', { flag: overwrite ? 'w' : 'wx' });
   }
 
-  open(mode: 'r' | 'w') {
-    const { O_RDONLY, O_WRONLY } = fs.constants;
-    const descriptor = fs.openSync(this.filePath, mode === FileMode.ReadOnly ? O_RDONLY : O_WRONLY);
+  async text(): Promise<string> {
+    return fs.readFileSync(this.filePath, 'utf8');
+  }
+
+  open() {
+    const descriptor = fs.openSync(this.filePath, fs.constants.O_WRONLY);
     return {
-      readBytes(length: number): Uint8Array {
-        const bytes = new Uint8Array(length);
-        return bytes.subarray(0, fs.readSync(descriptor, bytes));
-      },
       writeBytes: (bytes: Uint8Array) => fs.writeSync(descriptor, bytes),
       close: () => fs.closeSync(descriptor),
     };

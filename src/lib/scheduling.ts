@@ -1,4 +1,5 @@
-import { chunk } from 'es-toolkit/array';
+/** Receives the finished fraction of a long task, in 0..1. */
+export type OnProgress = (fraction: number) => void;
 
 /** Ends the current task, so that the UI can handle input and render. */
 export function yieldToUi(): Promise<void> {
@@ -11,8 +12,8 @@ export async function processInBatches<Item>(
   batchSize: number,
   processBatch: (batch: Item[]) => void,
 ): Promise<void> {
-  for (const batch of chunk(items, batchSize)) {
-    processBatch(batch);
+  for (let start = 0; start < items.length; start += batchSize) {
+    processBatch(items.slice(start, start + batchSize));
     await yieldToUi();
   }
 }

@@ -87,12 +87,10 @@ describe('pickFile', () => {
     expect(file.sizeBytes).toBe(4);
   });
 
-  test('reads in chunks, then returns an empty array', async () => {
-    const file = await pickFileWithText('abcde');
-    const chunks = [file.readBytes(3), file.readBytes(3), file.readBytes(3)];
-    file.close();
+  test("reads the text of the picker's copy", async () => {
+    const file = await pickFileWithText('"é"');
 
-    expect(chunks.map((chunk) => new TextDecoder().decode(chunk))).toEqual(['abc', 'de', '']);
+    expect(await file.readText()).toBe('"é"');
   });
 
   test("deletes the picker's copy on close", async () => {

@@ -38,15 +38,11 @@ async function pickFile(): Promise<PickedFile | null> {
   if (!asset) return null;
 
   const copy = new File(asset.uri);
-  const handle = copy.open(FileMode.ReadOnly);
   return {
     // `asset.size` is absent when the provider does not report it.
     sizeBytes: copy.size,
-    readBytes: (maxByteCount) => handle.readBytes(maxByteCount),
-    close: once(() => {
-      handle.close();
-      deleteIfExists(copy);
-    }),
+    readText: () => copy.text(),
+    close: () => deleteIfExists(copy),
   };
 }
 

@@ -8,9 +8,9 @@ export interface ExportFile {
 
 export interface PickedFile {
   sizeBytes: number;
-  /** Returns the next bytes, at most `maxByteCount`, and an empty array at the end of the file. */
-  readBytes(maxByteCount: number): Uint8Array;
-  /** Releases the file and deletes any copy that the picker made. */
+  /** Decodes the whole file as UTF-8. A byte order mark and invalid bytes can pass through. */
+  readText(): Promise<string>;
+  /** Deletes any copy that the picker made. */
   close(): void;
 }
 

@@ -1,4 +1,6 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -6,9 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { AppDialog, DialogButtons } from '@/components/ui/overlays/AppDialog';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { formatCount } from '@/domain/format';
-import type { RestorePreview } from '@/services/transfer/restore.service';
 import type { RestoreControl } from '@/stores/transfer/useRestore';
+import { describeRestore } from './describeRestore';
 
 /** Shows the current step of a restore, from reading the file to merging it. */
 export function RestoreDialog({ restore }: { restore: RestoreControl }): ReactElement | null {
@@ -41,14 +42,21 @@ export function RestoreDialog({ restore }: { restore: RestoreControl }): ReactEl
         </AppDialog>
       );
     case 'previewing': {
-      const changes = listChanges(step.preview);
-      if (changes.length === 0) {
+      const { gains, skips } = describeRestore(step.preview);
+      const skippedList = skips.length > 0 && (
+        <>
+          <AppText color="muted">Skipped, and still in the file:</AppText>
+          <LineList icon={Minus} lines={skips} />
+        </>
+      );
+      if (gains.length === 0) {
         return (
           <AppDialog
             title="Nothing to restore"
-            message="Everything in this export is already on this phone."
+            message={`Everything ${skips.length > 0 ? 'else ' : ''}in this export is already on this phone.`}
             onDismiss={cancelRestore}
           >
+            {skippedList}
             <Button variant="tertiary" label="Done" onPress={cancelRestore} />
           </AppDialog>
         );
@@ -59,14 +67,8 @@ export function RestoreDialog({ restore }: { restore: RestoreControl }): ReactEl
           message="Your journal gains:"
           onDismiss={cancelRestore}
         >
-          <View className="gap-2">
-            {changes.map((change) => (
-              <View key={change} className="flex-row items-center gap-2.5">
-                <Icon icon={Check} color="accent" size={18} />
-                <AppText className="flex-1">{change}</AppText>
-              </View>
-            ))}
-          </View>
+          <LineList icon={Check} lines={gains} />
+          {skippedList}
           <DialogButtons>
             <Button label="Restore" onPress={() => confirmRestore(step.backup)} />
             {cancelButton}
@@ -77,16 +79,15 @@ export function RestoreDialog({ restore }: { restore: RestoreControl }): ReactEl
   }
 }
 
-function listChanges(preview: RestorePreview): string[] {
-  const changes: [count: number, noun: string, suffix: string][] = [
-    [preview.nightCount, 'night', ''],
-    [preview.manualNightCount, 'night', ' you added yourself'],
-    [preview.newNoteCount, 'note', ''],
-    [preview.replacedNoteCount, 'newer note', ', replacing what is here'],
-    [preview.tagCount, 'tag', ''],
-    [preview.exclusionCount, 'night', ' marked as left out'],
-  ];
-  return changes
-    .filter(([count]) => count > 0)
-    .map(([count, noun, suffix]) => formatCount(count, noun) + suffix);
+function LineList({ icon, lines }: { icon: LucideIcon; lines: string[] }): ReactElement {
+  return (
+    <View className="gap-2">
+      {lines.map((line) => (
+        <View key={line} className="flex-row items-center gap-2.5">
+          <Icon icon={icon} color="accent" size={18} />
+          <AppText className="flex-1">{line}</AppText>
+        </View>
+      ))}
+    </View>
+  );
 }

@@ -5,3 +5,11 @@
 export function getUpdateTime(previous: { updatedAt: number } | undefined, now: number): number {
   return Math.max(now, previous?.updatedAt ?? now);
 }
+
+/** Returns the earlier row and the later one. On a tie, `local` counts as the later. */
+export function sortByUpdateTime<Row extends { updatedAt: number }>(
+  local: Row,
+  restored: Row,
+): [Row, Row] {
+  return restored.updatedAt > local.updatedAt ? [local, restored] : [restored, local];
+}

@@ -1,93 +1,120 @@
 import { omit } from 'es-toolkit/object';
-import type { ManualNight } from '@/domain/nights/manualNight';
-import type { NightNote, Tag } from '@/domain/notes';
+import { recordedNightRow, timelineRow } from '@/domain/nights/types';
+import { countCharacters, MAX_LABEL_LENGTH, MAX_NOTE_LENGTH } from '@/domain/notes';
 import type { DateKey } from '@/domain/time';
-import { processInBatches } from '@/lib/scheduling';
+import { processInBatches, yieldToUi } from '@/lib/scheduling';
 import type { NightRecord } from '../journal/NightRepository';
-import type { ParsedRow, ParsedTables } from './exportFormat';
+import type { ParsedRow, ParsedTables, RecordedRows } from './exportFormat';
 import { RestoreFileError } from './restoreProblem';
 
 const ROW_BATCH_SIZE = 10_000;
-const NIGHT_BATCH_SIZE = 100;
+const NIGHT_BATCH_SIZE = 200;
 
-/** The content of an export file, consistent in itself and in the form that storage takes. */
-export interface Backup {
+/** The content of an export file, consistent in itself, with each recorded night in one piece. */
+export interface Backup extends Omit<ParsedTables, 'nights' | 'segments' | 'heart'> {
   records: NightRecord[];
-  notes: NightNote[];
-  tags: Tag[];
-  manualNights: ManualNight[];
-  exclusions: ParsedRow<'exclusions'>[];
 }
 
 /** Joins the rows of `tables`. Throws a `RestoreFileError` for a duplicate or a broken reference. */
 export async function assembleBackup(tables: ParsedTables): Promise<Backup> {
-  const { notes, tags, exclusions } = tables;
-  requireUnique('nights', 'id', tables.nights);
+  const { nights, notes, tags, manualNights } = tables;
+  requireUnique('nights', 'id', nights);
   requireUnique('tags', 'id', tags);
   requireUnique('notes', 'nightId', notes);
-  requireUnique('manualNights', 'nightId', tables.manualNights);
-  requireUnique('exclusions', 'nightId', exclusions);
+  requireUnique('manualNights', 'nightId', manualNights);
+  requireUnique('experiments', 'id', tables.experiments);
+  requireUnique('exclusions', 'nightId', tables.exclusions);
+
+  requireEach('nights', 'id', nights, ({ id }) => isPlausibleDate(id));
+  requireEach('manualNights', 'nightId', manualNights, ({ nightId }) => isPlausibleDate(nightId));
+  requireEach('notes', 'text', notes, ({ text }) => isWithinLength(text, MAX_NOTE_LENGTH));
+  requireEach(
+    'tags',
+    'label',
+    tags,
+    ({ label }) => label.trim() !== '' && isWithinLength(label, MAX_LABEL_LENGTH),
+  );
 
   const tagIds = new Set(tags.map(({ id }) => id));
   requireEach('notes', 'tagIds', notes, (note) => note.tagIds.every((id) => tagIds.has(id)));
-  const manualIds = new Set(tables.manualNights.map(({ nightId }) => nightId));
-  requireEach('nights', 'isManual', tables.nights, (row) => !row.isManual || manualIds.has(row.id));
-  requireEach(
-    'manualNights',
-    'recorded',
-    tables.manualNights,
-    ({ nightId, recorded }) => recorded === null || recorded.night.id === nightId,
-  );
+  const manualIds = new Set(manualNights.map(({ nightId }) => nightId));
+  requireEach('nights', 'isManual', nights, (row) => !row.isManual || manualIds.has(row.id));
+  requireEach('manualNights', 'recorded', manualNights, hasOwnRecordedNight);
 
-  const manualNights = tables.manualNights.map((row) => omit(row, ['recorded']));
-  return { records: await assembleRecords(tables), notes, tags, manualNights, exclusions };
+  await yieldToUi();
+  const records = await assembleRecords(tables);
+  return { ...omit(tables, ['nights', 'segments', 'heart']), records };
 }
 
 async function assembleRecords(tables: ParsedTables): Promise<NightRecord[]> {
-  const recordsById = new Map(tables.nights.map((row) => [row.id, createRecord(row)]));
+  const recordsById = new Map<DateKey, NightRecord>();
   const getRecord = (table: string, index: number, nightId: DateKey): NightRecord =>
     recordsById.get(nightId) ?? rejectField(table, index, 'nightId');
 
-  await forEachRow(tables.segments, ({ nightId, start, end, stage }, index) =>
-    getRecord('segments', index, nightId).timeline.segments.push({ stage, start, end }),
+  await forEachRow(tables.nights, NIGHT_BATCH_SIZE, (row) =>
+    recordsById.set(row.id, createRecord(row)),
   );
-  await forEachRow(tables.heart, ({ nightId, time, bpm }, index) =>
-    getRecord('heart', index, nightId).heart.push({ time, bpm }),
+  await forEachRow(tables.segments, ROW_BATCH_SIZE, ({ nightId, ...segment }, index) =>
+    getRecord('segments', index, nightId).timeline.segments.push(segment),
+  );
+  await forEachRow(tables.heart, ROW_BATCH_SIZE, ({ nightId, ...sample }, index) =>
+    getRecord('heart', index, nightId).heart.push(sample),
   );
 
-  // A manual night is rebuilt from its entry and from the recorded night beneath it, if any.
-  for (const { id, isManual } of tables.nights) if (isManual) recordsById.delete(id);
-  for (const { nightId, recorded } of tables.manualNights) {
-    if (!recorded || recordsById.has(nightId)) continue;
+  // The user's version of a night is computed again, from their entry and the recorded night.
+  const manualIds = new Set(tables.nights.filter(({ isManual }) => isManual).map(({ id }) => id));
+  await forEachRow(tables.manualNights, NIGHT_BATCH_SIZE, ({ nightId, recorded }) => {
+    if (!recorded) return;
     const record = createRecord(recorded.night);
     record.timeline.segments = recorded.segments.map((row) => omit(row, ['nightId']));
+    record.heart = recordsById.get(nightId)?.heart ?? [];
     recordsById.set(nightId, record);
-  }
+    manualIds.delete(nightId);
+  });
 
-  const records = [...recordsById.values()];
-  await processInBatches(records, NIGHT_BATCH_SIZE, (batch) => {
-    for (const { timeline, heart } of batch) {
-      timeline.segments.sort((a, b) => a.start - b.start);
-      heart.sort((a, b) => a.time - b.time);
-    }
+  const records = [...recordsById.values()].filter(({ night }) => !manualIds.has(night.id));
+  await forEachRow(records, NIGHT_BATCH_SIZE, ({ timeline, heart }) => {
+    timeline.segments.sort((a, b) => a.start - b.start);
+    heart.sort((a, b) => a.time - b.time);
   });
   return records;
 }
 
 function createRecord(row: ParsedRow<'nights'>): NightRecord {
+  // Each schema takes its own fields of `row`.
   return {
-    night: { ...omit(row, ['isManual', 'naps']), origin: 'restore' },
-    timeline: { segments: [], naps: row.naps },
+    night: recordedNightRow.stored.parse({ ...row, origin: 'restore' }),
+    timeline: timelineRow.stored.parse({ ...row, segments: [] }),
     heart: [],
   };
 }
 
+function hasOwnRecordedNight({
+  nightId,
+  recorded,
+}: {
+  nightId: DateKey;
+  recorded: RecordedRows;
+}): boolean {
+  return recorded === null || recorded.night.id === nightId;
+}
+
+/** Reports are listed from the first night on, so one in the year 1 would give thousands. */
+function isPlausibleDate(date: DateKey): boolean {
+  return date >= '1970' && date < '2200';
+}
+
+function isWithinLength(text: string, maxLength: number): boolean {
+  return text.length <= maxLength || countCharacters(text.trim()) <= maxLength;
+}
+
 async function forEachRow<Row>(
   rows: readonly Row[],
+  batchSize: number,
   visitRow: (row: Row, index: number) => void,
 ): Promise<void> {
   let index = 0;
-  await processInBatches(rows, ROW_BATCH_SIZE, (batch) => {
+  await processInBatches(rows, batchSize, (batch) => {
     for (const row of batch) visitRow(row, index++);
   });
 }

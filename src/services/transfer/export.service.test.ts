@@ -2,12 +2,12 @@ import { createFilledPhone } from '../../../tests/logic/createFilledPhone';
 import { readBackupText, TestPhone, TODAY } from '../../../tests/logic/TestPhone';
 import { deleteManualNight } from '../nightEdit.service';
 import { deleteTag, listTags } from '../tag.service';
-import { exportJournal } from './export.service';
+import { exportJournal, TABLE_COUNT } from './export.service';
 
-/** Exports, and runs `change` once when `tableCount` of the 8 tables are written. */
+/** Exports, and runs `change` once when `tableCount` tables are written. */
 function exportWithChange(phone, tableCount, change) {
   return exportJournal(phone.view, phone.files, phone.now, (fraction) => {
-    if (fraction === tableCount / 8) change();
+    if (fraction === tableCount / TABLE_COUNT) change();
   });
 }
 
@@ -27,6 +27,9 @@ test('an export is JSON of version 1 with every table', async () => {
     reports: 3,
     manualNights: 2,
     exclusions: 1,
+    inclusions: 0,
+    acceptedChanges: 0,
+    experiments: 0,
   });
 });
 
@@ -63,7 +66,7 @@ test('a night is written with ISO times and its metrics', async () => {
 
 test('an empty journal gives a file that can be restored', async () => {
   const backup = await readBackupText(await new TestPhone().exportText());
-  expect(backup).toEqual({ records: [], notes: [], tags: [], manualNights: [], exclusions: [] });
+  expect(Object.values(backup).flat()).toEqual([]);
 });
 
 test('a new export replaces the earlier file', async () => {

@@ -1,23 +1,33 @@
-import { uniqBy } from 'es-toolkit/array';
 import { PERIOD_KINDS } from '@/domain/periods';
 import type { Night } from '@/domain/nights/types';
-import type { Tag } from '@/domain/notes';
+import { exportedInstant } from '@/domain/rowSchema';
 import type { ExportFile, FileAccess } from '@/lib/files/types';
-import { processInBatches } from '@/lib/scheduling';
+import { processInBatches, type OnProgress } from '@/lib/scheduling';
+import type { Table } from '@/lib/storage/Table';
 import type { JournalView } from '../journal/view';
 import { getNote } from '../note.service';
 import { listReportPeriods } from '../report.service';
 import { listTags } from '../tag.service';
-import { EXPORT_VERSION, type FileRow } from './exportFormat';
-import * as rows from './exportRows';
+import {
+  EXPORT_VERSION,
+  ROW_SCHEMAS,
+  TABLE_NAMES,
+  type ParsedRow,
+  type TableName,
+} from './exportFormat';
+import {
+  createNightRow,
+  createRecordedRows,
+  createReportRow,
+  encodeSegmentRows,
+} from './exportRows';
 
 const NIGHT_BATCH_SIZE = 20;
-const ENTRY_BATCH_SIZE = 200;
-const REPORT_BATCH_SIZE = 4;
-const TABLE_COUNT = 8;
-
-/** Receives the finished fraction of a long task, in 0..1. */
-export type OnProgress = (fraction: number) => void;
+const HEART_BATCH_SIZE = 8;
+const ENTRY_BATCH_SIZE = 100;
+const REPORT_BATCH_SIZE = 2;
+/** The tables that a restore reads, and `reports`. */
+export const TABLE_COUNT = TABLE_NAMES.length + 1;
 
 /** Writes the journal to a new file, in place of earlier ones. A failure leaves no file. */
 export async function exportJournal(
@@ -48,7 +58,7 @@ async function writeJournal(
   let writtenTableCount = 0;
 
   async function writeTable<Item>(
-    name: string,
+    name: TableName | 'reports',
     items: readonly Item[],
     batchSize: number,
     createRows: (item: Item) => object[],
@@ -70,39 +80,69 @@ async function writeJournal(
     writtenTableCount++;
   }
 
-  file.appendText(`{"version":${EXPORT_VERSION},"exportedAt":"${rows.formatInstant(now)}"`);
+  function writeEntries<Row>(
+    name: TableName,
+    table: Table<Row>,
+    encodeRow: (row: Row, id: string) => object | null,
+  ): Promise<void> {
+    return writeTable(name, table.listIds(), ENTRY_BATCH_SIZE, (id) => {
+      const row = table.getRow(id);
+      const encoded = row && encodeRow(row, id);
+      return encoded ? [encoded] : [];
+    });
+  }
+
+  file.appendText(`{"version":${EXPORT_VERSION},"exportedAt":"${exportedInstant.encode(now)}"`);
   // Later tables follow these lists, so a change to the journal meanwhile breaks no reference.
   const writtenNights: Night[] = [];
-  const manualNightRows: FileRow<'manualNights'>[] = [];
-  const referencedTags: Tag[] = [];
+  const manualNights: ParsedRow<'manualNights'>[] = [];
+  const tagsById = new Map(listTags(journal).map((tag) => [tag.id, tag]));
+
   await writeTable('nights', nights.listNightIds(), NIGHT_BATCH_SIZE, (id) => {
-    manualNightRows.push(...rows.createManualNightRows(journal, id));
+    const manual = tables.manualNights.getRow(id);
+    if (manual) manualNights.push({ ...manual, recorded: createRecordedRows(journal, id) });
     const night = nights.getNight(id);
     if (!night) return [];
     writtenNights.push(night);
-    return [rows.createNightRow(night, nights.getTimeline(id))];
+    return [ROW_SCHEMAS.nights.encode(createNightRow(night, nights.getTimeline(id)))];
   });
   await writeTable('segments', writtenNights, NIGHT_BATCH_SIZE, (night) =>
-    rows.createSegmentRows(night, nights.getTimeline(night.id)),
+    encodeSegmentRows(night, nights.getTimeline(night.id)),
   );
-  await writeTable('heart', writtenNights, NIGHT_BATCH_SIZE, ({ id }) =>
-    rows.createHeartRows(journal, id),
+  await writeTable('heart', writtenNights, HEART_BATCH_SIZE, ({ id }) =>
+    (tables.heart.getRow(id) ?? []).map((sample) =>
+      ROW_SCHEMAS.heart.encode({ nightId: id, ...sample }),
+    ),
   );
   await writeTable('notes', tables.notes.listIds(), ENTRY_BATCH_SIZE, (id) => {
     const note = getNote(journal, id);
     if (!note) return [];
-    referencedTags.push(...note.tags);
-    return [rows.createNoteRow(note)];
+    for (const tag of note.tags) tagsById.set(tag.id, tag);
+    return [ROW_SCHEMAS.notes.encode(note)];
   });
-  const tags = uniqBy([...listTags(journal), ...referencedTags], ({ id }) => id);
-  await writeTable('tags', tags, ENTRY_BATCH_SIZE, (tag) => [rows.createTagRow(tag)]);
-  const periods = listReportPeriods(view, PERIOD_KINDS, Infinity);
-  await writeTable('reports', periods, REPORT_BATCH_SIZE, (period) => [
-    rows.createReportRow(view, period),
+  await writeTable('tags', [...tagsById.values()], ENTRY_BATCH_SIZE, (tag) => [
+    ROW_SCHEMAS.tags.encode(tag),
   ]);
-  await writeTable('manualNights', manualNightRows, ENTRY_BATCH_SIZE, (row) => [row]);
-  await writeTable('exclusions', tables.exclusions.listIds(), ENTRY_BATCH_SIZE, (id) =>
-    rows.createExclusionRows(journal, id),
+  await writeTable(
+    'reports',
+    listReportPeriods(view, PERIOD_KINDS, Infinity),
+    REPORT_BATCH_SIZE,
+    (period) => [createReportRow(view, period)],
+  );
+  await writeTable('manualNights', manualNights, NIGHT_BATCH_SIZE, (row) => [
+    ROW_SCHEMAS.manualNights.encode(row),
+  ]);
+  await writeEntries('exclusions', tables.exclusions, (row, nightId) =>
+    row.isExcluded ? ROW_SCHEMAS.exclusions.encode({ nightId, ...row }) : null,
+  );
+  await writeEntries('inclusions', tables.exclusions, (row, nightId) =>
+    row.isExcluded ? null : ROW_SCHEMAS.inclusions.encode({ nightId, ...row }),
+  );
+  await writeEntries('acceptedChanges', tables.acceptedChanges, (row) =>
+    ROW_SCHEMAS.acceptedChanges.encode(row),
+  );
+  await writeEntries('experiments', tables.experiments, (row) =>
+    ROW_SCHEMAS.experiments.encode(row),
   );
   file.appendText('}\n');
 }

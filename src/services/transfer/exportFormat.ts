@@ -1,49 +1,61 @@
 import { z } from 'zod';
+import { acceptedChangeRow } from '@/domain/change/sustainedChange';
+import { experimentRow } from '@/domain/experiment';
 import { exclusionRow } from '@/domain/nights/exclusion';
 import { heartSampleRow } from '@/domain/nights/heart';
 import { manualNightRow } from '@/domain/nights/manualNight';
 import { hasTimeInBed, recordedNightRow, timelineRow } from '@/domain/nights/types';
-import { noteRow, noteTextSchema, tagLabelSchema, tagRow } from '@/domain/notes';
+import { noteRow, tagRow } from '@/domain/notes';
 import { dateKeySchema, isOrdered } from '@/domain/rowSchema';
 
 // The rows of an export file, derived from the stored rows. docs/export-format.md has each field.
 
 export const EXPORT_VERSION = 1;
 
-const nightId = dateKeySchema.refine((date) => date >= '1970' && date < '2200');
 const { origin, ...nightShape } = recordedNightRow.exported.shape;
 const { segments, ...timelineShape } = timelineRow.exported.shape;
+const { isExcluded, ...exclusionShape } = exclusionRow.exported.shape;
 
-const segmentSchema = z.object({ nightId, ...segments.element.shape }).check(isOrdered);
+/** `assembleBackup` checks that it names a row of `nights`. */
+const nightReference = z.string();
 
 const nightSchema = z
-  .object({ ...nightShape, ...timelineShape, id: nightId, isManual: z.boolean().default(false) })
+  .object({ ...nightShape, ...timelineShape, isManual: z.boolean().default(false) })
   .check(hasTimeInBed);
+const segmentSchema = z
+  .object({ nightId: nightReference, ...segments.element.shape })
+  .check(isOrdered);
+const exclusionSchema = z.object({ nightId: dateKeySchema, ...exclusionShape });
 
-/** The recorded night beneath an entry of the user, which `nights` does not hold. */
-const recordedSchema = z.object({ night: nightSchema, segments: z.array(segmentSchema) });
+/** The night as a device recorded it, where `nights` holds the user's version instead. */
+const recordedSchema = z
+  .object({ night: nightSchema, segments: z.array(segmentSchema) })
+  .nullable();
 
 /** The tables that a restore reads. It recomputes `reports`. */
 export const ROW_SCHEMAS = {
   nights: nightSchema,
   segments: segmentSchema,
-  heart: z.object({ nightId, ...heartSampleRow.exported.shape }),
-  notes: noteRow.exported.extend({ nightId, text: noteTextSchema }),
-  tags: tagRow.exported.extend({ label: tagLabelSchema }),
-  manualNights: manualNightRow.exported.safeExtend({
-    nightId,
-    recorded: recordedSchema.nullable(),
-  }),
-  exclusions: z.object({ nightId, ...exclusionRow.exported.shape }),
+  heart: z.object({ nightId: nightReference, ...heartSampleRow.exported.shape }),
+  notes: noteRow.exported,
+  tags: tagRow.exported,
+  manualNights: manualNightRow.exported.safeExtend({ recorded: recordedSchema }),
+  exclusions: exclusionSchema,
+  /** Nights that were left out and then counted again. */
+  inclusions: exclusionSchema,
+  experiments: experimentRow.exported,
+  acceptedChanges: acceptedChangeRow.exported,
 };
 
 export type TableName = keyof typeof ROW_SCHEMAS;
 export const TABLE_NAMES = Object.keys(ROW_SCHEMAS) as TableName[];
 
-/** A row as the file holds it. */
-export type FileRow<Name extends TableName> = z.input<(typeof ROW_SCHEMAS)[Name]>;
+/** Every other table is optional, so that a file of an earlier release is valid. */
+export const REQUIRED_TABLE_NAMES: TableName[] = ['nights', 'segments', 'heart', 'notes', 'tags'];
 
 /** A validated row, with times in epoch milliseconds. */
 export type ParsedRow<Name extends TableName> = z.output<(typeof ROW_SCHEMAS)[Name]>;
 
 export type ParsedTables = { [Name in TableName]: ParsedRow<Name>[] };
+
+export type RecordedRows = z.output<typeof recordedSchema>;

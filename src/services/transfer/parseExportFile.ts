@@ -1,111 +1,101 @@
-import { JSONParser, type ParsedElementInfo } from '@streamparser/json';
+import { sumBy } from 'es-toolkit/math';
 import { z } from 'zod';
 import type { PickedFile } from '@/lib/files/types';
-import { yieldToUi } from '@/lib/scheduling';
-import type { OnProgress } from './export.service';
-import { EXPORT_VERSION, ROW_SCHEMAS, TABLE_NAMES } from './exportFormat';
+import { processInBatches, yieldToUi, type OnProgress } from '@/lib/scheduling';
+import { EXPORT_VERSION, REQUIRED_TABLE_NAMES, ROW_SCHEMAS, TABLE_NAMES } from './exportFormat';
 import type { ParsedTables, TableName } from './exportFormat';
 import { MAX_RESTORE_MEGABYTES, RestoreFileError } from './restoreProblem';
 
-const CHUNK_BYTE_COUNT = 12 * 1024;
-const IDENTIFYING_KEYS = ['version', 'exportedAt', 'nights'];
-const OPTIONAL_TABLE_NAMES: TableName[] = ['manualNights', 'exclusions'];
+/** Twice the arrays and objects of the largest export. It bounds the memory of `JSON.parse`. */
+const MAX_CONTAINER_COUNT = 3_000_000;
+const BATCH_SIZES: Partial<Record<TableName, number>> = { segments: 1000, heart: 1000 };
+const DEFAULT_BATCH_SIZE = 50;
 
-/** Reads and validates `file` in chunks. Throws a `RestoreFileError` that names the cause. */
+const headerSchema = z.looseObject({
+  version: z.unknown().nonoptional(),
+  exportedAt: z.unknown().nonoptional(),
+  nights: z.unknown().nonoptional(),
+});
+
+/** Reads and validates `file`. Throws a `RestoreFileError` that names the cause. */
 export async function parseExportFile(
   file: PickedFile,
   onProgress: OnProgress,
   signal?: AbortSignal,
 ): Promise<ParsedTables> {
-  if (file.sizeBytes > MAX_RESTORE_MEGABYTES * 1e6) {
+  const content = await readContent(file);
+  const tables = TABLE_NAMES.map((name) => ({ name, rows: getRows(content, name) }));
+  const rowCount = sumBy(tables, ({ rows }) => rows.length);
+
+  const parsedTables: Partial<Record<TableName, unknown[]>> = {};
+  let parsedCount = 0;
+  for (const { name, rows } of tables) {
+    const parsedRows: unknown[] = [];
+    await processInBatches(rows, BATCH_SIZES[name] ?? DEFAULT_BATCH_SIZE, (batch) => {
+      if (signal?.aborted) throw new Error('Reading the export file was aborted');
+      for (const row of batch) parsedRows.push(parseRow(name, parsedRows.length, row));
+      parsedCount += batch.length;
+      onProgress(parsedCount / rowCount);
+    });
+    parsedTables[name] = parsedRows;
+  }
+  return parsedTables as ParsedTables;
+}
+
+async function readContent(file: PickedFile): Promise<Record<string, unknown>> {
+  if (file.sizeBytes > MAX_RESTORE_MEGABYTES * 1e6)
     throw new RestoreFileError({ kind: 'tooLarge' });
+  const text = await file.readText();
+  // Invalid bytes decode to U+FFFD, which would silently replace letters of tags and notes.
+  if (text.includes('\uFFFD') && new TextEncoder().encode(text).length !== file.sizeBytes) {
+    throw new RestoreFileError({ kind: 'notJson' });
   }
+  if (hasTooManyContainers(text)) throw new RestoreFileError({ kind: 'notAnExport' });
+  await yieldToUi();
 
-  const collector = new RowCollector();
-  // Emits each top-level value and each row, and keeps no row in memory once it is emitted.
-  const parser = new JSONParser({ paths: ['$.*', '$.*.*'], keepStack: false });
-  parser.onValue = (element) => collector.addElement(element);
-
-  let readByteCount = 0;
-  let bytes = file.readBytes(CHUNK_BYTE_COUNT);
-  if (bytes.length === 0) throw new RestoreFileError({ kind: 'empty' });
-  while (bytes.length > 0) {
-    try {
-      parser.write(bytes);
-    } catch (error) {
-      throw error instanceof RestoreFileError ? error : new RestoreFileError({ kind: 'notJson' });
-    }
-    readByteCount += bytes.length;
-    onProgress(readByteCount / file.sizeBytes);
-    await yieldToUi();
-    if (signal?.aborted) throw new Error('Reading the export file was aborted');
-    bytes = file.readBytes(CHUNK_BYTE_COUNT);
+  // `trim` removes a byte order mark too.
+  const content = headerSchema.safeParse(parseJson(text.trim())).data;
+  await yieldToUi();
+  if (!content) throw new RestoreFileError({ kind: 'notAnExport' });
+  const { version } = content;
+  if (typeof version === 'number' && version > EXPORT_VERSION) {
+    throw new RestoreFileError({ kind: 'laterVersion', version });
   }
-  if (!parser.isEnded) throw new RestoreFileError({ kind: 'truncated' });
-  return collector.getTables();
+  if (version !== EXPORT_VERSION)
+    throw new RestoreFileError({ kind: 'invalidField', path: 'version' });
+  return content;
 }
 
-/** Keys may come in any order, so an invalid row is reported only after the whole file is read. */
-class RowCollector {
-  private readonly topLevelValues = new Map<string, unknown>();
-  private firstInvalidPath: string | null = null;
-  private readonly tables: ParsedTables = {
-    nights: [],
-    segments: [],
-    heart: [],
-    notes: [],
-    tags: [],
-    manualNights: [],
-    exclusions: [],
-  };
-
-  addElement({ value, key, stack }: ParsedElementInfo): void {
-    const parentKey = stack[1]?.key;
-    if (typeof (parentKey ?? key) !== 'string') throw new RestoreFileError({ kind: 'notAnExport' });
-    if (parentKey === undefined) this.addTopLevelValue(String(key), value);
-    else if (isTableName(parentKey)) this.addRow(parentKey, String(key), value);
-  }
-
-  getTables(): ParsedTables {
-    const hasOwnKeys = IDENTIFYING_KEYS.every((key) => this.topLevelValues.has(key));
-    if (!hasOwnKeys) throw new RestoreFileError({ kind: 'notAnExport' });
-
-    const version = this.topLevelValues.get('version');
-    const path =
-      version === EXPORT_VERSION
-        ? (TABLE_NAMES.find((name) => !this.isTableValid(name)) ?? this.firstInvalidPath)
-        : 'version';
-    if (path !== null) throw new RestoreFileError({ kind: 'invalidField', path });
-    return this.tables;
-  }
-
-  private isTableValid(name: TableName): boolean {
-    const value = this.topLevelValues.get(name);
-    return value === undefined ? OPTIONAL_TABLE_NAMES.includes(name) : Array.isArray(value);
-  }
-
-  private addTopLevelValue(key: string, value: unknown): void {
-    this.topLevelValues.set(key, value);
-    const version = this.topLevelValues.get('version');
-    // Other programs' files have a version too, so `exportedAt` has to be present as well.
-    const isExport = this.topLevelValues.has('exportedAt');
-    if (isExport && typeof version === 'number' && version > EXPORT_VERSION) {
-      throw new RestoreFileError({ kind: 'laterVersion', version });
+function hasTooManyContainers(text: string): boolean {
+  let containerCount = 0;
+  for (const bracket of ['[', '{']) {
+    for (let index = text.indexOf(bracket); index >= 0; index = text.indexOf(bracket, index + 1)) {
+      if (++containerCount > MAX_CONTAINER_COUNT) return true;
     }
   }
+  return false;
+}
 
-  private addRow(name: TableName, rowKey: string, value: unknown): void {
-    if (this.firstInvalidPath !== null) return;
-    const result = ROW_SCHEMAS[name].safeParse(value);
-    if (result.success) {
-      (this.tables[name] as unknown[]).push(result.data);
-    } else {
-      const fieldPath = result.error.issues[0]?.path ?? [];
-      this.firstInvalidPath = z.core.toDotPath([name, Number(rowKey), ...fieldPath]);
-    }
+function parseJson(text: string): unknown {
+  if (text === '') throw new RestoreFileError({ kind: 'empty' });
+  try {
+    return JSON.parse(text);
+  } catch (cause) {
+    const isTruncated = text.startsWith('{') && !text.endsWith('}');
+    throw new RestoreFileError({ kind: isTruncated ? 'truncated' : 'notJson' }, { cause });
   }
 }
 
-function isTableName(key: string | number): key is TableName {
-  return TABLE_NAMES.some((name) => name === key);
+function getRows(content: Record<string, unknown>, name: TableName): unknown[] {
+  const rows = content[name];
+  if (Array.isArray(rows)) return rows;
+  if (rows === undefined && !REQUIRED_TABLE_NAMES.includes(name)) return [];
+  throw new RestoreFileError({ kind: 'invalidField', path: name });
+}
+
+function parseRow(name: TableName, index: number, row: unknown): unknown {
+  const { data, error } = ROW_SCHEMAS[name].safeParse(row);
+  if (!error) return data;
+  const path = z.core.toDotPath([name, index, ...(error.issues[0]?.path ?? [])]);
+  throw new RestoreFileError({ kind: 'invalidField', path });
 }

@@ -4,7 +4,8 @@ import { createPhoneSleep, createWatchSleep } from '../../../tests/logic/samples
 import { listRecentDates, readBackupText, TestPhone, TODAY } from '../../../tests/logic/TestPhone';
 import { getCachedEntitlement } from '../entitlement.service';
 import { deleteManualNight, saveManualNight, setNightExcluded } from '../nightEdit.service';
-import { listTags, renameTag } from '../tag.service';
+import { getNote, saveNote } from '../note.service';
+import { deleteTag, listTags, renameTag } from '../tag.service';
 import { previewRestore, restoreBackup } from './restore.service';
 
 let oldPhone;
@@ -32,12 +33,12 @@ test('the preview counts what a restore would change, and writes nothing', async
   phone.saveNote(TODAY, ['coffee']);
   const { writeCount } = phone.storage;
   expect(await previewRestore(phone.journal, await readBackupText(exportText))).toEqual({
-    nightCount: 4,
-    newNoteCount: 2,
-    replacedNoteCount: 1,
-    tagCount: 2,
-    manualNightCount: 2,
-    exclusionCount: 1,
+    addedNight: 4,
+    addedNote: 2,
+    mergedNote: 1,
+    addedTag: 2,
+    addedManualNight: 2,
+    changedExclusion: 1,
   });
   expect(phone.storage.writeCount).toBe(writeCount);
 });
@@ -74,10 +75,17 @@ describe('tags', () => {
     expect(phone.getNoteContent(TODAY).tagLabels).toEqual(['COFFEE', 'Café ☕️']);
   });
 
-  test('keep a label given since the export, next to the exported one', async () => {
+  test('match by id, so that a renamed tag does not split', async () => {
     renameTag(oldPhone.journal, listTags(oldPhone.journal)[0], 'Caffeine');
     await oldPhone.restoreText(exportText);
-    expect(listLabels(oldPhone).sort()).toEqual(['Caffeine', 'Café ☕️', 'Coffee', 'Cool bedroom']);
+    expect(listLabels(oldPhone)).toEqual(['Caffeine', 'Café ☕️', 'Cool bedroom']);
+  });
+
+  test('that were deleted return to every note', async () => {
+    await deleteTag(oldPhone.journal, listTags(oldPhone.journal)[0].id);
+    await oldPhone.restoreText(exportText);
+    expect(oldPhone.getNoteContent('2026-03-09').tagLabels).toEqual(['Coffee']);
+    expect(oldPhone.getNoteContent(TODAY).tagLabels.sort()).toEqual(['Café ☕️', 'Coffee']);
   });
 
   test('that are unreadable are repaired in their notes too', async () => {
@@ -89,32 +97,61 @@ describe('tags', () => {
   });
 });
 
-describe('notes', () => {
-  test.each([
-    ['older', -1, 'Neighbours had a party'],
-    ['newer', 1, 'Written here'],
-  ])('the newer one wins when the one on this phone is %s', async (_, dayCount, expectedText) => {
-    const phone = new TestPhone();
-    phone.advanceDays(dayCount);
-    phone.saveNote('2026-03-09', [], 'Written here');
-    await phone.restoreText(exportText);
-    expect(phone.getNoteContent('2026-03-09').text).toBe(expectedText);
-  });
+describe('a note on both sides', () => {
+  const NIGHT_ID = '2026-03-09';
 
-  test('one that is saved during the restore stays', async () => {
+  function createPhoneWithNote(tagLabels, text) {
     const phone = new TestPhone();
     phone.advanceDays(1);
-    const restore = restoreBackup(phone.journal, await readBackupText(exportText), () => {});
-    const { tags } = phone.journal.tables;
-    const setRow = tags.setRow.bind(tags);
-    // Tags are written after the notes to restore have been selected.
-    jest.spyOn(tags, 'setRow').mockImplementationOnce((id, tag) => {
-      setRow(id, tag);
-      phone.saveNote(TODAY, [], 'Written here');
-    });
-    await restore;
-    expect(phone.getNoteContent(TODAY).text).toBe('Written here');
+    phone.saveNote(NIGHT_ID, tagLabels, text);
+    return phone;
+  }
+
+  test('keeps both sets of tags', async () => {
+    const phone = createPhoneWithNote(['Tea'], '');
+    await phone.restoreText(exportText);
+    expect(phone.getNoteContent(NIGHT_ID).tagLabels).toEqual(['Tea', 'Coffee']);
   });
+
+  test('keeps both texts, the earlier first', async () => {
+    const phone = createPhoneWithNote([], 'Written here');
+    await phone.restoreText(exportText);
+    expect(phone.getNoteContent(NIGHT_ID).text).toBe('Neighbours had a party\nWritten here');
+  });
+
+  test('gains no text from a second restore', async () => {
+    const phone = createPhoneWithNote([], 'Written here');
+    await phone.restoreText(exportText);
+    expect(await previewRestore(phone.journal, await readBackupText(exportText))).toEqual({});
+  });
+
+  test('keeps the local text when both do not fit', async () => {
+    const phone = createPhoneWithNote([], 'a'.repeat(270));
+    await phone.restoreText(exportText);
+    expect(phone.getNoteContent(NIGHT_ID).text).toBe('a'.repeat(270));
+  });
+
+  test('is counted in the preview when its text does not fit', async () => {
+    const phone = createPhoneWithNote([], 'a'.repeat(270));
+    const preview = await previewRestore(phone.journal, await readBackupText(exportText));
+    expect(preview.skippedText).toBe(1);
+  });
+
+  test('keeps a rating that only the earlier side has', async () => {
+    saveNote(oldPhone.journal, NIGHT_ID, { rating: 2 }, oldPhone.now);
+    const phone = createPhoneWithNote([], 'Written here');
+    await phone.restoreText(await oldPhone.exportText());
+    expect(getNote(phone.journal, NIGHT_ID).rating).toBe(2);
+  });
+});
+
+test('a night that was counted again is counted on the other phone', async () => {
+  const phone = new TestPhone();
+  await phone.restoreText(exportText);
+  oldPhone.advanceDays(1);
+  setNightExcluded(oldPhone.journal, '2026-03-09', false, oldPhone.now);
+  await phone.restoreText(await oldPhone.exportText());
+  expect(phone.getNight('2026-03-09').isExcluded).toBe(false);
 });
 
 describe('nights', () => {
@@ -129,6 +166,11 @@ describe('nights', () => {
   test('a watch night on this phone stays', async () => {
     const phone = await restoreOver(createWatchSleep(TODAY, 300));
     expect(phone.getNight(TODAY).metrics.totalSleepMin).toBe(300);
+  });
+
+  test('a night on this phone gains the heart rate that it lacks', async () => {
+    const phone = await restoreOver(createWatchSleep(TODAY, 300));
+    expect(phone.getNight(TODAY).metrics.hrLowBpm).toBe(52);
   });
 
   test('a phone-only night is replaced by watch data', async () => {
@@ -151,17 +193,16 @@ describe('nights', () => {
     await restoreBackup(new TestPhone().journal, await readBackupText(text), (fraction) =>
       fractions.push(fraction),
     );
-    expect(fractions).toEqual([0.5, 1]);
+    expect(fractions.at(-1)).toBe(1);
   });
 });
 
 test.each([
   ['a day later', 1],
   ['after the clock was set back', -1],
-])('an older export does not undo edits made %s', async (_, dayCount) => {
+])('an older export does not undo edits to nights made %s', async (_, dayCount) => {
   oldPhone.advanceDays(dayCount);
   const { journal, clock, now } = oldPhone;
-  oldPhone.saveNote(TODAY, [], 'Edited');
   saveManualNight(journal, { nightId: '2026-03-07', bedMinute: 0, wakeMinute: 300 }, clock);
   setNightExcluded(journal, '2026-03-09', false, now);
   const edited = readJournal(oldPhone);

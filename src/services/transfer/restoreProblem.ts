@@ -1,4 +1,4 @@
-export const MAX_RESTORE_MEGABYTES = 200;
+export const MAX_RESTORE_MEGABYTES = 100;
 
 /** Why a file cannot be restored. */
 export type RestoreProblem =
@@ -12,8 +12,11 @@ export type RestoreProblem =
 
 /** `message` is written for the user. */
 export class RestoreFileError extends Error {
-  constructor(readonly problem: RestoreProblem) {
-    super(describeProblem(problem));
+  constructor(
+    readonly problem: RestoreProblem,
+    options?: ErrorOptions,
+  ) {
+    super(describeProblem(problem), options);
   }
 }
 

@@ -4,12 +4,11 @@ import { previewRestore, readBackup, restoreBackup } from '@/services/transfer/r
 import type { RestorePreview } from '@/services/transfer/restore.service';
 import { RestoreFileError } from '@/services/transfer/restoreProblem';
 import { getJournal, refreshView } from '../session/session';
-import { confirmSuccess } from '../session/commitChange';
+import { confirmSuccess, describeWriteFailure } from '../session/commitChange';
 import { useSession } from '../session/SessionContext';
 
 const UNREADABLE_MESSAGE = 'This file couldn’t be opened. Save it to this phone, then try again.';
-const WRITE_FAILURE_MESSAGE =
-  'Only part of the export was restored, and your phone may be out of space. Nothing was lost: free some up, then restore again.';
+const PARTIAL_RESTORE_MESSAGE = 'Only part of the export was restored, and nothing was lost.';
 
 export type RestoreStep =
   | { kind: 'idle' }
@@ -26,6 +25,7 @@ export interface RestoreControl {
 
 export function useRestore(): RestoreControl {
   const session = useSession();
+  const { files, logger } = session.adapters;
   const [step, setStep] = useState<RestoreStep>({ kind: 'idle' });
   const abortController = useRef<AbortController | null>(null);
 
@@ -40,8 +40,9 @@ export function useRestore(): RestoreControl {
     abortController.current = new AbortController();
     const { signal } = abortController.current;
     try {
-      const file = await session.adapters.files.pickFile();
+      const file = await files.pickFile();
       if (!file) return;
+      showProgress('reading', 0);
       const backup = await readBackup(
         file,
         (fraction) => showProgress('reading', fraction),
@@ -50,8 +51,10 @@ export function useRestore(): RestoreControl {
       const preview = await previewRestore(getJournal(session), backup);
       if (!signal.aborted) setStep({ kind: 'previewing', backup, preview });
     } catch (error) {
+      if (signal.aborted) return;
+      logger.logError('Reading the export file failed', error);
       const message = error instanceof RestoreFileError ? error.message : UNREADABLE_MESSAGE;
-      if (!signal.aborted) setStep({ kind: 'failed', message });
+      setStep({ kind: 'failed', message });
     }
   }
 
@@ -63,8 +66,12 @@ export function useRestore(): RestoreControl {
       );
       setStep({ kind: 'idle' });
       confirmSuccess(session, 'Your journal is restored');
-    } catch {
-      setStep({ kind: 'failed', message: WRITE_FAILURE_MESSAGE });
+    } catch (error) {
+      logger.logError('Writing the restored rows failed', error);
+      setStep({
+        kind: 'failed',
+        message: `${PARTIAL_RESTORE_MESSAGE} ${describeWriteFailure(error)}`,
+      });
     } finally {
       refreshView(session);
     }

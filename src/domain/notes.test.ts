@@ -1,4 +1,4 @@
-import { getLabelKey, noteTextSchema, tagLabelSchema, truncateLabel } from './notes';
+import { getLabelKey, newLabelSchema, noteTextSchema, tagLabelSchema } from './notes';
 
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
 
@@ -39,8 +39,22 @@ test.each([
   expect(tagLabelSchema.safeParse(label).error.issues[0].message).toBe(expectedMessage);
 });
 
-test('truncation keeps whole characters', () => {
-  expect(truncateLabel(FAMILY_EMOJI.repeat(31))).toBe(FAMILY_EMOJI.repeat(30));
+test.each([
+  ['a zero-width joiner', '\u200D'],
+  ['a word joiner', '\u2060'],
+  ['direction marks', '\u200E\u200F'],
+  ['a soft hyphen', '\u00AD'],
+  ['a Hangul filler', '\u3164'],
+  ['a blank Braille pattern', '\u2800'],
+  ['a variation selector', '\uFE0F'],
+  ['a tag character', '\u{E0041}'],
+  ['a control character', '\u0007'],
+])('a new label of only %s is refused', (_, label) => {
+  expect(newLabelSchema.safeParse(label).error.issues[0].message).toBe('Give the tag a name.');
+});
+
+test.each(['?', '7', '昼', FAMILY_EMOJI, '\u200Fقهوة'])('the new label "%s" is valid', (label) => {
+  expect(newLabelSchema.parse(label)).toBe(label);
 });
 
 test('a note holds 280 characters and no more', () => {

@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit/predicate';
-import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 import { METRIC_FIELDS } from './metrics';
 import { dateKeySchema, defineRow } from './rowSchema';
@@ -46,7 +46,6 @@ export const noteRow = defineRow((instant) =>
   }),
 );
 export type NightNote = z.infer<typeof noteRow.stored>;
-export type TriedTip = NonNullable<NightNote['triedTip']>;
 
 export function createEmptyNote(nightId: DateKey): NightNote {
   return noteRow.stored.parse({ nightId, tagIds: [], text: '', updatedAt: 0 });
@@ -65,10 +64,6 @@ export function hasTagsOrText(note: NightNote | undefined): boolean {
 /** Counts characters as a reader does: an emoji or an accented letter is one. */
 export function countCharacters(text: string): number {
   return countGraphemes(text);
-}
-
-export function truncateLabel(label: string): string {
-  return [...splitGraphemes(label)].slice(0, MAX_LABEL_LENGTH).join('').trim();
 }
 
 /** Returns a key that is equal for labels that differ only in case, spacing or Unicode form. */

@@ -21,6 +21,8 @@ export type RootParams = {
   Tag: { tagId: string };
   HealthAccess: undefined;
   ManageTags: undefined;
+  Experiment: { id: string };
+  Experiments: undefined;
   Reminders: undefined;
   Disclaimer: undefined;
   Privacy: undefined;

@@ -3,7 +3,6 @@ import type { TaggedNight } from '@/domain/findings';
 import type { Night } from '@/domain/nights/types';
 import { getUsualWakeMinute } from '@/domain/noteNight';
 import { createEmptyNote, noteTextSchema, type NightNote, type Tag } from '@/domain/notes';
-import type { TipTrial } from '@/domain/reading/tips';
 import type { DateKey } from '@/domain/time';
 import type { Journal } from './journal/journal';
 import { readNote, writeNote } from './journal/noteRows';
@@ -76,16 +75,4 @@ export function toggleTag(journal: Journal, nightId: DateKey, tagId: string, now
 /** Removes the tags and the text. The rating stays. */
 export function deleteNote(journal: Journal, nightId: DateKey, now: number): void {
   saveNote(journal, nightId, { tagIds: [], text: '' }, now);
-}
-
-/** Adds the tag of `trial` to the note of `nightId`, whose reading then follows the tip up. */
-export function startTipTrial(
-  journal: Journal,
-  nightId: DateKey,
-  trial: TipTrial,
-  now: number,
-): void {
-  const tag = findOrCreateTag(journal, trial.tagLabel, now);
-  const tagIds = [...(getNote(journal, nightId)?.tagIds ?? []), tag.id];
-  saveNote(journal, nightId, { tagIds, triedTip: { tagId: tag.id, metric: trial.metric } }, now);
 }

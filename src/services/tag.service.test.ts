@@ -1,10 +1,11 @@
-import { TestPhone } from '../../tests/logic/TestPhone';
+import { getPastDate, listRecentDates, TestPhone, TODAY } from '../../tests/logic/TestPhone';
 import {
-  countTaggedNights,
   createStarterTags,
   deleteTag,
   findOrCreateTag,
+  getTagUsage,
   listTags,
+  listTagsByRecentUse,
   renameTag,
 } from './tag.service';
 
@@ -61,9 +62,49 @@ test("a tag cannot take another tag's label", () => {
   expect(() => renameTag(phone.journal, coffee, 'stress')).toThrow(RangeError);
 });
 
-test("a tag's uses are counted by night", async () => {
+test("a tag's uses are counted by night", () => {
   const { phone, coffee } = createTaggedPhone();
-  expect(await countTaggedNights(phone.journal, coffee.id)).toBe(2);
+  expect(getTagUsage(phone.view, coffee.id)).toEqual({ nightCount: 2, hasOlderNotes: false });
+});
+
+test('tags are offered by use in the last 60 days, then by latest use', () => {
+  const phone = new TestPhone();
+  for (const dayCount of [60, 61, 62]) phone.saveNote(getPastDate(dayCount), ['Old']);
+  phone.saveNote(getPastDate(5), ['Earlier', 'Twice']);
+  phone.saveNote(getPastDate(4), ['Twice']);
+  phone.saveNote(getPastDate(1), ['Latest']);
+  const labels = listTagsByRecentUse(phone.view, TODAY).map(({ label }) => label);
+  expect(labels).toEqual(['Twice', 'Latest', 'Earlier', 'Old']);
+});
+
+test('tag queries read as many notes from three years as from one', () => {
+  const readCounts = [365, 1095].map((dayCount) => {
+    const phone = new TestPhone();
+    for (const date of listRecentDates(dayCount)) phone.saveNote(date, ['Coffee']);
+    const getRow = jest.spyOn(phone.journal.tables.notes, 'getRow');
+    getTagUsage(phone.view, listTagsByRecentUse(phone.view, TODAY)[0].id);
+    return getRow.mock.calls.length;
+  });
+  expect(readCounts[1]).toBe(readCounts[0]);
+});
+
+describe('a stored label without a visible character', () => {
+  function createPhoneWithInvisibleLabel() {
+    const phone = new TestPhone();
+    phone.journal.tables.tags.setRow('blank', { id: 'blank', label: '\u2060', createdAt: 0 });
+    phone.saveNote(TODAY, ['\u2060'], 'Kept');
+    return phone;
+  }
+
+  test('can still be saved in a note', () => {
+    expect(createPhoneWithInvisibleLabel().getNoteContent(TODAY).tagLabels).toEqual(['\u2060']);
+  });
+
+  test('is restored', async () => {
+    const newPhone = new TestPhone();
+    await newPhone.restoreText(await createPhoneWithInvisibleLabel().exportText());
+    expect(newPhone.getNoteContent(TODAY)).toEqual({ tagLabels: ['\u2060'], text: 'Kept' });
+  });
 });
 
 test('deleting a tag removes it from every note, and a note that held nothing else', async () => {

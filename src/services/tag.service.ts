@@ -2,12 +2,20 @@ import { orderBy } from 'es-toolkit/array';
 import { findTagByLabel, newLabelSchema, STARTER_TAG_LABELS, type Tag } from '@/domain/notes';
 import { listDates, shiftDate, type DateKey } from '@/domain/time';
 import { processInBatches } from '@/lib/scheduling';
+import { storeAvoidedTagAnswers } from './experiment.service';
 import type { Journal } from './journal/journal';
 import { writeNote } from './journal/noteRows';
 import type { JournalView } from './journal/view';
 
 const NOTE_BATCH_SIZE = 200;
 const RECENT_USE_DAY_COUNT = 60;
+const COUNTED_NOTE_LIMIT = 365;
+
+export interface TagUsage {
+  nightCount: number;
+  /** True when notes exist that `nightCount` does not cover. */
+  hasOlderNotes: boolean;
+}
 
 /** Returns the tags in order of creation. */
 export function listTags({ tables }: Journal): Tag[] {
@@ -59,16 +67,20 @@ export function renameTag(journal: Journal, tag: Tag, label: string): void {
   journal.tables.tags.setRow(tag.id, { ...tag, label: newLabelSchema.parse(label) });
 }
 
-export async function countTaggedNights({ tables }: Journal, tagId: string): Promise<number> {
-  let nightCount = 0;
-  await processInBatches(tables.notes.listIds(), NOTE_BATCH_SIZE, (nightIds) => {
-    nightCount += nightIds.filter((id) => tables.notes.getRow(id)?.tagIds.includes(tagId)).length;
-  });
-  return nightCount;
+/** Counts the uses of `tagId` in the latest 365 notes. */
+export function getTagUsage({ journal }: JournalView, tagId: string): TagUsage {
+  const { notes } = journal.tables;
+  const ids = notes.listIds();
+  const taggedIds = ids
+    .slice(-COUNTED_NOTE_LIMIT)
+    .filter((id) => notes.getRow(id)?.tagIds.includes(tagId));
+  return { nightCount: taggedIds.length, hasOlderNotes: ids.length > COUNTED_NOTE_LIMIT };
 }
 
-/** The first write deletes the tag everywhere, because readers skip the ids of missing tags. */
-export async function deleteTag({ tables }: Journal, tagId: string): Promise<void> {
+/** Removing the tag's row deletes it everywhere, because readers skip the ids of missing tags. */
+export async function deleteTag(journal: Journal, tagId: string): Promise<void> {
+  const { tables } = journal;
+  storeAvoidedTagAnswers(journal, tagId);
   tables.tags.removeRow(tagId);
   await processInBatches(tables.notes.listIds(), NOTE_BATCH_SIZE, (nightIds) => {
     for (const nightId of nightIds) {

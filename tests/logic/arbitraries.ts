@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 import { METRIC_FIELDS } from '@/domain/metrics';
-import { tagLabelSchema } from '@/domain/notes';
+import { newLabelSchema } from '@/domain/notes';
 import { SLEEP_STAGES, type SleepSample } from '@/domain/samples';
 import { MINUTE_MS, type DateKey } from '@/domain/time';
 import { deleteManualNight, saveManualNight, setNightExcluded } from '@/services/nightEdit.service';
-import { startTipTrial } from '@/services/note.service';
+import { startExperiment } from '@/services/experiment.service';
 import { deleteTag, listTags } from '@/services/tag.service';
 import { getPastDate, type TestPhone } from './TestPhone';
 
@@ -50,15 +50,15 @@ export function createEditsArbitrary(
   text: fc.Arbitrary<string>,
 ): fc.Arbitrary<Edit[]> {
   const nightId = fc.nat(dayCount - 1).map(getPastDate);
-  const validLabel = label.filter((item) => tagLabelSchema.safeParse(item).success);
+  const validLabel = label.filter((item) => newLabelSchema.safeParse(item).success);
   const edit = fc.oneof<fc.Arbitrary<Edit>[]>(
     fc
       .tuple(nightId, fc.array(validLabel, { maxLength: 3 }), text)
       .map((note) => (phone) => phone.saveNote(...note)),
-    fc.tuple(nightId, validLabel, fc.constantFrom(...METRIC_FIELDS)).map(
-      ([id, tagLabel, metric]) =>
-        ({ journal, now }) =>
-          startTipTrial(journal, id, { tagLabel, metric }, now),
+    fc.tuple(validLabel, fc.constantFrom(...METRIC_FIELDS)).map(
+      ([label, metric]) =>
+        ({ view, now }) =>
+          startExperiment(view, { label, metric, avoidedTagId: null }, now),
     ),
     fc.nat(5).map(
       (index) =>

@@ -1,7 +1,7 @@
 import { cacheEntitlement } from '@/services/entitlement.service';
+import { startExperiment } from '@/services/experiment.service';
 import { updateSettings } from '@/services/journal/journal';
 import { saveManualNight, setNightExcluded } from '@/services/nightEdit.service';
-import { startTipTrial } from '@/services/note.service';
 import { createHeartSample, createPhoneSleep, createWatchSleep } from './samples';
 import { TestPhone } from './TestPhone';
 
@@ -26,6 +26,11 @@ export async function createFilledPhone(): Promise<TestPhone> {
   setNightExcluded(journal, '2026-03-09', true, now);
   phone.saveNote('2026-03-09', ['Coffee'], 'Neighbours had a party');
   phone.saveNote('2026-03-10', ['Coffee', 'Café ☕️']);
-  startTipTrial(journal, '2026-03-11', { tagLabel: 'Cool bedroom', metric: 'deepMin' }, now);
+  phone.saveNote('2026-03-11', ['Cool bedroom']);
+  startExperiment(
+    phone.view,
+    { label: 'Cool bedroom', metric: 'deepMin', avoidedTagId: null },
+    now,
+  );
   return phone;
 }

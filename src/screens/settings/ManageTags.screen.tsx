@@ -1,32 +1,31 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListRow, ListSection } from '@/components/ui/List';
-import { ConfirmDialog } from '@/components/ui/overlays/ConfirmDialog';
+import { ListSection } from '@/components/ui/List';
+import { Touchable } from '@/components/ui/Touchable';
 import { formatCount } from '@/domain/format';
 import type { Tag } from '@/domain/notes';
 import { Screen } from '@/layouts/Screen.layout';
-import { countTaggedNights, deleteTag } from '@/stores/notes/tag.actions';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { useTags } from '@/stores/notes/useTags';
-import { useSession } from '@/stores/session/SessionContext';
+import { DeleteTagDialog } from './components/DeleteTag.dialog';
 import { TagLabelDialog } from './components/TagLabel.dialog';
 
-type OpenDialog = { kind: 'label'; tag?: Tag } | { kind: 'delete'; tag: Tag; nightCount: number };
+type OpenDialog = { kind: 'label'; tag?: Tag } | { kind: 'delete'; tag: Tag };
 
 export function ManageTagsScreen(): ReactElement {
-  const session = useSession();
+  const navigation = useRootNavigation();
   const tags = useTags();
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const closeDialog = (): void => setDialog(null);
-
-  async function confirmDeletion(tag: Tag): Promise<void> {
-    setDialog({ kind: 'delete', tag, nightCount: await countTaggedNights(session, tag) });
-  }
 
   return (
     <Screen
@@ -43,22 +42,7 @@ export function ManageTagsScreen(): ReactElement {
       overlays={
         <>
           {dialog?.kind === 'label' && <TagLabelDialog tag={dialog.tag} onClose={closeDialog} />}
-          {dialog?.kind === 'delete' && (
-            <ConfirmDialog
-              title={`Delete “${dialog.tag.label}”?`}
-              message={
-                dialog.nightCount === 0
-                  ? 'No night uses this tag.'
-                  : `It will be removed from ${formatCount(dialog.nightCount, 'night')}. The rest of each note stays.`
-              }
-              confirmLabel="Delete tag"
-              onCancel={closeDialog}
-              onConfirm={() => {
-                closeDialog();
-                void deleteTag(session, dialog.tag);
-              }}
-            />
-          )}
+          {dialog?.kind === 'delete' && <DeleteTagDialog tag={dialog.tag} onClose={closeDialog} />}
         </>
       }
     >
@@ -71,24 +55,29 @@ export function ManageTagsScreen(): ReactElement {
       ) : (
         <ListSection>
           {tags.map((tag) => (
-            <ListRow
-              key={tag.id}
-              title={tag.label}
-              suffix={
-                <View className="-my-2 -mr-2 flex-row">
-                  <IconButton
-                    icon={Pencil}
-                    accessibilityLabel={`Rename ${tag.label}`}
-                    onPress={() => setDialog({ kind: 'label', tag })}
-                  />
-                  <IconButton
-                    icon={Trash}
-                    accessibilityLabel={`Delete ${tag.label}`}
-                    onPress={() => confirmDeletion(tag)}
-                  />
-                </View>
-              }
-            />
+            <View key={tag.id} className="flex-row items-center pr-2">
+              <Touchable
+                accessibilityLabel={tag.label}
+                accessibilityHint="Opens the tag’s page"
+                onPress={() => navigation.navigate('Tag', { tagId: tag.id })}
+                className="min-h-14 flex-1 flex-row items-center gap-1 py-3 pl-4"
+              >
+                <AppText variant="label" className="shrink">
+                  {tag.label}
+                </AppText>
+                <Icon icon={ChevronRight} color="muted" size={18} />
+              </Touchable>
+              <IconButton
+                icon={Pencil}
+                accessibilityLabel={`Rename ${tag.label}`}
+                onPress={() => setDialog({ kind: 'label', tag })}
+              />
+              <IconButton
+                icon={Trash}
+                accessibilityLabel={`Delete ${tag.label}`}
+                onPress={() => setDialog({ kind: 'delete', tag })}
+              />
+            </View>
           ))}
         </ListSection>
       )}

@@ -1,4 +1,3 @@
-import type { TipTrial } from '@/domain/reading/tips';
 import type { DateKey } from '@/domain/time';
 import * as noteService from '@/services/note.service';
 import { commitChange, commitWithConfirmation } from '../session/commitChange';
@@ -30,12 +29,5 @@ export function toggleNightTag(session: Session, nightId: DateKey, tagId: string
 export function rateNight(session: Session, nightId: DateKey, rating: number | null): boolean {
   return commitChange(session, (journal, now) =>
     noteService.saveNote(journal, nightId, { rating }, now),
-  );
-}
-
-export function tryTip(session: Session, trial: TipTrial): boolean {
-  const { tonightId } = session.store.getState().view;
-  return commitWithConfirmation(session, 'Added to tonight’s note', (journal, now) =>
-    noteService.startTipTrial(journal, tonightId, trial, now),
   );
 }

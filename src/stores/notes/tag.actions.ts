@@ -11,10 +11,6 @@ export function renameTag(session: Session, tag: Tag, label: string): boolean {
   return commitChange(session, (journal) => tagService.renameTag(journal, tag, label));
 }
 
-export function countTaggedNights(session: Session, tag: Tag): Promise<number> {
-  return tagService.countTaggedNights(getJournal(session), tag.id);
-}
-
 export async function deleteTag(session: Session, tag: Tag): Promise<void> {
   const deletion = tagService.deleteTag(getJournal(session), tag.id);
   // The tag is gone at once. Only the clean-up of notes continues.

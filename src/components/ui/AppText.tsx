@@ -21,6 +21,7 @@ export const getTextClasses = tv({
         'font-bold text-[20px] leading-8 tracking-tight tabular-nums min-[360px]:text-[25px]',
       unit: 'font-semibold text-sm leading-8 tracking-normal',
       headline: 'font-semibold text-[22px] leading-7',
+      cardHeadline: 'font-semibold text-xl leading-[26px]',
       heading: 'font-semibold text-lg leading-6',
       subheading: 'font-semibold text-[17px] leading-6 tabular-nums',
       body: 'font-normal text-base leading-6',

@@ -5,7 +5,7 @@ import { App } from '@/App';
 import type { Controls } from '@/components/ui/controls';
 import { NativeDateTimePicker } from '@/components/ui/forms/NativeDateTimePicker';
 import { unavailableBilling } from '@/lib/billing/unavailableBilling';
-import { expoDevice } from '@/lib/device/expoDevice';
+import { createExpoDevice } from '@/lib/device/expoDevice';
 import { systemClock } from '@/lib/device/systemClock';
 import { expoFileAccess } from '@/lib/files/expoFileAccess';
 import { createHealthSource } from '@/lib/health/createHealthSource';
@@ -17,7 +17,7 @@ import { mmkvStorage } from '@/lib/storage/mmkvStorage';
 const adapters: Adapters = {
   billing: unavailableBilling,
   clock: systemClock,
-  device: expoDevice,
+  device: createExpoDevice(consoleLogger),
   files: expoFileAccess,
   health: createHealthSource(),
   logger: consoleLogger,

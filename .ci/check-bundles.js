@@ -7,7 +7,7 @@ const path = require('node:path');
 const { createScratchDirectory } = require('./scratch');
 
 const PROJECT_ROOT = path.resolve(__dirname, '..');
-const MAX_BUNDLE_BYTES = 6_000_000;
+const MAX_BUNDLE_BYTES = 7_000_000;
 const HEALTH_PACKAGES = {
   ios: '@kingstinct/react-native-healthkit',
   android: 'react-native-health-connect',

@@ -6,10 +6,17 @@ import type { Clock } from '@/lib/device/types';
 
 const TRIAL_DAY_COUNT = 7;
 
-export const BILLING_MODES = ['working', 'cancel', 'fail', 'offline', 'unavailable'] as const;
+export const BILLING_MODES = [
+  'working',
+  'cancel',
+  'pending',
+  'fail',
+  'offline',
+  'unavailable',
+] as const;
 export type BillingMode = (typeof BILLING_MODES)[number];
 
-/** A sandbox store. `cancel` and `fail` affect purchases only; `offline` fails every call. */
+/** Sandbox billing. `cancel`, `pending` and `fail` affect purchases only; `offline` fails every call. */
 export class FakeBilling implements Billing {
   mode: BillingMode = 'working';
   delayMs = 0;
@@ -32,6 +39,7 @@ export class FakeBilling implements Billing {
   async purchaseProduct(productId: ProductId): Promise<BillingResult<Entitlement>> {
     if (this.mode === 'cancel') return { kind: 'cancelled' };
     if (this.mode === 'fail') return { kind: 'failed' };
+    if (this.mode === 'pending') return { kind: 'success', value: NO_ENTITLEMENT };
     const yearlyKind = this.isTrialAvailable ? 'trial' : 'yearly';
     return this.respond(() => {
       this.entitlement = this.createEntitlement(productId === 'lifetime' ? 'lifetime' : yearlyKind);

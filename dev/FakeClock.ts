@@ -5,17 +5,26 @@ import type { Clock } from '@/lib/device/types';
 /** Offsets change only at a quarter of an hour, so one lookup serves a whole quarter. */
 const OFFSET_STEP_MS = 15 * MINUTE_MS;
 
-/** A clock that stands still at `time`, in the IANA zone `timeZone`. */
+/** A clock that is fixed at `time`, in the IANA zone `timeZone`. */
 export class FakeClock implements Clock {
   private readonly offsets = new Map<string, number>();
+  private refreshedTimeZone: string;
 
   constructor(
     public time: number,
     public timeZone = 'UTC',
-  ) {}
+  ) {
+    this.refreshedTimeZone = timeZone;
+  }
 
   getTime(): number {
     return this.time;
+  }
+
+  refreshTimeZone(): boolean {
+    const hasChanged = this.timeZone !== this.refreshedTimeZone;
+    this.refreshedTimeZone = this.timeZone;
+    return hasChanged;
   }
 
   getUtcOffsetMin = (time: number): number => {

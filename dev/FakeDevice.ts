@@ -13,6 +13,7 @@ export class FakeDevice implements Device {
   readonly appVersion = version;
   locale = US_LOCALE;
   playedHaptics: HapticKind[] = [];
+  private readonly privacyListeners = new Set<() => void>();
 
   getLocale(): Locale {
     return this.locale;
@@ -20,5 +21,15 @@ export class FakeDevice implements Device {
 
   playHaptic(kind: HapticKind): void {
     this.playedHaptics.push(kind);
+  }
+
+  subscribeToPrivacyRequests(listener: () => void): () => void {
+    this.privacyListeners.add(listener);
+    return () => this.privacyListeners.delete(listener);
+  }
+
+  /** Stands in for Health Connect's privacy-policy link. */
+  requestPrivacyPolicy(): void {
+    for (const listener of this.privacyListeners) listener();
   }
 }

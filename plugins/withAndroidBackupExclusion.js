@@ -8,6 +8,8 @@ const {
 
 const RULES_RESOURCE_NAME = 'data_extraction_rules';
 const STORAGE_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
+/** react-native-mmkv's default directory. */
+const JOURNAL_ONLY = { include: { $: { domain: 'file', path: 'mmkv' } } };
 
 function withRulesFile(config) {
   const exclusions = { exclude: STORAGE_DOMAINS.map((domain) => ({ $: { domain, path: '.' } })) };
@@ -20,7 +22,7 @@ function withRulesFile(config) {
       await XML.writeXMLAsync({
         path: path.join(resourceDirectory, 'xml', `${RULES_RESOURCE_NAME}.xml`),
         xml: {
-          'data-extraction-rules': { 'cloud-backup': exclusions, 'device-transfer': exclusions },
+          'data-extraction-rules': { 'cloud-backup': exclusions, 'device-transfer': JOURNAL_ONLY },
         },
       });
       return modConfig;
@@ -37,8 +39,8 @@ function withRulesReference(config) {
 }
 
 /**
- * Excludes all app data from cloud backup and device transfer. Since Android 12,
- * `allowBackup="false"` alone does not disable device transfer.
+ * Excludes all app data from cloud backup, and includes the journal in a direct transfer to a new
+ * phone. Since Android 12, `allowBackup="false"` does not apply to that transfer.
  */
 module.exports = function withAndroidBackupExclusion(config) {
   return withRulesReference(withRulesFile(config));

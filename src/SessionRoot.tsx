@@ -1,5 +1,6 @@
+import { memoize } from 'es-toolkit/function';
 import { PortalHost } from 'heroui-native/portal';
-import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Uniwind } from 'uniwind';
 import { useStore } from 'zustand';
@@ -13,9 +14,15 @@ import { createSession, type Session } from '@/stores/session/session';
 import { SessionContext } from '@/stores/session/SessionContext';
 import { useAppLifecycle } from '@/stores/session/useAppLifecycle';
 
+/**
+ * Android mounts the app again in the same process after a change of font size or language. The
+ * session is reused, because a second one would share its files with the first one's running sync.
+ */
+const getSession = memoize(createSession);
+
 /** Opens the journal and shows the app on it. */
 export function SessionRoot({ adapters }: { adapters: Adapters }): ReactElement {
-  const [session] = useState(() => createSession(adapters));
+  const session = getSession(adapters);
   return session ? <OpenSession session={session} /> : <UpdateRequiredScreen />;
 }
 

@@ -26,6 +26,8 @@ export function Preview(): ReactElement {
   }, []);
 
   function relaunchApp(): void {
+    // The app keeps one session per adapters object.
+    setAdapters((current) => current && { ...current });
     setLaunchCount((count) => count + 1);
   }
 

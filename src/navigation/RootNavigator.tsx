@@ -1,20 +1,26 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useColor } from '@/components/ui/useColor';
+import { DiaryScreen } from '@/screens/diary/Diary.screen';
 import { HistoryScreen } from '@/screens/history/History.screen';
 import { NightDetailScreen } from '@/screens/night/NightDetail.screen';
 import { OnboardingScreen } from '@/screens/onboarding/Onboarding.screen';
 import { ReportScreen } from '@/screens/reports/Report.screen';
 import { ScoreDetailScreen } from '@/screens/score/ScoreDetail.screen';
-import { DisclaimerScreen, PrivacyScreen } from '@/screens/settings/Statements.screen';
+import { DisclaimerScreen, PrivacyScreen, TermsScreen } from '@/screens/settings/Statements.screen';
 import { HealthAccessScreen } from '@/screens/settings/HealthAccess.screen';
 import { ManageTagsScreen } from '@/screens/settings/ManageTags.screen';
 import { RemindersScreen } from '@/screens/settings/Reminders.screen';
 import { useSessionState } from '@/stores/session/SessionContext';
 import type { RootParams } from './routes';
 import { Tabs } from './Tabs';
+import { usePrivacyRequests } from './usePrivacyRequests';
 
 const Stack = createNativeStackNavigator<RootParams>();
 
@@ -27,9 +33,11 @@ export function RootNavigator(): ReactElement {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
     [background],
   );
+  const navigation = useNavigationContainerRef<RootParams>();
+  usePrivacyRequests(navigation);
 
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer ref={navigation} theme={theme}>
       {/* The back swipe starts only at the edge, so that a slide across a chart does not leave it. */}
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}
@@ -45,11 +53,13 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="ManageTags" component={ManageTagsScreen} />
             <Stack.Screen name="Reminders" component={RemindersScreen} />
             <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
-            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="Terms" component={TermsScreen} />
+            <Stack.Screen name="Diary" component={DiaryScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         )}
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -26,6 +26,8 @@ export type RootParams = {
   Reminders: undefined;
   Disclaimer: undefined;
   Privacy: undefined;
+  Terms: undefined;
+  Diary: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<

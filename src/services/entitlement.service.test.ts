@@ -1,10 +1,12 @@
-import { FakeBilling } from '../../dev/FakeBilling';
+import { createFakeAdapters } from '../../dev/createFakeAdapters';
+import { FakeClock } from '../../dev/FakeClock';
 import { TestPhone } from '../../tests/logic/TestPhone';
 import {
   cacheEntitlement,
-  callBilling,
   getCachedEntitlement,
-  queryBilling,
+  requestEntitlement,
+  requestPurchase,
+  requestRestore,
 } from './entitlement.service';
 
 afterEach(() => jest.useRealTimers());
@@ -29,29 +31,24 @@ test('a cached entitlement survives a relaunch, with the time of its check', () 
   });
 });
 
-test('a rejected store call is a failed result', async () => {
-  expect(await callBilling(() => Promise.reject(new Error('offline')))).toEqual({ kind: 'failed' });
+test('a rejected billing call is logged, and is a failed result', async () => {
+  const adapters = createFakeAdapters(new FakeClock(0));
+  const cause = new Error('offline');
+  adapters.billing.purchaseProduct = () => Promise.reject(cause);
+  expect(await requestPurchase(adapters, 'lifetime')).toEqual({ kind: 'failed' });
+  expect(adapters.logger.entries).toMatchObject([{ cause }]);
 });
 
-describe('a store that answers after 11 seconds', () => {
-  async function getResultKind(run) {
-    jest.useFakeTimers();
-    const billing = new FakeBilling(new TestPhone().clock);
-    billing.delayMs = 11_000;
-    const result = run(billing);
-    await jest.runAllTimersAsync();
-    return (await result).kind;
-  }
-
-  test('fails a query', async () => {
-    expect(
-      await getResultKind((billing) => queryBilling(() => billing.getCurrentEntitlement())),
-    ).toBe('failed');
-  });
-
-  test('completes a purchase', async () => {
-    expect(
-      await getResultKind((billing) => callBilling(() => billing.purchaseProduct('lifetime'))),
-    ).toBe('success');
-  });
+test.each([
+  ['a query', 11, 'failed', requestEntitlement],
+  ['a restore', 59, 'success', requestRestore],
+  ['a restore', 61, 'failed', requestRestore],
+  ['a purchase', 600, 'success', (adapters) => requestPurchase(adapters, 'lifetime')],
+])('%s with a reply after %i seconds is %s', async (_, delaySeconds, expectedKind, request) => {
+  jest.useFakeTimers();
+  const adapters = createFakeAdapters(new FakeClock(0));
+  adapters.billing.delayMs = delaySeconds * 1000;
+  const result = request(adapters);
+  await jest.runAllTimersAsync();
+  expect((await result).kind).toBe(expectedKind);
 });

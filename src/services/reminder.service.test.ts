@@ -1,5 +1,5 @@
 import { settingsSchema } from '@/domain/settings';
-import { createPhoneSleep } from '../../tests/logic/samples';
+import { createPhoneSleep, createWatchSleep } from '../../tests/logic/samples';
 import { listRecentDates, TestPhone } from '../../tests/logic/TestPhone';
 import { listReminderNotifications, suggestReminderMinutes } from './reminder.service';
 
@@ -29,6 +29,17 @@ test('suggestions are 30 minutes after the usual wake and before the usual onset
   phone.setSamples(listRecentDates(7).flatMap(createPhoneSleep));
   await phone.sync();
   expect(suggestReminderMinutes(phone.view)).toEqual({ morning: 420, windDown: 1320 });
+});
+
+test('the wind-down time follows bedtime when only older nights have a sleep onset', async () => {
+  const phone = new TestPhone();
+  const dates = listRecentDates(30);
+  phone.setSamples([
+    ...dates.slice(0, 10).flatMap((id) => createWatchSleep(id)),
+    ...dates.slice(10).flatMap(createPhoneSleep),
+  ]);
+  await phone.sync();
+  expect(suggestReminderMinutes(phone.view).windDown).toBe(22 * 60);
 });
 
 test('without nights the suggestions are 07:30 and 22:30', () => {

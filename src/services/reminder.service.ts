@@ -1,4 +1,5 @@
 import { getBaseline } from '@/domain/baseline';
+import { getShownField } from '@/domain/metrics';
 import { getWindDownMinute } from '@/domain/reading/tips';
 import { toMinuteOfDay } from '@/domain/time';
 import type { DailyNotification } from '@/lib/notifications/types';
@@ -28,11 +29,19 @@ export function listReminderNotifications({ reminders }: Settings): DailyNotific
 
 /** Returns each reminder's suggested minute of the day, from the user's usual times. */
 export function suggestReminderMinutes(view: JournalView): Record<ReminderKind, number> {
-  const { journal, lastNightId, tonightId } = view;
+  const { journal, lastNightId } = view;
   const { bedMinute, wakeMinute } = getUsualBedTimes(journal, lastNightId);
-  const usualOnset = getBaseline(getBaselineSource(journal), tonightId, 'onsetMinutesFromMidnight');
   return {
     morning: toMinuteOfDay(wakeMinute + MORNING_DELAY_MIN),
-    windDown: getWindDownMinute(usualOnset?.median ?? bedMinute),
+    windDown: getWindDownMinute(findUsualOnset(view) ?? bedMinute),
   };
+}
+
+/** Returns the usual sleep onset, or the usual bedtime when the latest night has no onset. */
+function findUsualOnset({ journal, tonightId }: JournalView): number | undefined {
+  const baselineSource = getBaselineSource(journal);
+  const [latestNight] = baselineSource.listNightsBefore(tonightId, 'timeInBedMin', 1);
+  if (!latestNight) return undefined;
+  const field = getShownField(latestNight, 'onsetMinutesFromMidnight');
+  return getBaseline(baselineSource, tonightId, field)?.median;
 }

@@ -60,7 +60,8 @@ export async function advanceTime(durationMs = 100) {
 }
 
 export async function launchApp(adapters: TestServices): Promise<TestServices> {
-  render(<App adapters={adapters} controls={controls} />);
+  // The app keeps one session per adapters object, so a copy stands for a new process.
+  render(<App adapters={{ ...adapters }} controls={controls} />);
   await advanceTime();
   return adapters;
 }
@@ -68,6 +69,14 @@ export async function launchApp(adapters: TestServices): Promise<TestServices> {
 export async function relaunchApp(adapters: TestServices) {
   screen.unmount();
   await launchApp(adapters);
+}
+
+/** Mounts the app again in the same process, as Android does after a change of font size. */
+export async function remountApp() {
+  const { adapters } = screen.UNSAFE_getByType(App).props;
+  screen.unmount();
+  render(<App adapters={adapters} controls={controls} />);
+  await advanceTime();
 }
 
 export async function returnToForeground() {

@@ -185,6 +185,15 @@ describe('Erase', () => {
     expect(screen.getByRole('button', { name: 'Erase everything' })).toBeDisabled();
   });
 
+  test('that fails keeps the journal, says so and logs the cause', async () => {
+    const { logger, storage } = await openSettings();
+    storage.writeLimit = storage.writeCount;
+    await app.eraseAllData();
+    app.expectText('Couldn’t erase your data');
+    expect(logger.entries).toMatchObject([{ message: 'Erasing the journal failed' }]);
+    expect(openSupportedJournal(storage).nights.listNightIds()).toHaveLength(10);
+  });
+
   test('deletes the export file', async () => {
     const { files } = await openSettings(/^Export JSON/);
     await app.eraseAllData();

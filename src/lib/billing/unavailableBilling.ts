@@ -4,7 +4,7 @@ async function reportUnavailable(): Promise<BillingResult<never>> {
   return { kind: 'unavailable' };
 }
 
-/** The production `Billing` while no store account is bound. It never grants the paid tier. */
+/** The production `Billing` while no developer account is bound. It never grants the paid tier. */
 export const unavailableBilling: Billing = {
   getProducts: reportUnavailable,
   purchaseProduct: reportUnavailable,

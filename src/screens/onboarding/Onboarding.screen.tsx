@@ -1,5 +1,5 @@
-import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,11 +27,14 @@ export function OnboardingScreen(): ReactElement {
   const carousel = useRef<CarouselRef>(null);
   const [pageIndex, setPageIndex] = useState(0);
   const [isRequesting, setIsRequesting] = useState(false);
-  const pages = useMemo(() => createPages(wording), [wording]);
+  const pages = createPages(wording);
   const isShortScreen = useWindowDimensions().height < MIN_TITLE_SCREEN_HEIGHT;
 
   function showPage(index: number): void {
     setPageIndex(index);
+    // The screen reader's focus stays on the button, so it would not read the new page.
+    const page = pages[index];
+    if (page) AccessibilityInfo.announceForAccessibility(`${page.title}. ${page.message}`);
     carousel.current?.scrollTo({ index, animated: !isMotionReduced });
   }
   useBackButton(() => showPage(pageIndex - 1), pageIndex > 0);

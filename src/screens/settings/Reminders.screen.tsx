@@ -13,9 +13,8 @@ import { ListRow, ListSection } from '@/components/ui/List';
 import { formatClockTime } from '@/domain/format';
 import { Screen } from '@/layouts/Screen.layout';
 import type { NotificationPermission } from '@/lib/notifications/types';
-import type { ReminderKind } from '@/services/reminder.service';
 import { useJournalQuery } from '@/stores/session/useJournalQuery';
-import { suggestReminderMinutes } from '@/services/reminder.service';
+import { suggestReminderMinutes, type ReminderKind } from '@/services/reminder.service';
 import {
   enableReminder,
   openNotificationSettings,
@@ -39,10 +38,10 @@ const REMINDERS: Record<ReminderKind, { icon: LucideIcon; title: string; descrip
 
 export function RemindersScreen(): ReactElement {
   const session = useSession();
-  const [permission, setPermission] = useNotificationPermission();
+  const { isBlocked, setPermission } = useNotificationPermission();
   return (
     <Screen title="Reminders">
-      {permission === 'denied' && (
+      {isBlocked && (
         <Banner
           icon={BellOff}
           title="Notifications are off"

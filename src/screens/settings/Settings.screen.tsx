@@ -1,6 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import Receipt from 'lucide-react-native/icons/receipt';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Tags from 'lucide-react-native/icons/tags';
@@ -9,7 +9,6 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
 import { ListRow, ListSection, SectionLabel } from '@/components/ui/List';
-import type { Entitlement } from '@/domain/entitlement';
 import { capitalize, formatCount, formatList } from '@/domain/format';
 import { Screen } from '@/layouts/Screen.layout';
 import type { Settings } from '@/domain/settings';
@@ -17,8 +16,9 @@ import { useTags } from '@/stores/notes/useTags';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { setTheme } from '@/stores/session/lifecycle.actions';
 import { useSessionState, useSession } from '@/stores/session/SessionContext';
-import { usePurchaseRestore } from '@/stores/billing/usePurchaseRestore';
+import { useNotificationPermission } from '@/stores/reminders/useNotificationPermission';
 import { DataSection } from './components/DataSection';
+import { PurchaseSection } from './components/PurchaseSection';
 import { useAccessSummary } from './hooks/useAccessSummary';
 
 const THEME_OPTIONS = (['system', 'light', 'dark'] as const).map((value) => ({
@@ -26,20 +26,12 @@ const THEME_OPTIONS = (['system', 'light', 'dark'] as const).map((value) => ({
   label: capitalize(value),
 }));
 
-const PLAN_DESCRIPTIONS: Record<Entitlement['kind'], string | undefined> = {
-  none: undefined,
-  trial: 'Your free trial is active',
-  yearly: 'Your yearly plan is active',
-  lifetime: 'Reports are yours for life',
-};
-
 export function SettingsScreen(): ReactElement {
   const session = useSession();
   const navigation = useRootNavigation();
   const settings = useSessionState((state) => state.settings);
-  const planKind = useSessionState(({ isPro, entitlement }) => (isPro ? entitlement.kind : 'none'));
   const { statusLabel, lastReadText } = useAccessSummary();
-  const { isRestoring, startRestore } = usePurchaseRestore();
+  const { isBlocked } = useNotificationPermission();
 
   return (
     <Screen isTab title="Settings">
@@ -62,7 +54,7 @@ export function SettingsScreen(): ReactElement {
           hasChevron
           icon={Bell}
           title="Reminders"
-          description={describeReminders(settings)}
+          description={describeReminders(settings, isBlocked)}
           onPress={() => navigation.navigate('Reminders')}
         />
       </ListSection>
@@ -76,13 +68,8 @@ export function SettingsScreen(): ReactElement {
         />
       </View>
       <DataSection />
+      <PurchaseSection />
       <ListSection label="About">
-        <ListRow
-          icon={Receipt}
-          title="Restore purchases"
-          description={isRestoring ? 'Checking the store…' : PLAN_DESCRIPTIONS[planKind]}
-          onPress={startRestore}
-        />
         <ListRow
           hasChevron
           icon={Stethoscope}
@@ -97,6 +84,12 @@ export function SettingsScreen(): ReactElement {
           description="No account, server or analytics"
           onPress={() => navigation.navigate('Privacy')}
         />
+        <ListRow
+          hasChevron
+          icon={ScrollText}
+          title="Terms of use"
+          onPress={() => navigation.navigate('Terms')}
+        />
       </ListSection>
       <AppText variant="caption" color="muted" className="text-center">
         Sleep Journal {session.adapters.device.appVersion}
@@ -105,10 +98,14 @@ export function SettingsScreen(): ReactElement {
   );
 }
 
-function describeReminders({ reminders: { morning, windDown } }: Settings): string {
+function describeReminders(
+  { reminders: { morning, windDown } }: Settings,
+  isBlocked: boolean,
+): string {
   const names = [
     ...(morning.isEnabled ? ['morning'] : []),
     ...(windDown.isEnabled ? ['wind down'] : []),
   ];
-  return names.length > 0 ? capitalize(formatList(names)) : 'Off';
+  if (names.length === 0) return 'Off';
+  return isBlocked ? 'Notifications are blocked' : capitalize(formatList(names));
 }

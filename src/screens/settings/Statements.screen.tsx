@@ -1,7 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
+import Receipt from 'lucide-react-native/icons/receipt';
 import Share from 'lucide-react-native/icons/share';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
@@ -13,6 +16,7 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { Screen } from '@/layouts/Screen.layout';
 import { useHealthWording } from '@/stores/health/healthWording';
+import { BILLING_WORDING } from './billingWording';
 
 export function DisclaimerScreen(): ReactElement {
   return (
@@ -44,12 +48,33 @@ export function PrivacyScreen(): ReactElement {
         {`Sleep and heart rate are read from ${healthStoreName} to explain your nights. Nothing is written there.`}
       </Statement>
       <Statement icon={CloudOff} title="Not in cloud backups">
-        Your journal is kept out of this phone’s backups. To keep your notes or move to a new phone,
-        make an export.
+        Your journal is kept out of cloud backups. To keep your notes safe, or before you move to a
+        new phone, save an export.
       </Statement>
       <Statement icon={Share} title="Yours to take or erase">
-        Data leaves the app only when you share an export, which anyone who has the file can read.
-        You can erase everything in Settings.
+        Data leaves the app only when you share an export or a sleep diary, which anyone who has the
+        file can read. You can erase everything in Settings.
+      </Statement>
+    </Screen>
+  );
+}
+
+export function TermsScreen(): ReactElement {
+  const { providerName, subscriptionsPath } = BILLING_WORDING;
+  return (
+    <Screen title="Terms of use">
+      <Statement icon={BadgeCheck} title="What you pay for">
+        A purchase unlocks Reports. Your nights, scores, charts, readings and exports are free, and
+        stay yours when a plan ends.
+      </Statement>
+      <Statement icon={CalendarSync} title="The yearly plan renews">
+        {`You are charged when the free trial ends, and then once a year. To stop that, cancel at least 24 hours earlier in ${subscriptionsPath}. Deleting the app does not cancel it. Lifetime is paid once.`}
+      </Statement>
+      <Statement icon={Receipt} title="Payments and refunds">
+        {`Payments and refunds go through ${providerName}, whose standard terms for apps also apply.`}
+      </Statement>
+      <Statement icon={Stethoscope} title="For your own information">
+        Sleep Journal is not medical advice and makes no diagnosis.
       </Statement>
     </Screen>
   );

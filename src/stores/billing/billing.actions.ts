@@ -1,37 +1,42 @@
-import { attempt } from 'es-toolkit/util';
 import { isEntitlementActive, type Entitlement } from '@/domain/entitlement';
 import type { BillingResult, Product, ProductId } from '@/lib/billing/types';
-import { cacheEntitlement, callBilling, queryBilling } from '@/services/entitlement.service';
+import {
+  cacheEntitlement,
+  requestEntitlement,
+  requestProducts,
+  requestPurchase,
+  requestRestore,
+} from '@/services/entitlement.service';
 import { getJournal, type Session } from '../session/session';
 import { confirmSuccess } from '../session/commitChange';
 import { showError, showToast } from '../session/toasts';
 
 const UNLOCKED_MESSAGE = 'Reports unlocked';
 
-/** Asks the store for the entitlement. Without an answer, the cached one stays in force. */
+/** Queries billing for the entitlement. Without a reply, the cached one stays in force. */
 export async function refreshEntitlement(session: Session): Promise<void> {
   const { entitlement: entitlementAtStart } = session.store.getState();
   const journal = getJournal(session);
-  const result = await queryBilling(() => session.adapters.billing.getCurrentEntitlement());
-  // A purchase or an erase that finished in the meantime is newer than this answer.
+  const result = await requestEntitlement(session.adapters);
+  // A purchase or an erase that finished in the meantime is newer than this reply.
   const isStale =
     session.store.getState().entitlement !== entitlementAtStart || journal.generation.isErased;
   if (result.kind === 'success' && !isStale) applyEntitlement(session, result.value);
 }
 
 export function loadProducts({ adapters }: Session): Promise<BillingResult<Product[]>> {
-  return queryBilling(() => adapters.billing.getProducts());
+  return requestProducts(adapters);
 }
 
 export async function purchaseProduct(session: Session, productId: ProductId): Promise<void> {
-  const result = await callBilling(() => session.adapters.billing.purchaseProduct(productId));
+  const result = await requestPurchase(session.adapters, productId);
   if (result.kind !== 'success') return showBillingProblem(result.kind, 'Purchase');
   if (applyEntitlement(session, result.value)) confirmSuccess(session, UNLOCKED_MESSAGE);
   else showToast('info', 'Purchase pending', 'Reports unlock once the store confirms it.');
 }
 
 export async function restorePurchases(session: Session): Promise<void> {
-  const result = await callBilling(() => session.adapters.billing.restorePurchases());
+  const result = await requestRestore(session.adapters);
   if (result.kind !== 'success') return showBillingProblem(result.kind, 'Restore');
   if (applyEntitlement(session, result.value)) confirmSuccess(session, UNLOCKED_MESSAGE);
   else showToast('info', 'No purchases found', 'This store account has no active purchase.');
@@ -42,8 +47,12 @@ function applyEntitlement(session: Session, entitlement: Entitlement): boolean {
   const now = session.adapters.clock.getTime();
   const isPro = isEntitlementActive(entitlement, now);
   session.store.setState({ entitlement, isPro });
-  // A full disk must not undo a purchase. The next launch asks the store again.
-  attempt(() => cacheEntitlement(getJournal(session), entitlement, now));
+  try {
+    cacheEntitlement(getJournal(session), entitlement, now);
+  } catch (error) {
+    // A full disk must not undo a purchase. The next launch queries billing again.
+    session.adapters.logger.logError('Caching the entitlement failed', error);
+  }
   return isPro;
 }
 

@@ -1,22 +1,35 @@
 import { useEffect, useState } from 'react';
 import type { NotificationPermission } from '@/lib/notifications/types';
-import { useSession } from '../session/SessionContext';
+import { useSession, useSessionState } from '../session/SessionContext';
 import { subscribeToForeground } from '../session/subscribeToForeground';
 
-type PermissionState = [NotificationPermission | null, (value: NotificationPermission) => void];
+interface PermissionState {
+  /** True when the system shows none of the app's notifications, although the user asked for one. */
+  isBlocked: boolean;
+  setPermission: (permission: NotificationPermission) => void;
+}
 
-/** Returns the permission, null until known, and its setter. It is read again on each return to the app. */
+/** Reads the permission on each return to the app, and when a reminder is switched on or off. */
 export function useNotificationPermission(): PermissionState {
-  const { notifications } = useSession().adapters;
+  const { logger, notifications } = useSession().adapters;
+  const hasReminder = useSessionState(({ settings }) =>
+    Object.values(settings.reminders).some(({ isEnabled }) => isEnabled),
+  );
   const [permission, setPermission] = useState<NotificationPermission | null>(null);
 
   useEffect(() => {
     function readPermission(): void {
-      notifications.getPermission().then(setPermission, () => setPermission(null));
+      notifications
+        .getPermission()
+        .then(setPermission, (error) =>
+          logger.logError('Reading the notification permission failed', error),
+        );
     }
     readPermission();
     return subscribeToForeground(readPermission);
-  }, [notifications]);
+  }, [logger, notifications, hasReminder]);
 
-  return [permission, setPermission];
+  // A revoked permission can read as `notRequested` on Android, as can one after a device transfer.
+  const isBlocked = permission === 'denied' || (hasReminder && permission === 'notRequested');
+  return { isBlocked, setPermission };
 }

@@ -4,7 +4,7 @@ import { eraseJournal, updateSettings } from '@/services/journal/journal';
 import { createStarterTags } from '@/services/tag.service';
 import { refreshEntitlement } from '../billing/billing.actions';
 import { scheduleReminders } from '../reminders/reminder.actions';
-import { createInitialState, getJournal, refreshClock } from './session';
+import { createInitialState, getJournal, refreshClock, refreshView } from './session';
 import type { Session } from './session';
 import { startSync } from '../health/sync.actions';
 import { showPermissionDialog } from '../health/healthAccess.actions';
@@ -22,6 +22,7 @@ export function handleLaunch(session: Session): void {
 }
 
 export function handleForeground(session: Session): void {
+  followTimeZone(session);
   refreshClock(session);
   if (!session.store.getState().settings.onboarded) return;
   void startSync(session, 'incremental');
@@ -29,7 +30,15 @@ export function handleForeground(session: Session): void {
 }
 
 export function handleMinuteTick(session: Session): void {
+  followTimeZone(session);
   if (refreshClock(session)) void startSync(session, 'incremental');
+}
+
+function followTimeZone(session: Session): void {
+  if (!session.adapters.clock.refreshTimeZone()) return;
+  refreshView(session);
+  // Android schedules a daily reminder as an instant, which stays in the previous zone.
+  void scheduleReminders(session);
 }
 
 /** Leads to Today whatever the user answers in the permission dialog. */

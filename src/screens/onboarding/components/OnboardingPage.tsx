@@ -19,31 +19,30 @@ interface OnboardingPageProps {
 
 export function OnboardingPage({ page, isCurrent }: OnboardingPageProps): ReactElement {
   return (
-    <ScrollView
-      aria-hidden={!isCurrent}
-      bounces={false}
-      contentContainerClassName="grow gap-5 px-4"
-    >
-      <SkyCard sky={NIGHT_SKY} className="grow gap-3">
-        <View aria-hidden className="min-h-16 grow">
-          <View className="absolute inset-0 items-center justify-center">
-            <View className="h-full max-h-44 w-full">{page.picture}</View>
+    // A native ScrollView ignores aria-hidden. A View converts it to each platform's property.
+    <View collapsable={false} aria-hidden={!isCurrent} className="flex-1">
+      <ScrollView bounces={false} contentContainerClassName="grow gap-5 px-4">
+        <SkyCard sky={NIGHT_SKY} className="grow gap-3">
+          <View aria-hidden className="min-h-16 grow">
+            <View className="absolute inset-0 items-center justify-center">
+              <View className="h-full max-h-44 w-full">{page.picture}</View>
+            </View>
           </View>
-        </View>
-        <View className={`${SKY_PANEL_CLASSES} px-4 py-3`}>
-          <AppText color="white" className="text-[15px] leading-[21px]">
-            {page.caption}
+          <View className={`${SKY_PANEL_CLASSES} px-4 py-3`}>
+            <AppText variant="callout" color="white">
+              {page.caption}
+            </AppText>
+          </View>
+        </SkyCard>
+        <View className="min-h-28 gap-2">
+          <Heading variant="display" className="text-center">
+            {page.title}
+          </Heading>
+          <AppText color="muted" className="text-center">
+            {page.message}
           </AppText>
         </View>
-      </SkyCard>
-      <View className="min-h-28 gap-2">
-        <Heading variant="display" className="text-center">
-          {page.title}
-        </Heading>
-        <AppText color="muted" className="text-center">
-          {page.message}
-        </AppText>
-      </View>
-    </ScrollView>
+      </ScrollView>
+    </View>
   );
 }

@@ -7,7 +7,7 @@ export interface Interval {
 }
 
 /** Returns the union of `intervals`, sorted and without overlap. */
-function mergeIntervals(intervals: readonly Interval[]): Interval[] {
+export function mergeIntervals(intervals: readonly Interval[]): Interval[] {
   const merged: Interval[] = [];
   for (const { start, end } of [...intervals].sort((a, b) => a.start - b.start)) {
     const previous = merged[merged.length - 1];
@@ -23,8 +23,23 @@ export function getCoveredMinutes(intervals: readonly Interval[]): number {
   return coveredMs / MINUTE_MS;
 }
 
-export function getOverlapMs(a: Interval, b: Interval): number {
-  return Math.max(0, Math.min(a.end, b.end) - Math.max(a.start, b.start));
+/** True when `interval` shares time with one of `others`. */
+export function hasOverlap(interval: Interval, others: readonly Interval[]): boolean {
+  return others.some(({ start, end }) => start < interval.end && end > interval.start);
+}
+
+/** Cuts each of `items` to `bounds`, and omits those that lie outside. */
+export function clipIntervals<Item extends Interval>(
+  items: readonly Item[],
+  bounds: Interval,
+): Item[] {
+  return items
+    .map((item) => ({
+      ...item,
+      start: Math.max(item.start, bounds.start),
+      end: Math.min(item.end, bounds.end),
+    }))
+    .filter(({ start, end }) => start < end);
 }
 
 /** Returns the smallest interval that contains all of the non-empty `intervals`. */

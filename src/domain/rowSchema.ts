@@ -27,10 +27,13 @@ export interface RowSchemas<Schema> {
 
 /**
  * Declares a row once for its type, storage, export and restore. A field that a released row lacks
- * needs a default.
+ * needs a default. `form` selects the matching schema of a nested row.
  */
 export function defineRow<Schema extends z.ZodType>(
-  createSchema: (instant: InstantSchema) => Schema,
+  createSchema: (instant: InstantSchema, form: keyof RowSchemas<unknown>) => Schema,
 ): RowSchemas<Schema> {
-  return { stored: createSchema(storedInstant), exported: createSchema(exportedInstant) };
+  return {
+    stored: createSchema(storedInstant, 'stored'),
+    exported: createSchema(exportedInstant, 'exported'),
+  };
 }

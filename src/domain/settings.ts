@@ -17,6 +17,10 @@ export const settingsSchema = z.object({
   baselineWindow: z.int().min(MIN_BASELINE_NIGHTS).default(DEFAULT_BASELINE_WINDOW),
   theme: z.enum(['system', 'light', 'dark']).default('system'),
   lastExportAt: storedInstant.nullable().default(null),
+  /** The source that represents a night when several qualify, or null to let the rules choose. */
+  preferredSourceName: z.string().nullable().default(null),
+  /** When the user tapped "Going to bed", until they get up. */
+  inBedSince: storedInstant.nullable().default(null),
   reminders: z.object({ morning: reminderSchema, windDown: reminderSchema }).prefault({}),
 });
 export type Settings = z.infer<typeof settingsSchema>;

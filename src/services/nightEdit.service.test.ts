@@ -44,11 +44,11 @@ describe('a manual night', () => {
     expect(phone.listNights()).toEqual([]);
   });
 
-  test("merges with the phone's time in bed", async () => {
+  test("replaces the phone's time in bed", async () => {
     const phone = createPhone();
     phone.setSamples(createPhoneSleep(TODAY));
     await phone.sync();
-    expect(phone.getNight(TODAY).metrics.timeInBedMin).toBe(510);
+    expect(phone.getNight(TODAY).metrics.timeInBedMin).toBe(450);
   });
 
   test('is ignored but kept when watch data arrives', async () => {

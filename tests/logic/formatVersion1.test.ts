@@ -27,6 +27,7 @@ test('every row of every table is readable', () => {
     tags: 3,
     notes: 3,
     manualNights: 2,
+    corrections: 0,
     exclusions: 1,
     nights: 4,
     timelines: 4,
@@ -43,7 +44,7 @@ test('the nights keep their figures, timelines and heart rate', () => {
       metrics: { totalSleepMin: 480, deepMin: 60, hrLowBpm: 52 },
     },
     { id: '2026-03-07', isManual: true, metrics: { timeInBedMin: 480 } },
-    { id: '2026-03-08', isManual: true, metrics: { timeInBedMin: 510 } },
+    { id: '2026-03-08', isManual: true, metrics: { timeInBedMin: 480 } },
     { id: '2026-03-09', isExcluded: true },
     {
       id: '2026-03-10',

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { buildNights } from '@/domain/nights/buildNights';
+import { HOUR_MS } from '@/domain/time';
 import { createSamplesArbitrary, SEED } from './arbitraries';
 import { listRecentDates, TODAY } from './TestPhone';
 
@@ -34,10 +35,11 @@ test('duplicated samples never change a night', () => {
   );
 });
 
-test('splitting samples never changes a night', () => {
+test('splitting samples within the length limits never changes a night', () => {
   const percentages = fc.integer({ min: 1, max: 99 });
   fc.assert(
-    fc.property(samplesArbitrary, percentages, (samples, percentage) => {
+    fc.property(samplesArbitrary, percentages, (allSamples, percentage) => {
+      const samples = allSamples.filter(({ start, end }) => end - start <= 6 * HOUR_MS);
       const pieces = samples.flatMap((sample) => {
         const splitTime = sample.start + ((sample.end - sample.start) * percentage) / 100;
         return [

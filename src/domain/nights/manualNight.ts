@@ -1,17 +1,12 @@
 import { z } from 'zod';
-import type { Interval } from '../intervals';
 import { dateKeySchema, defineRow, isOrdered, utcOffsetSchema } from '../rowSchema';
-import type { SleepSample } from '../samples';
 import { MINUTE_MS, shiftDate, toInstant, type DateKey, type UtcOffsetLookup } from '../time';
-import { buildNights } from './buildNights';
+import { createInBedRecording } from './measureNight';
+import { EVENING_START_HOUR, isNap } from './sleepPeriods';
 import { MIN_NIGHT_MIN } from './sources';
-import type { BuiltNight } from './types';
-import { WINDOW_END_HOUR } from './window';
+import type { Recording } from './types';
 
 const MANUAL_SOURCE_NAME = 'Added by you';
-
-/** After an evening bedtime, a getting-up time from this hour on is on the same evening. */
-const SAME_EVENING_HOUR = 16;
 
 /** Time in bed that the user entered. */
 export const manualNightRow = defineRow((instant) =>
@@ -22,6 +17,8 @@ export const manualNightRow = defineRow((instant) =>
       end: instant,
       utcOffsetMin: utcOffsetSchema,
       wakeUtcOffsetMin: utcOffsetSchema,
+      /** True when a whole watch night was already stored. One that arrives later supersedes it. */
+      overridesWatch: z.boolean().default(false),
       updatedAt: instant,
     })
     .check(isOrdered),
@@ -40,13 +37,16 @@ export interface ManualNightError {
   message: string;
 }
 
+/** The inverse of `getNightId`: both times get the dates that make them the night of `nightId`. */
 export function createManualNight(
   { nightId, bedMinute, wakeMinute }: ManualNightInput,
   now: number,
   getUtcOffsetMin: UtcOffsetLookup,
 ): ManualNight {
-  const bedDate = bedMinute >= WINDOW_END_HOUR * 60 ? shiftDate(nightId, -1) : nightId;
-  const wakeDate = wakeMinute >= SAME_EVENING_HOUR * 60 ? bedDate : nightId;
+  const spansMidnight = wakeMinute < bedMinute;
+  const startsDayBefore = spansMidnight || bedMinute >= EVENING_START_HOUR * 60;
+  const bedDate = startsDayBefore ? shiftDate(nightId, -1) : nightId;
+  const wakeDate = spansMidnight ? nightId : bedDate;
   const start = toInstant(bedDate, bedMinute, getUtcOffsetMin);
   const end = toInstant(wakeDate, wakeMinute, getUtcOffsetMin);
   return {
@@ -55,6 +55,7 @@ export function createManualNight(
     end,
     utcOffsetMin: getUtcOffsetMin(start),
     wakeUtcOffsetMin: getUtcOffsetMin(end),
+    overridesWatch: false,
     updatedAt: now,
   };
 }
@@ -69,32 +70,31 @@ export function findManualNightError(manual: ManualNight, now: number): ManualNi
   if (manual.end > now) {
     return { field: 'wakeMinute', message: 'That getting-up time is still in the future.' };
   }
-  if (manual.end - manual.start < MIN_NIGHT_MIN * MINUTE_MS) {
+  const sleepMin = getManualMinutes(manual);
+  if (sleepMin < MIN_NIGHT_MIN) {
     return { field: 'wakeMinute', message: 'A night needs at least 1 hour in bed.' };
   }
-  if (!buildManualNight(manual, [])) {
-    return {
-      field: 'bedMinute',
-      message: 'Those times look like a nap. A night runs from the evening into the next day.',
-    };
+  if (isNap({ ...manual, sleepMin })) {
+    return { field: 'bedMinute', message: 'Those times look like a nap, which isn’t a night.' };
   }
   return null;
 }
 
-/** Groups `manual` as an in-bed sample together with the in-bed time that a phone recorded. */
-export function buildManualNight(
-  manual: ManualNight,
-  recordedInBed: readonly Interval[],
-): BuiltNight | undefined {
-  const samples = [manual, ...recordedInBed].map(({ start, end }): SleepSample => ({
-    stage: 'inBed',
-    start,
-    end,
-    sourceName: MANUAL_SOURCE_NAME,
-    deviceType: 'phone',
-    utcOffsetMin: manual.utcOffsetMin,
-  }));
-  const getUtcOffsetMin: UtcOffsetLookup = (time) =>
-    time < manual.end ? manual.utcOffsetMin : manual.wakeUtcOffsetMin;
-  return buildNights(samples, getUtcOffsetMin).find(({ summary }) => summary.id === manual.nightId);
+export function getManualMinutes({ start, end }: ManualNight): number {
+  return (end - start) / MINUTE_MS;
+}
+
+/** No grouping rule applies to it, so a stored entry always gives a night. */
+export function createManualRecording(manual: ManualNight): Recording {
+  const { nightId, start, end, utcOffsetMin, wakeUtcOffsetMin } = manual;
+  return createInBedRecording(
+    {
+      id: nightId,
+      sourceName: MANUAL_SOURCE_NAME,
+      isPartial: false,
+      utcOffsetMin,
+      wakeUtcOffsetMin,
+    },
+    [{ start, end }],
+  );
 }

@@ -1,92 +1,151 @@
-import { getBounds, getCoveredMinutes, getOverlapMs, type Interval } from '../intervals';
+import { getBounds, getCoveredMinutes, mergeIntervals, type Interval } from '../intervals';
+import { isDetailedStage } from '../samples';
 import { getMinuteOfDay, MINUTE_MS, wrapClockMinutes } from '../time';
 import type { DateKey, UtcOffsetLookup } from '../time';
-import type { Episode, LocalSample } from './episodes';
+import { listSamples, listSegments, type Episode, type LocalSample } from './episodes';
 import { fillGapsWithAwake, filterAsleep, getStageMinutes } from './segments';
-import type { Recording } from './sources';
-import type { BuiltNight, NightSummary, Segment } from './types';
+import type { SleepPeriod } from './sleepPeriods';
+import { getRecordedMinutes, type Candidate } from './sources';
+import type { NightSummary, Recording, Segment } from './types';
 
 export const MIN_AWAKENING_MS = 2 * MINUTE_MS;
 
+/** A night with less recorded time is partial. */
+export const MIN_WHOLE_NIGHT_MIN = 180;
+
+/** What identifies a recording, and the zone that it was made in. */
+export type RecordingHeader = Pick<
+  NightSummary,
+  'id' | 'sourceName' | 'isPartial' | 'utcOffsetMin' | 'wakeUtcOffsetMin'
+>;
+
+/** The measurements that a source is known to make. */
+interface SourceTraits {
+  hasStages: boolean;
+  hasDeep: boolean;
+  hasRem: boolean;
+}
+
+/** `inBedEpisodes` are the in-bed episodes that overlap the candidate's. */
 export function measureWatchNight(
   id: DateKey,
-  recording: Recording,
+  { sourceName, period }: Candidate,
   inBedEpisodes: readonly Episode[],
   getUtcOffsetMin: UtcOffsetLookup,
-): BuiltNight {
-  const { main, hasStages } = recording;
-  const samples = main.flatMap((episode) => episode.samples);
-  const segments = fillGapsWithAwake(main.flatMap((episode) => episode.segments));
-  const sleep = getBounds(filterAsleep(segments));
-  const inBedSegments = inBedEpisodes
-    .filter((inBed) => main.some((episode) => getOverlapMs(inBed, episode) > 0))
-    .flatMap((episode) => episode.segments);
-  const inBedIntervals = [...main, ...inBedSegments];
-
-  const summary: NightSummary = {
+): Recording {
+  const samples = listSamples(period.episodes);
+  const segments = fillGapsWithAwake(listSegments(period.episodes));
+  const inBed = mergeIntervals([...period.episodes, ...listSegments(inBedEpisodes)]);
+  const onset = getBounds(filterAsleep(segments)).start;
+  const header = {
     id,
-    ...locateNight(getBounds(inBedIntervals), samples, getUtcOffsetMin),
+    sourceName,
+    isPartial: getRecordedMinutes(period) < MIN_WHOLE_NIGHT_MIN,
+    ...getUtcOffsets(getBounds(inBed), samples, getUtcOffsetMin),
+  };
+  const traits = {
+    hasStages: samples.some(({ stage }) => isDetailedStage(stage)),
+    // A source that writes REM writes deep sleep too, so its night without any has 0 minutes.
+    hasDeep: samples.some(({ stage }) => stage === 'deep' || stage === 'rem'),
+    hasRem: samples.some(({ stage }) => stage === 'rem'),
+  };
+  const onsetUtcOffsetMin = getRecordedOffset(onset, filterAsleep(samples));
+  return {
+    summary: summarizeSleep({ ...header, onsetUtcOffsetMin }, traits, segments, inBed),
+    segments,
+    inBed,
+    isInBedRecorded: inBedEpisodes.some(({ start }) => start < onset),
+  };
+}
+
+/** `period` consists of in-bed samples. */
+export function measurePhoneOnlyNight(
+  id: DateKey,
+  period: SleepPeriod,
+  getUtcOffsetMin: UtcOffsetLookup,
+): Recording {
+  const samples = listSamples(period.episodes);
+  const header = {
+    id,
+    sourceName: samples[0]?.sourceName ?? '',
+    isPartial: period.sleepMin < MIN_WHOLE_NIGHT_MIN,
+    ...getUtcOffsets(period, samples, getUtcOffsetMin),
+  };
+  return createInBedRecording(header, mergeIntervals(samples));
+}
+
+/** `inBed` is sorted and not empty. */
+export function createInBedRecording(header: RecordingHeader, inBed: Interval[]): Recording {
+  return {
+    summary: summarizeTimeInBed(header, inBed),
+    segments: inBed.map((interval) => ({ stage: 'inBed', ...interval })),
+    inBed,
+    isInBedRecorded: true,
+  };
+}
+
+/** `segments` have no gaps and hold some sleep. */
+export function summarizeSleep(
+  header: RecordingHeader & { onsetUtcOffsetMin: number },
+  { hasStages, hasDeep, hasRem }: SourceTraits,
+  segments: readonly Segment[],
+  inBed: readonly Interval[],
+): NightSummary {
+  const summary = summarizeTimeInBed(header, inBed);
+  const asleep = filterAsleep(segments);
+  const sleep = getBounds(asleep);
+  return {
+    ...summary,
     sleepOnset: sleep.start,
     finalWake: sleep.end,
     source: 'watch',
-    sourceName: recording.sourceName,
     hasStages,
-    isPartial: false,
     metrics: {
-      totalSleepMin: recording.restMin,
-      timeInBedMin: getCoveredMinutes(inBedIntervals),
-      deepMin: hasStages ? getStageMinutes(segments, 'deep') : null,
-      remMin: hasStages ? getStageMinutes(segments, 'rem') : null,
-      onsetMinutesFromMidnight: getOnsetMinutes(sleep.start, filterAsleep(samples)),
+      ...summary.metrics,
+      totalSleepMin: getCoveredMinutes(asleep),
+      deepMin: hasDeep ? getStageMinutes(segments, 'deep') : null,
+      remMin: hasRem ? getStageMinutes(segments, 'rem') : null,
+      onsetMinutesFromMidnight: getMinutesFromMidnight(sleep.start, header.onsetUtcOffsetMin),
       awakenings: countAwakenings(segments, sleep, hasStages),
-      hrLowBpm: null,
     },
   };
-  return { summary, timeline: { segments, naps: listNaps(recording) } };
 }
 
-export function measurePhoneOnlyNight(
-  id: DateKey,
-  recording: Recording,
-  getUtcOffsetMin: UtcOffsetLookup,
-): BuiltNight {
-  const samples = recording.main.flatMap((episode) => episode.samples);
-  const segments = recording.main.flatMap((episode) => episode.segments);
-  const inBed = getBounds(segments);
-
-  const summary: NightSummary = {
-    id,
-    ...locateNight(inBed, samples, getUtcOffsetMin),
+function summarizeTimeInBed(header: RecordingHeader, inBed: readonly Interval[]): NightSummary {
+  const { start, end } = getBounds(inBed);
+  return {
+    id: header.id,
+    inBedStart: start,
+    inBedEnd: end,
+    utcOffsetMin: header.utcOffsetMin,
+    wakeUtcOffsetMin: header.wakeUtcOffsetMin,
     sleepOnset: null,
     finalWake: null,
     source: 'phoneOnly',
-    sourceName: recording.sourceName,
+    sourceName: header.sourceName,
     hasStages: false,
-    isPartial: false,
+    isPartial: header.isPartial,
     metrics: {
       totalSleepMin: null,
-      timeInBedMin: recording.restMin,
+      timeInBedMin: getCoveredMinutes(inBed),
       deepMin: null,
       remMin: null,
-      onsetMinutesFromMidnight: getOnsetMinutes(inBed.start, samples),
+      onsetMinutesFromMidnight: getMinutesFromMidnight(start, header.utcOffsetMin),
       awakenings: null,
       hrLowBpm: null,
     },
   };
-  return { summary, timeline: { segments, naps: listNaps(recording) } };
 }
 
-function locateNight(
+function getUtcOffsets(
   inBed: Interval,
   samples: readonly LocalSample[],
   getUtcOffsetMin: UtcOffsetLookup,
-): Pick<NightSummary, 'inBedStart' | 'inBedEnd' | 'utcOffsetMin' | 'wakeUtcOffsetMin'> {
+): Pick<NightSummary, 'utcOffsetMin' | 'wakeUtcOffsetMin'> {
   const utcOffsetMin = getRecordedOffset(inBed.start, samples);
   // A sample records only the offset at its start. The phone's zone knows the offset at its end.
   const isInPhoneZone = utcOffsetMin === getUtcOffsetMin(inBed.start);
   return {
-    inBedStart: inBed.start,
-    inBedEnd: inBed.end,
     utcOffsetMin,
     wakeUtcOffsetMin: isInPhoneZone
       ? getUtcOffsetMin(inBed.end)
@@ -101,8 +160,8 @@ function getRecordedOffset(time: number, samples: readonly LocalSample[]): numbe
   return sample.utcOffsetMin;
 }
 
-function getOnsetMinutes(onset: number, samples: readonly LocalSample[]): number {
-  return wrapClockMinutes(getMinuteOfDay(onset, getRecordedOffset(onset, samples)));
+function getMinutesFromMidnight(time: number, utcOffsetMin: number): number {
+  return wrapClockMinutes(getMinuteOfDay(time, utcOffsetMin));
 }
 
 function countAwakenings(
@@ -116,8 +175,4 @@ function countAwakenings(
   // One unbroken block without stages does not show whether the source detects waking at all.
   if (!hasStages && breaks.length === 0) return null;
   return breaks.filter(({ start, end }) => end - start >= MIN_AWAKENING_MS).length;
-}
-
-function listNaps({ naps }: Recording): Interval[] {
-  return naps.map(({ start, end }) => ({ start, end }));
 }

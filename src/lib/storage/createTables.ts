@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { acceptedChangeRow, type AcceptedChange } from '@/domain/change/sustainedChange';
 import { cachedEntitlementSchema, type CachedEntitlement } from '@/domain/entitlement';
 import { experimentRow, type Experiment } from '@/domain/experiment';
+import { correctionRow, type Correction } from '@/domain/nights/correction';
 import { exclusionRow, type Exclusion } from '@/domain/nights/exclusion';
 import { heartSampleRow, type HeartSample } from '@/domain/nights/heart';
 import { manualNightRow, type ManualNight } from '@/domain/nights/manualNight';
@@ -24,6 +25,7 @@ export interface Tables {
   notes: Table<NightNote>;
   experiments: Table<Experiment>;
   manualNights: Table<ManualNight>;
+  corrections: Table<Correction>;
   exclusions: Table<Exclusion>;
   acceptedChanges: Table<AcceptedChange>;
   nights: Table<RecordedNight>;
@@ -81,6 +83,12 @@ export function createTables(
       fileName: 'entries',
       keyPrefix: 'manual',
       schema: manualNightRow.stored,
+      idField: 'nightId',
+    }),
+    corrections: createTable('entries', {
+      fileName: 'entries',
+      keyPrefix: 'correction',
+      schema: correctionRow.stored,
       idField: 'nightId',
     }),
     exclusions: createTable('entries', {

@@ -1,14 +1,16 @@
 import sortedIndex from 'es-toolkit/compat/sortedIndex';
-import { union } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array';
 import { getMetricValue, type MetricField } from '@/domain/metrics';
 import type { HeartSample } from '@/domain/nights/heart';
-import { buildManualNight } from '@/domain/nights/manualNight';
-import { isCounted } from '@/domain/nights/types';
-import type { BuiltNight, Night, RecordedNight, Timeline } from '@/domain/nights/types';
+import { EMPTY_TIMELINE } from '@/domain/nights/recordings';
+import { resolveHeartSamples, resolveNight, resolveTimeline } from '@/domain/nights/resolveNight';
+import type { NightFacts } from '@/domain/nights/resolveNight';
+import { isCounted, type Night, type RecordedNight, type Timeline } from '@/domain/nights/types';
+import { upgradeNight } from '@/domain/nights/upgradeNight';
 import { shiftDate, type DateKey, type DateRange } from '@/domain/time';
 import type { Tables } from '@/lib/storage/createTables';
+import { SINGLETON_ROW_ID } from '@/lib/storage/Table';
 
-const EMPTY_TIMELINE: Timeline = { segments: [], naps: [] };
 const MAX_LOOKBACK_DAYS = 365;
 
 /** All that is stored of one recorded night. */
@@ -25,15 +27,25 @@ export class NightRepository {
 
   private readonly nightsById = new Map<DateKey, Night | undefined>();
   private sortedIds: DateKey[] | null = null;
+  /** The setting that `nightsById` was resolved with. Undefined until a night needs it. */
+  private preferredSourceName: string | null | undefined;
 
   constructor(private readonly tables: Tables) {
-    for (const table of [tables.nights, tables.timelines, tables.manualNights, tables.exclusions]) {
+    const { nights, timelines, heart, manualNights, corrections, exclusions } = tables;
+    for (const table of [nights, timelines, heart, manualNights, corrections, exclusions]) {
       table.subscribe((id) => {
         this.changeCount++;
         this.nightsById.delete(id);
         this.sortedIds = null;
       });
     }
+    tables.settings.subscribe(() => {
+      const previousName = this.preferredSourceName;
+      this.preferredSourceName = undefined;
+      if (previousName === undefined || previousName === this.getPreferredSourceName()) return;
+      this.changeCount++;
+      this.nightsById.clear();
+    });
   }
 
   getNight(id: DateKey): Night | undefined {
@@ -41,23 +53,48 @@ export class NightRepository {
     return this.nightsById.get(id);
   }
 
+  /** Returns the timeline of `getNight(id)`. */
   getTimeline(id: DateKey): Timeline {
-    const recorded = this.tables.nights.getRow(id);
-    return this.buildManualNight(id, recorded)?.timeline ?? this.getRecordedTimeline(id);
+    return resolveTimeline(this.getFacts(id));
+  }
+
+  /** Returns the heart rate during the sleep of `getNight(id)`. */
+  getSleepHeartSamples(id: DateKey): HeartSample[] {
+    return resolveHeartSamples(this.getFacts(id));
+  }
+
+  /** Returns the night as the rules build it, before the user's entries and preferred source. */
+  getRecordedNight(id: DateKey): RecordedNight | undefined {
+    const night = this.tables.nights.getRow(id);
+    return night && upgradeNight(night, () => this.getRecordedTimeline(id));
   }
 
   getRecordedTimeline(id: DateKey): Timeline {
     return this.tables.timelines.getRow(id) ?? EMPTY_TIMELINE;
   }
 
+  /** Returns all of the stored heart rate, which covers the sleep of every source. */
   getHeartSamples(id: DateKey): HeartSample[] {
     return this.tables.heart.getRow(id) ?? [];
   }
 
-  /** Returns the ids of the recorded and manual nights, sorted, those of unreadable ones too. */
+  getFacts(id: DateKey): NightFacts {
+    return {
+      recorded: this.getRecordedNight(id),
+      manual: this.tables.manualNights.getRow(id),
+      correction: this.tables.corrections.getRow(id),
+      getPreferredSourceName: () => this.getPreferredSourceName(),
+      getTimeline: () => this.getRecordedTimeline(id),
+      getHeartSamples: () => this.getHeartSamples(id),
+    };
+  }
+
+  /** Returns the ids of recorded, manual and corrected nights, sorted. One may have no night. */
   listNightIds(): readonly DateKey[] {
-    const { nights, manualNights } = this.tables;
-    this.sortedIds ??= union(nights.listIds(), manualNights.listIds()).sort();
+    const { nights, manualNights, corrections } = this.tables;
+    this.sortedIds ??= uniq(
+      [nights, manualNights, corrections].flatMap((table) => table.listIds()),
+    ).sort();
     return this.sortedIds;
   }
 
@@ -124,23 +161,16 @@ export class NightRepository {
   }
 
   private readNight(id: DateKey): Night | undefined {
+    const night = resolveNight(this.getFacts(id));
     const isExcluded = this.tables.exclusions.getRow(id)?.isExcluded ?? false;
-    const recorded = this.tables.nights.getRow(id);
-    const manual = this.buildManualNight(id, recorded);
-    const night = manual
-      ? { ...manual.summary, origin: 'manual' as const, importedAt: manual.updatedAt }
-      : recorded;
-    return night && { ...night, isExcluded, isCorrected: false };
+    return night && { ...night, isExcluded };
   }
 
-  /** Returns undefined when `id` has no manual night, or watch data that supersedes it. */
-  private buildManualNight(
-    id: DateKey,
-    recorded: RecordedNight | undefined,
-  ): (BuiltNight & { updatedAt: number }) | undefined {
-    const manual = recorded?.source === 'watch' ? undefined : this.tables.manualNights.getRow(id);
-    if (!manual) return undefined;
-    const built = buildManualNight(manual, recorded ? this.getRecordedTimeline(id).segments : []);
-    return built && { ...built, updatedAt: manual.updatedAt };
+  private getPreferredSourceName(): string | null {
+    if (this.preferredSourceName === undefined) {
+      const settings = this.tables.settings.getRow(SINGLETON_ROW_ID);
+      this.preferredSourceName = settings?.preferredSourceName ?? null;
+    }
+    return this.preferredSourceName;
   }
 }

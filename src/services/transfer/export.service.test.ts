@@ -54,12 +54,17 @@ test('a night is written with ISO times and its metrics', async () => {
         totalSleepMin: 480,
         timeInBedMin: 480,
         deepMin: 60,
-        remMin: 0,
+        remMin: null,
         onsetMinutesFromMidnight: -60,
         awakenings: 0,
         hrLowBpm: null,
       },
+      alternatives: [],
+      rulesVersion: 2,
+      inBed: [{ start: '2026-03-09T23:00:00.000Z', end: '2026-03-10T07:00:00.000Z' }],
+      isInBedRecorded: false,
       naps: [],
+      otherRecordings: [],
     },
   ]);
 });

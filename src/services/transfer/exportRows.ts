@@ -1,5 +1,10 @@
 import { pick } from 'es-toolkit/object';
-import type { Night, RecordedNight, Timeline } from '@/domain/nights/types';
+import {
+  RULES_VERSION,
+  type Night,
+  type RecordedNight,
+  type Timeline,
+} from '@/domain/nights/types';
 import { getPeriodId, type CalendarPeriod } from '@/domain/periods';
 import type { DateKey } from '@/domain/time';
 import type { Journal } from '../journal/journal';
@@ -21,7 +26,13 @@ export function createNightRow(
   night: Night | RecordedNight,
   timeline: Timeline,
 ): ParsedRow<'nights'> {
-  return { ...night, ...timeline, isManual: night.origin === 'manual' };
+  return {
+    alternatives: [],
+    rulesVersion: RULES_VERSION,
+    ...night,
+    ...timeline,
+    isManual: night.origin === 'manual',
+  };
 }
 
 /** The file's segments also carry an `id` and a `sourceName`, which a restore does not need. */

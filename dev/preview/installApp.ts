@@ -11,6 +11,7 @@ import { createStarterTags } from '@/services/tag.service';
 import { createFakeAdapters, type FakeAdapters } from '../createFakeAdapters';
 import { FakeClock } from '../FakeClock';
 import { UK_LOCALE, US_LOCALE } from '../FakeDevice';
+import { saveExperimentFixture } from '../fixtures/saveExperimentFixture';
 import { saveManualNightFixtures } from '../fixtures/saveManualNightFixtures';
 import { saveNoteFixtures } from '../fixtures/saveNoteFixtures';
 import { SCENARIOS } from '../fixtures/scenarios';
@@ -47,6 +48,7 @@ export async function installApp(
   const wasEverAllowed = options.health === 'revoke' || !HEALTH_REFUSALS[options.health];
   createStarterTags(journal, clock.getTime());
   if (wasEverAllowed) saveNoteFixtures(journal, fixture.notes, clock.getTime());
+  saveExperimentFixture(journal, options.experiment, getToday(clock));
   saveManualNightFixtures(journal, fixture, clock.getUtcOffsetMin);
   if (options.start === 'today' || options.health === 'revoke') {
     updateSettings(journal, { onboarded: true });

@@ -1,10 +1,12 @@
 import { BILLING_MODES } from '../FakeBilling';
+import { EXPERIMENT_FIXTURES } from '../fixtures/saveExperimentFixture';
 import { SCENARIO_NAMES } from '../fixtures/scenarios';
 
 /** The panel's choices and the URL parameters of the same names. The first value is the default. */
 export const OPTION_VALUES = {
   scenario: SCENARIO_NAMES,
   start: ['onboarding', 'today'],
+  experiment: EXPERIMENT_FIXTURES,
   store: ['healthKit', 'healthConnect'],
   storage: ['working', 'full', 'damaged', 'laterVersion'],
   health: ['allow', 'deny', 'revoke', 'delay', 'hang', 'fail', 'notInstalled'],
@@ -19,7 +21,13 @@ export type PreviewOptions = { [Name in OptionName]: (typeof OPTION_VALUES)[Name
 export const OPTION_NAMES = Object.keys(OPTION_VALUES) as OptionName[];
 
 /** Changing one of these reinstalls the app. The others apply to the running app. */
-export const INSTALL_OPTION_NAMES: OptionName[] = ['scenario', 'start', 'store', 'storage'];
+export const INSTALL_OPTION_NAMES: OptionName[] = [
+  'scenario',
+  'start',
+  'experiment',
+  'store',
+  'storage',
+];
 
 export function readOptions(): PreviewOptions {
   const parameters = new URLSearchParams(window.location.search);

@@ -1,4 +1,9 @@
-import { press, fill, openNote, openTags, small, type ScreenState } from './steps';
+import { fill, openNight, openNote, openSettings, openTags, press, small } from './steps';
+import type { ScreenState } from './steps';
+
+const running = { ...small, experiment: 'running' } as const;
+const finished = { scenario: 'mixedUser', experiment: 'finished' } as const;
+const openExperiments = [openSettings, press(/^Experiments/)];
 
 export const NOTES_STATES: Record<string, ScreenState> = {
   'note-sheet': {
@@ -15,7 +20,7 @@ export const NOTES_STATES: Record<string, ScreenState> = {
   },
   'note-sheet-extreme': {
     options: { scenario: 'extremeNight' },
-    steps: [press('Edit last night’s note')],
+    steps: [press('Edit note')],
   },
   'note-discard': {
     options: small,
@@ -23,8 +28,14 @@ export const NOTES_STATES: Record<string, ScreenState> = {
   },
   'note-delete': {
     options: { scenario: 'extremeNight' },
-    steps: [press('Delete last night’s note')],
+    steps: [openNight, press('Delete your note')],
   },
+  'experiment-card': { options: running, now: new Date('2027-01-24T19:30:00-05:00') },
+  'experiment-card-result': { options: finished },
+  'experiment-running': { options: running, steps: [press(/^You’re trying/)] },
+  'experiment-result': { options: finished, steps: [press(/^Your experiment has ended/)] },
+  experiments: { options: finished, steps: openExperiments },
+  'experiments-empty': { options: small, steps: openExperiments },
   'settings-tags': { options: { scenario: 'extremeNight' }, steps: openTags },
   'settings-tag-rename': {
     options: small,

@@ -1,7 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
-import { METRIC_FIELDS } from './metrics';
 import { dateKeySchema, defineRow } from './rowSchema';
 import type { DateKey } from './time';
 
@@ -35,13 +34,6 @@ export const noteRow = defineRow((instant) =>
     tagIds: z.array(z.string()),
     text: z.string(),
     rating: z.int().min(1).max(RATING_LABELS.length).nullable().default(null),
-    triedTip: z
-      .object({
-        tagId: z.string(),
-        metric: z.enum([...METRIC_FIELDS, 'bedtimeMinutesFromMidnight']),
-      })
-      .nullable()
-      .default(null),
     updatedAt: instant,
   }),
 );

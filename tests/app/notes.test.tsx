@@ -1,17 +1,25 @@
 import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '@/domain/time';
+import { getNoteDraft } from '@/services/note.service';
+import { openSupportedJournal } from '../../dev/openSupportedJournal';
 import { createWatchSleep } from '../logic/samples';
 import { TODAY } from '../logic/TestPhone';
 import * as app from './driver';
 
-async function openNoteSheet() {
-  const adapters = await app.launchApp(app.createOnboarded(app.createNights(10)));
+const TOMORROW = '2026-03-11';
+
+function readDraft({ storage }: app.TestServices, nightId: string) {
+  return getNoteDraft(openSupportedJournal(storage), nightId);
+}
+
+async function openNoteSheet(notes = []) {
+  const adapters = await app.launchApp(app.createOnboarded(app.createNights(10), notes));
   await app.press('Add note');
   return adapters;
 }
 
-async function addNextNight({ clock, health }: app.TestServices, sleepMin = 420) {
-  const sleepSamples = [...app.createNights(10), ...createWatchSleep('2026-03-11', sleepMin)];
+async function addNextNight({ clock, health }: app.TestServices) {
+  const sleepSamples = [...app.createNights(10), ...createWatchSleep(TOMORROW, 420)];
   health.setData({ sleepSamples, heartSamples: [] });
   clock.time = Date.parse(`${TODAY}T08:00Z`) + DAY_MS;
   await app.returnToForeground();
@@ -28,11 +36,29 @@ describe('Tag Sheet', () => {
   });
 
   test('saves a label that was typed but not added', async () => {
-    await openNoteSheet();
+    const adapters = await openNoteSheet();
     await app.press('New tag');
     await app.typeText('Tag name', '昼寝 😴');
     await app.press('Save');
-    app.expectText(/You tagged this night 昼寝 😴\.$/);
+    expect(readDraft(adapters, TODAY).tagLabels).toEqual(['昼寝 😴']);
+  });
+
+  test('refuses a label without a visible character', async () => {
+    await openNoteSheet();
+    await app.press('New tag');
+    await app.typeText('Tag name', '\u2060\u3164');
+    await app.press('Add');
+    app.expectText('Give the tag a name.');
+  });
+
+  test('discards the tag that was created for a discarded note', async () => {
+    const { storage } = await openNoteSheet();
+    await app.press('New tag');
+    await app.typeText('Tag name', 'Sauna');
+    await app.press('Add');
+    await app.press('Close');
+    await app.press('Discard');
+    expect(openSupportedJournal(storage).tables.tags.listIds()).toHaveLength(6);
   });
 
   test('refuses a label of 31 characters at the field', async () => {
@@ -51,14 +77,30 @@ describe('Tag Sheet', () => {
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('a'.repeat(281));
   });
 
-  test('keeps the draft of each night when switching between them', async () => {
-    await openNoteSheet();
+  test('saves only the night that it names', async () => {
+    const adapters = await openNoteSheet();
+    await app.press('Coffee', 'checkbox');
+    await app.press('Tonight', 'radio');
+    await app.press('Coffee', 'checkbox');
+    await app.press('Save');
+    expect(readDraft(adapters, TODAY).tagLabels).toEqual([]);
+    expect(readDraft(adapters, TOMORROW).tagLabels).toEqual(['Coffee']);
+  });
+
+  test('moves typed text to the other night when that has none', async () => {
+    const adapters = await openNoteSheet();
+    await app.typeText('Note', 'Late espresso');
+    await app.press('Tonight', 'radio');
+    await app.press('Save');
+    expect(readDraft(adapters, TOMORROW).text).toBe('Late espresso');
+  });
+
+  test("asks before the other night's text replaces typed text", async () => {
+    await openNoteSheet([{ nightId: TOMORROW, tagLabels: [], text: 'Early flight' }]);
     await app.typeText('Note', 'Noisy street');
     await app.press('Tonight', 'radio');
-    await app.typeText('Note', 'Late espresso');
-    await app.press('Save');
-    app.expectText('Noisy street');
-    app.expectText('Late espresso');
+    await app.press('Keep editing');
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Noisy street');
   });
 
   test('plays a haptic for a selection and for a save', async () => {
@@ -87,8 +129,8 @@ describe('Tag Sheet', () => {
     await app.typeText('Note', 'Draft');
     await app.press('Close');
     await app.press('Discard');
-    app.expectText('Add note');
-    app.expectNoText('Last night’s note');
+    app.expectNoText('Save');
+    app.expectNoText('Draft');
   });
 
   test('keeps the draft when the disk is full', async () => {
@@ -107,9 +149,8 @@ describe("tonight's note", () => {
     await app.press('Tonight', 'radio');
     await app.press('Alcohol', 'checkbox');
     await app.press('Save');
-    app.expectText('Tonight’s note');
     await addNextNight(adapters);
-    app.expectText(/You tagged this night Alcohol\.$/);
+    expect(screen.getByRole('checkbox', { name: 'Alcohol' })).toBeChecked();
   });
 
   test('belongs to the night under way at 01:00', async () => {
@@ -117,7 +158,6 @@ describe("tonight's note", () => {
     adapters.clock.time = Date.parse('2026-03-11T01:00Z');
     await app.launchApp(adapters);
     await app.press('Add note');
-    await app.press('Tonight', 'radio');
     app.expectText('Tue – Wed, Mar 11');
   });
 });
@@ -144,18 +184,67 @@ describe('Night Detail', () => {
   });
 });
 
-describe('a tried tip', () => {
-  test("adds its tag to tonight's note", async () => {
-    await app.launchApp(app.createOnboarded(app.createNights(10)));
-    await app.press('I’ll try it');
-    app.expectText('Tonight’s note');
-    app.expectText('Warm shower');
+describe('the note card', () => {
+  const NOTES = [{ nightId: '2026-03-09', tagLabels: ['Stress'] }];
+
+  function listChipLabels() {
+    return screen.getAllByRole('checkbox').map(({ props }) => props.accessibilityLabel);
+  }
+
+  test('offers the most used tags first', async () => {
+    await app.launchApp(app.createOnboarded(app.createNights(10), NOTES));
+    expect(listChipLabels()).toEqual(['Stress', 'Coffee', 'Phone in bed', 'Alcohol', 'Late meal']);
   });
 
-  test('is followed up by the next reading', async () => {
+  test('keeps its order after a tap', async () => {
+    await app.launchApp(app.createOnboarded(app.createNights(10), NOTES));
+    const labels = listChipLabels();
+    await app.press('Late meal', 'checkbox');
+    expect(listChipLabels()).toEqual(labels);
+  });
+
+  test('tags last night in the morning', async () => {
     const adapters = await app.launchApp(app.createOnboarded(app.createNights(10)));
-    await app.press('I’ll try it');
-    await addNextNight(adapters, 450);
-    app.expectText(/You tried “Warm shower” and slept 7h 30m \(30 minutes more than usual\)/);
+    await app.press('Coffee', 'checkbox');
+    app.expectText('Last night’s note');
+    expect(readDraft(adapters, TODAY).tagLabels).toEqual(['Coffee']);
+  });
+
+  test('tags tonight from 14:00', async () => {
+    const adapters = await app.launchApp(app.createOnboarded(app.createNights(10)));
+    adapters.clock.time = Date.parse(`${TODAY}T14:00Z`);
+    await app.returnToForeground();
+    await app.press('Coffee', 'checkbox');
+    app.expectText('Tonight’s note');
+    expect(readDraft(adapters, TOMORROW).tagLabels).toEqual(['Coffee']);
+  });
+});
+
+describe('a rating', () => {
+  async function rateLastNight() {
+    const notes = [{ nightId: TODAY, tagLabels: [], text: 'Espresso' }];
+    const adapters = await app.launchApp(app.createOnboarded(app.createNights(10), notes));
+    await app.press('Good', 'radio');
+    return adapters;
+  }
+
+  test('survives a relaunch', async () => {
+    await app.relaunchApp(await rateLastNight());
+    expect(screen.getByRole('radio', { name: 'Good' })).toBeChecked();
+  });
+
+  test('is removed by a second tap', async () => {
+    await rateLastNight();
+    await app.press('Good', 'radio');
+    expect(screen.getByRole('radio', { name: 'Good' })).not.toBeChecked();
+  });
+
+  test('stays when the note is deleted', async () => {
+    await rateLastNight();
+    await app.press('Edit note');
+    await app.press('Delete this note');
+    await app.press('Delete note');
+    app.expectNoText('Espresso');
+    expect(screen.getByRole('radio', { name: 'Good' })).toBeChecked();
   });
 });

@@ -57,11 +57,11 @@ test('the nights keep their figures, timelines and heart rate', () => {
   ]);
 });
 
-test('the notes keep their tags, text and tried tip', () => {
+test('the notes keep their tags and text, the tag of a tried tip too', () => {
   expect(readJournal(launchOnFixture()).notes).toMatchObject([
     { nightId: '2026-03-09', tags: [{ label: 'Coffee' }], text: 'Neighbours had a party' },
     { nightId: '2026-03-10', tags: [{ label: 'Coffee' }, { label: 'Café ☕️' }] },
-    { nightId: '2026-03-11', tags: [{ label: 'Cool bedroom' }], triedTip: { metric: 'deepMin' } },
+    { nightId: '2026-03-11', tags: [{ label: 'Cool bedroom' }] },
   ]);
 });
 

@@ -18,7 +18,6 @@ export function writeNote(tables: Tables, note: NightNote): void {
 
 function normalizeNote(tables: Tables, note: NightNote): NightNote | undefined {
   const tagIds = uniq(note.tagIds).filter((id) => tables.tags.getRow(id));
-  const triedTip = note.triedTip && tagIds.includes(note.triedTip.tagId) ? note.triedTip : null;
-  const normalized = { ...note, tagIds, triedTip };
+  const normalized = { ...note, tagIds };
   return isNoteEmpty(normalized) ? undefined : normalized;
 }

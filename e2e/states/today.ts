@@ -2,15 +2,23 @@ import { press, waitForText, next, openScore, onboarding, small, type ScreenStat
 
 export const TODAY_STATES: Record<string, ScreenState> = {
   today: {},
-  'today-noon': {
-    options: { locale: 'uk' },
-    now: new Date('2027-01-21T12:00:00-05:00'),
-  },
+  'today-noon': { options: { ...small, locale: 'uk' }, now: new Date('2027-01-21T12:00:00-05:00') },
   'today-dusk': { options: { scenario: 'noStages' }, now: new Date('2027-01-22T19:00:00-05:00') },
   'today-phone-only': {
     options: { scenario: 'phoneOnlyUser' },
     now: new Date('2027-01-23T22:00:00-05:00'),
   },
+  'today-by-hand': {
+    options: { scenario: 'manualUser' },
+    now: new Date('2027-01-23T22:00:00-05:00'),
+  },
+  'today-mixed': { options: { scenario: 'mixedUser' }, now: new Date('2027-01-24T10:00:00-05:00') },
+  'today-night-worker': {
+    options: { scenario: 'nightWorker' },
+    now: new Date('2027-01-22T18:00:00-05:00'),
+  },
+  'today-partial': { options: { scenario: 'partialNight' } },
+  'today-decline': { options: { scenario: 'decline' } },
   'today-forming': { options: { scenario: 'threeNights' } },
   'today-extreme': { options: { scenario: 'extremeNight' } },
   'today-missed': { options: { scenario: 'missedLastNight' } },

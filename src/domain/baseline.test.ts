@@ -42,6 +42,34 @@ test.each([
   expect(compareMetric(createNight({ deepMin }), deepHistory, 'deepMin').tone).toBe(expectedTone);
 });
 
+test.each([
+  ['totalSleepMin', 420, -10],
+  ['deepMin', 60, -5],
+  ['remMin', 90, 5],
+  ['onsetMinutesFromMidnight', -60, 10],
+  ['awakenings', 2, 1],
+  ['hrLowBpm', 52, 2],
+] as const)('%s against a constant %d is unusual from a change of %d', (field, usual, change) => {
+  const baselineSource = createBaselineSource(repeatMetrics(7));
+  const [smaller, exact] = [0.9 * change, change].map((difference) =>
+    compareMetric(createNight({ [field]: usual + difference }), baselineSource, field),
+  );
+  expect([smaller.isUnusual, exact.isUnusual]).toEqual([false, true]);
+});
+
+test('an early onset is unusual without being positive', () => {
+  const field = 'onsetMinutesFromMidnight';
+  const baselineSource = createBaselineSource(repeatMetrics(7));
+  expect(compareMetric(createNight({ [field]: -150 }), baselineSource, field)).toMatchObject({
+    isUnusual: true,
+    tone: 'neutral',
+  });
+});
+
+test('a partial night is not compared', () => {
+  expect(compareMetric({ ...createNight(), isPartial: true }, deepHistory, 'deepMin')).toBeNull();
+});
+
 test('a value that displays like the median is level and neutral', () => {
   const comparison = compareMetric(
     createNight({ deepMin: 60.4 }),

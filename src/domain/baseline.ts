@@ -4,6 +4,7 @@ import {
   getMetricValue,
   getTone,
   IN_BED_FIELDS,
+  METRICS,
 } from './metrics';
 import type { MetricField, Tone } from './metrics';
 import { isCounted, type Night, type NightSummary } from './nights/types';
@@ -12,8 +13,10 @@ import type { DateKey } from './time';
 
 export const DEFAULT_BASELINE_WINDOW = 28;
 export const MIN_BASELINE_NIGHTS = 7;
+/** How far back a baseline reaches. */
+export const BASELINE_DAY_COUNT = 365;
 
-/** Absorbs floating-point error, so that a value equal to a quartile is never beyond it. */
+/** Absorbs floating-point error, so that a value equal to a threshold compares as equal. */
 const EPSILON = 1e-9;
 
 /** The nights that count for comparisons, and how many of them form a baseline. */
@@ -36,7 +39,9 @@ export interface Comparison {
   difference: number;
   /** 0 when the value and the median display alike. */
   displayedDifference: number;
-  /** Neutral unless the value lies beyond a quartile. */
+  /** True when the value lies beyond a quartile, and at least the smallest change from the median. */
+  isUnusual: boolean;
+  /** Neutral for a usual value, and for an early night, which costs consistency points. */
   tone: Tone;
 }
 
@@ -51,14 +56,14 @@ export function getBaseline(
   return { ...getQuartiles(field, listValues(nights, field)), nightCount: nights.length };
 }
 
-/** Returns null when the night lacks `field` or its baseline is still forming. */
+/** Returns null when the night is partial or lacks `field`, or its baseline is still forming. */
 export function compareMetric(
   night: NightSummary,
   baselineSource: BaselineSource,
   field: MetricField,
 ): Comparison | null {
   const value = getMetricValue(night, field);
-  if (value === null) return null;
+  if (value === null || night.isPartial) return null;
   const baseline = getBaseline(baselineSource, night.id, field);
   if (!baseline) return null;
 
@@ -67,8 +72,11 @@ export function compareMetric(
   const displayedDifference = getDisplayedDifference(field, value, median);
   const isBeyondQuartile =
     difference < lowerQuartile - median - EPSILON || difference > upperQuartile - median + EPSILON;
-  const tone = isBeyondQuartile ? getTone(field, displayedDifference) : 'neutral';
-  return { field, value, baseline, difference, displayedDifference, tone };
+  const { minChange, unit } = METRICS[field];
+  const isUnusual = isBeyondQuartile && Math.abs(difference) >= minChange - EPSILON;
+  const isEarly = unit === 'clock' && difference < 0;
+  const tone = isUnusual && !isEarly ? getTone(field, difference) : 'neutral';
+  return { field, value, baseline, difference, displayedDifference, isUnusual, tone };
 }
 
 /** Compares `field`, or its in-bed counterpart when the night or its baseline lacks `field`. */

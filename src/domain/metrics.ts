@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { formatClockTime, formatDuration } from './format';
+import { formatClockTime, formatDuration, formatList } from './format';
 import type { Locale } from './locale';
 import type { NightSummary } from './nights/types';
 import { getMinuteOfDay, wrapClockMinutes } from './time';
@@ -77,7 +77,7 @@ export const METRICS: Record<MetricField, MetricDefinition> = {
   },
   onsetMinutesFromMidnight: {
     label: 'Fell asleep',
-    noun: 'bedtime',
+    noun: 'time of falling asleep',
     unit: 'clock',
     isHigherBetter: false,
     minChange: 10,
@@ -171,6 +171,13 @@ export function getChangeTone(field: MetricField, change: number): Tone {
 
 export function getDirectionWord(field: MetricField, difference: number): string {
   return DIRECTION_WORDS[METRICS[field].unit][difference > 0 ? 0 : 1];
+}
+
+/** "deep sleep and awakenings". */
+export function listMetricNames(fields: readonly MetricField[]): string {
+  return formatList(
+    fields.map((field) => (field === 'totalSleepMin' ? 'total sleep' : METRICS[field].noun)),
+  );
 }
 
 export function formatMetric(field: MetricField, value: number, locale: Locale): string {

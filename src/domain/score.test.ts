@@ -1,10 +1,11 @@
 import {
   createBaselineSource,
   createNight,
+  NIGHT_ID,
   PHONE_ONLY,
   repeatMetrics,
 } from '../../tests/logic/nights';
-import { findScorePart, scoreNight } from './score';
+import { findScorePart, getUsualScore, scoreNight } from './score';
 
 const baselineSource = createBaselineSource(repeatMetrics(20));
 
@@ -57,4 +58,30 @@ test('a phone-only night is scored on time in bed and consistency, rescaled over
 
 test('a night without a baseline has no score', () => {
   expect(scoreNight(createNight(), createBaselineSource(repeatMetrics(6)))).toBeNull();
+});
+
+test('a partial night has no score', () => {
+  expect(scoreNight({ ...createNight(), isPartial: true }, baselineSource)).toBeNull();
+});
+
+describe('the usual score', () => {
+  function findUsualScore(changes, history) {
+    const source = createBaselineSource(history);
+    return getUsualScore(NIGHT_ID, scoreNight(createNight(changes), source), source);
+  }
+
+  test.each([
+    [13, null],
+    [14, 92],
+  ])('after %d nights, of which the first 7 have no score, is %s', (nightCount, expectedScore) => {
+    expect(findUsualScore({}, repeatMetrics(nightCount))).toBe(expectedScore);
+  });
+
+  test.each([
+    ['watch', {}, 92],
+    ['phone-only', PHONE_ONLY, 100],
+  ])('of a %s night counts only scores with the same parts', (_, changes, expectedScore) => {
+    const history = [...repeatMetrics(20), ...repeatMetrics(10, PHONE_ONLY)];
+    expect(findUsualScore(changes, history)).toBe(expectedScore);
+  });
 });

@@ -1,11 +1,15 @@
-import { clamp, sumBy } from 'es-toolkit/math';
+import { clamp, median, sumBy } from 'es-toolkit/math';
 import {
+  BASELINE_DAY_COUNT,
+  MIN_BASELINE_NIGHTS,
   compareLikeWithLike,
   compareMetric,
   type Comparison,
   type BaselineSource,
 } from './baseline';
-import type { NightSummary } from './nights/types';
+import { getMetricValue, type MetricField } from './metrics';
+import { isCounted, type Night, type NightSummary } from './nights/types';
+import { shiftDate, type DateKey } from './time';
 
 const CONSISTENCY_RANGE_MIN = 90;
 
@@ -30,7 +34,6 @@ export interface Score {
 
 /** Returns null for a partial night, and when no part is measurable. */
 export function scoreNight(night: NightSummary, baselineSource: BaselineSource): Score | null {
-  if (night.isPartial) return null;
   const parts = [
     scorePart(
       'duration',
@@ -54,6 +57,55 @@ export function scoreNight(night: NightSummary, baselineSource: BaselineSource):
   const measuredWeight = sumBy(parts, ({ name }) => SCORE_WEIGHTS[name]);
   const total = Math.round((earnedPoints / measuredWeight) * 100);
   return { total, earnedPoints, measuredWeight, parts };
+}
+
+/**
+ * Scores all the `nights` of a date range, oldest first, as `scoreNight` does. Each baseline is read
+ * once, and then moves on by one night at a time.
+ */
+export function scoreNights(
+  nights: readonly Night[],
+  baselineSource: BaselineSource,
+): (Score | null)[] {
+  const { baselineWindow } = baselineSource;
+  const windows = new Map<MetricField, NightSummary[]>();
+
+  function listNightsBefore(nightId: DateKey, field: MetricField): NightSummary[] {
+    const window =
+      windows.get(field) ?? baselineSource.listNightsBefore(nightId, field, baselineWindow);
+    windows.set(field, window);
+    return window;
+  }
+
+  return nights.map((night) => {
+    const oldestId = shiftDate(night.id, -BASELINE_DAY_COUNT);
+    for (const window of windows.values()) {
+      while (window.length > baselineWindow || (window.at(-1)?.id ?? oldestId) < oldestId) {
+        window.pop();
+      }
+    }
+    const score = scoreNight(night, { baselineWindow, listNightsBefore });
+    for (const [field, window] of windows) {
+      if (isCounted(night) && getMetricValue(night, field) !== null) window.unshift(night);
+    }
+    return score;
+  });
+}
+
+/**
+ * Returns the median score of the baseline nights before `nightId` that have the same parts as
+ * `score`, or null with fewer than 7. A score without interruptions runs higher than one with them.
+ */
+export function getUsualScore(
+  nightId: DateKey,
+  { measuredWeight }: Score,
+  baselineSource: BaselineSource,
+): number | null {
+  const totals = baselineSource
+    .listNightsBefore(nightId, 'timeInBedMin', baselineSource.baselineWindow)
+    .map((night) => scoreNight(night, baselineSource))
+    .flatMap((score) => (score?.measuredWeight === measuredWeight ? score.total : []));
+  return totals.length < MIN_BASELINE_NIGHTS ? null : Math.round(median(totals));
 }
 
 export function findScorePart(score: Score | null, name: ScorePartName): ScorePart | undefined {

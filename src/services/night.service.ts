@@ -1,12 +1,16 @@
+import { keyBy } from 'es-toolkit/array';
 import { compareLikeWithLike, getBaselineProgress, type Comparison } from '@/domain/baseline';
+import { findLiveTagFindings, LIVE_NIGHT_COUNT, type TagFinding } from '@/domain/findings';
 import { METRIC_FIELDS, type Metrics } from '@/domain/metrics';
 import type { Night, Timeline } from '@/domain/nights/types';
 import type { Tag } from '@/domain/notes';
-import { FINDING_NIGHT_COUNT, writeReading, type Reading } from '@/domain/reading/writeReading';
+import { writeReading, type Reading } from '@/domain/reading/writeReading';
 import type { HeartSample } from '@/domain/nights/heart';
-import { scoreNight, type Score } from '@/domain/score';
-import { listDates, shiftDate, type DateKey, type DateRange } from '@/domain/time';
-import { getBaselineSource } from './journal/journal';
+import { getUsualScore, scoreNight, scoreNights, type Score } from '@/domain/score';
+import { getEarlierDate, listDates, shiftDate, type DateKey, type DateRange } from '@/domain/time';
+import { findActiveChange } from './change.service';
+import { findExperimentOnNight } from './experiment.service';
+import { getBaselineSource, type Journal } from './journal/journal';
 import type { JournalView } from './journal/view';
 import { hasManualNight } from './nightEdit.service';
 import { attachTagIds, getNote, type NoteWithTags } from './note.service';
@@ -14,8 +18,12 @@ import { attachTagIds, getNote, type NoteWithTags } from './note.service';
 /** A night with everything that derives from it. */
 export interface NightReview {
   night: Night;
+  timeline: Timeline;
   score: Score | null;
+  /** The median of the earlier scores that have the same parts. */
+  usualScore: number | null;
   reading: Reading;
+  /** Like with like: a comparison's own `field` names the metric that was compared. */
   comparisons: Record<keyof Metrics, Comparison | null>;
   note: NoteWithTags | undefined;
   /** How many of the 7 nights of a first baseline exist with this night, in 0..7. */
@@ -23,7 +31,6 @@ export interface NightReview {
 }
 
 export interface NightDetail extends NightReview {
-  timeline: Timeline;
   heartSamples: HeartSample[];
   hasManualEntry: boolean;
   previousNightId: DateKey | undefined;
@@ -45,24 +52,28 @@ export function reviewNight({ journal, locale }: JournalView, night: Night): Nig
   const baselineSource = getBaselineSource(journal);
   const note = getNote(journal, night.id);
   const tags = note?.tags ?? [];
-  const nextId = shiftDate(night.id, 1);
-  const findingNightCount = tags.length > 0 ? FINDING_NIGHT_COUNT : 0;
-  const recentNights = attachTagIds(
-    journal,
-    journal.nights.listCountedNightsBefore(nextId, 'timeInBedMin', findingNightCount).reverse(),
-  );
-  const reading = writeReading({ night, baselineSource, tags, recentNights, locale });
+  const score = scoreNight(night, baselineSource);
   const comparisons = Object.fromEntries(
     METRIC_FIELDS.map((field) => [field, compareLikeWithLike(night, baselineSource, field)]),
   ) as NightReview['comparisons'];
-  const baselineProgress = getBaselineProgress(baselineSource, night);
+  const reading = writeReading({
+    night,
+    baselineSource,
+    tags,
+    findings: listRecentFindings(journal, night.id, tags),
+    change: findActiveChange(journal, night.id),
+    experiment: findExperimentOnNight(journal, shiftDate(night.id, 1)) ?? null,
+    locale,
+  });
   return {
     night,
-    score: scoreNight(night, baselineSource),
+    timeline: journal.nights.getTimeline(night.id),
+    score,
+    usualScore: score && getUsualScore(night.id, score, baselineSource),
     reading,
     comparisons,
     note,
-    baselineProgress,
+    baselineProgress: getBaselineProgress(baselineSource, night),
   };
 }
 
@@ -78,23 +89,37 @@ export function getNightDetail(view: JournalView, nightId: DateKey): NightDetail
   const nextNightId = nights.findNightAfter(nightId)?.id;
   return {
     ...review,
-    timeline: nights.getTimeline(nightId),
-    heartSamples: nights.getHeartSamples(nightId),
+    heartSamples: nights.getSleepHeartSamples(nightId),
     hasManualEntry: hasManualNight(view.journal, nightId),
     previousNightId: nights.findNightBefore(nightId)?.id,
     nextNightId: nextNightId && nextNightId <= view.today ? nextNightId : undefined,
   };
 }
 
-export function listCalendarDays({ journal, today }: JournalView, range: DateRange): CalendarDay[] {
-  const baselineSource = getBaselineSource(journal);
-  return listDates(range).map((date) => {
-    const night = date <= today ? journal.nights.getNight(date) : undefined;
-    const scoredNight = night && {
-      night,
-      score: scoreNight(night, baselineSource)?.total ?? null,
-      tags: getNote(journal, date)?.tags ?? [],
-    };
-    return { date, scoredNight };
-  });
+/** Returns every night of `range` up to today with its score, oldest first. */
+export function listScoredNights({ journal, today }: JournalView, range: DateRange): ScoredNight[] {
+  const nights = journal.nights.listNights({ ...range, end: getEarlierDate(range.end, today) });
+  const scores = scoreNights(nights, getBaselineSource(journal));
+  return nights.map((night, index) => ({
+    night,
+    score: scores[index]?.total ?? null,
+    tags: getNote(journal, night.id)?.tags ?? [],
+  }));
+}
+
+export function listCalendarDays(view: JournalView, range: DateRange): CalendarDay[] {
+  const nightsById = keyBy(listScoredNights(view, range), ({ night }) => night.id);
+  return listDates(range).map((date) => ({ date, scoredNight: nightsById[date] }));
+}
+
+/** Returns the findings of `tags` over the 90 counted nights that end with `nightId`. */
+function listRecentFindings(
+  journal: Journal,
+  nightId: DateKey,
+  tags: readonly Tag[],
+): TagFinding[] {
+  if (tags.length === 0) return [];
+  const nextId = shiftDate(nightId, 1);
+  const nights = journal.nights.listCountedNightsBefore(nextId, 'timeInBedMin', LIVE_NIGHT_COUNT);
+  return findLiveTagFindings(attachTagIds(journal, nights.reverse()), tags);
 }

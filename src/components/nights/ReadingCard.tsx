@@ -1,26 +1,75 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import TagIcon from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
-import { formatCount } from '@/domain/format';
+import { View } from 'react-native';
+import { describeNightCounts, STRENGTH_LABELS } from '@/domain/findings';
+import type { TagSentence } from '@/domain/reading/tagSentence';
+import type { TextRun } from '@/domain/reading/textRuns';
 import type { NightReview } from '@/services/night.service';
 import { AppText, Heading } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { Icon, IconTile } from '../ui/Icon';
+import { keepFiguresTogether } from '../ui/keepFiguresTogether';
+import { Touchable } from '../ui/Touchable';
 
-export function ReadingCard({
-  title,
-  review,
-}: {
-  title: string;
+interface ReadingCardProps {
   review: NightReview;
-}): ReactElement {
-  const { reading, score } = review;
+  title?: string;
+  onOpenTag?: (tagId: string) => void;
+}
+
+/** A night's paragraph, and beneath it the sentence on its tags. */
+export function ReadingCard({ review, title, onOpenTag }: ReadingCardProps): ReactElement {
+  const { paragraphRuns, tagSentence } = review.reading;
   return (
-    <Card>
-      <Heading>{title}</Heading>
-      <AppText>{reading.paragraph}</AppText>
-      {score && (
-        <AppText variant="caption" color="muted">
-          Compared with your previous {formatCount(reading.baselineNights, 'night')}
-        </AppText>
-      )}
+    <Card className="gap-3">
+      {title && <Heading>{title}</Heading>}
+      <RunText runs={paragraphRuns} variant="body" />
+      {tagSentence && <TagRow sentence={tagSentence} onOpenTag={onOpenTag} />}
     </Card>
+  );
+}
+
+interface TagRowProps extends Pick<ReadingCardProps, 'onOpenTag'> {
+  sentence: TagSentence;
+}
+
+function TagRow({ sentence, onOpenTag }: TagRowProps): ReactElement {
+  const { text, runs, tagId, finding } = sentence;
+  const basis = finding && `${STRENGTH_LABELS[finding.strength]} · ${describeNightCounts(finding)}`;
+  return (
+    <Touchable
+      accessibilityLabel={basis ? `${text} ${basis}` : text}
+      accessibilityHint="Opens the tag"
+      onPress={() => onOpenTag?.(tagId)}
+      className="flex-row items-center gap-3 border-t border-separator pt-3"
+    >
+      <IconTile icon={TagIcon} />
+      <View className="flex-1 gap-0.5">
+        <RunText runs={runs} variant="detail" />
+        {basis && (
+          <AppText variant="footnote" color="muted">
+            {basis}
+          </AppText>
+        )}
+      </View>
+      <Icon icon={ChevronRight} color="muted" size={18} />
+    </Touchable>
+  );
+}
+
+function RunText({ runs, variant }: { runs: TextRun[]; variant: 'body' | 'detail' }): ReactElement {
+  return (
+    <AppText variant={variant}>
+      {runs.map(({ text, isBold }, index) =>
+        isBold ? (
+          <AppText key={index} variant={variant} className="font-bold">
+            {text}
+          </AppText>
+        ) : (
+          keepFiguresTogether(text)
+        ),
+      )}
+    </AppText>
   );
 }

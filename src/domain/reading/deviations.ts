@@ -1,62 +1,55 @@
 import { compareLikeWithLike, type Comparison, type BaselineSource } from '../baseline';
-import type { MetricField } from '../metrics';
+import { IN_BED_FIELDS, METRICS, type MetricField } from '../metrics';
 import type { NightSummary } from '../nights/types';
 
-const RECENT_NIGHT_COUNT = 7;
-const PERSISTENT_NIGHT_COUNT = 5;
+/** The four aspects of a night that the reading covers, and the metric that a watch gives each. */
+export const ASPECT_FIELDS = {
+  duration: 'totalSleepMin',
+  deep: 'deepMin',
+  onset: 'onsetMinutesFromMidnight',
+  awakenings: 'awakenings',
+} as const satisfies Record<string, MetricField>;
 
-/** The four aspects of a night that the reading covers. */
-export type Aspect = 'duration' | 'deep' | 'onset' | 'awakenings';
+export type Aspect = keyof typeof ASPECT_FIELDS;
+export const ASPECTS = Object.keys(ASPECT_FIELDS) as Aspect[];
 
 export interface AspectComparison extends Comparison {
   aspect: Aspect;
 }
 
-const ASPECT_FIELDS: [Aspect, MetricField][] = [
-  ['duration', 'totalSleepMin'],
-  ['deep', 'deepMin'],
-  ['onset', 'onsetMinutesFromMidnight'],
-  ['awakenings', 'awakenings'],
-];
-
-/** Compares each aspect that has a value and a baseline. */
+/** Compares each aspect that has a value and a baseline, like with like. */
 export function compareAspects(
   night: NightSummary,
   baselineSource: BaselineSource,
 ): AspectComparison[] {
-  return ASPECT_FIELDS.flatMap(([aspect, field]) => {
-    const comparison = compareLikeWithLike(night, baselineSource, field);
+  return ASPECTS.flatMap((aspect) => {
+    const comparison = compareLikeWithLike(night, baselineSource, ASPECT_FIELDS[aspect]);
     return comparison ? { ...comparison, aspect } : [];
   });
 }
 
-/** Returns the comparisons that lie beyond a quartile, largest first. */
+/** Returns the aspect that `field` measures, with or without a watch. */
+export function findAspect(field: MetricField): Aspect | undefined {
+  return ASPECTS.find((aspect) => {
+    const watchField = ASPECT_FIELDS[aspect];
+    return field === watchField || field === IN_BED_FIELDS[watchField];
+  });
+}
+
+/** Returns the unusual comparisons, largest first. */
 export function rankDeviations(comparisons: readonly AspectComparison[]): AspectComparison[] {
   return comparisons
-    .filter(({ tone }) => tone !== 'neutral')
+    .filter(({ isUnusual }) => isUnusual)
     .sort((a, b) => getMagnitude(b) - getMagnitude(a));
 }
 
-/** Returns an aspect that was negative on 5 of the 7 nights that end with `night`, if any. */
-export function findPersistentAspect(
-  night: NightSummary,
-  baselineSource: BaselineSource,
-): Aspect | undefined {
-  const earlierNights = baselineSource.listNightsBefore(
-    night.id,
-    'timeInBedMin',
-    RECENT_NIGHT_COUNT - 1,
-  );
-  const negativeAspects = [night, ...earlierNights]
-    .flatMap((recentNight) => compareAspects(recentNight, baselineSource))
-    .filter(({ tone }) => tone === 'negative')
-    .map(({ aspect }) => aspect);
-  return negativeAspects.find(
-    (aspect) =>
-      negativeAspects.filter((other) => other === aspect).length >= PERSISTENT_NIGHT_COUNT,
-  );
+/** True when one of the two deviations is negative and the other is not. */
+export function isContrast(a: Comparison, b: Comparison): boolean {
+  return (a.tone === 'negative') !== (b.tone === 'negative');
 }
 
-function getMagnitude({ difference, baseline }: Comparison): number {
-  return Math.abs(difference) / Math.max(baseline.upperQuartile - baseline.lowerQuartile, 1);
+/** The distance from the median in interquartile ranges, which count as the smallest change at least. */
+function getMagnitude({ field, difference, baseline }: Comparison): number {
+  const interquartileRange = baseline.upperQuartile - baseline.lowerQuartile;
+  return Math.abs(difference) / Math.max(interquartileRange, METRICS[field].minChange);
 }

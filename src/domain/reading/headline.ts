@@ -1,53 +1,37 @@
+import { capitalize } from '../format';
 import type { DateKey } from '../time';
-import type { Aspect, AspectComparison } from './deviations';
+import { isContrast, type Aspect, type AspectComparison } from './deviations';
 import { pickVariant, type Variants } from './variants';
 
-type ByTone<Value> = Record<Aspect, { positive: Value; negative: Value }>;
-
-const ADJECTIVES: ByTone<string> = {
-  duration: { positive: 'long', negative: 'short' },
-  deep: { positive: 'deep', negative: 'light' },
-  onset: { positive: 'early', negative: 'late' },
-  awakenings: { positive: 'settled', negative: 'wakeful' },
+/** The words for a value above and below the median. */
+const COMPARATIVES: Record<Aspect, [string, string]> = {
+  duration: ['longer', 'shorter'],
+  deep: ['deeper', 'lighter'],
+  onset: ['later', 'earlier'],
+  awakenings: ['more restless', 'calmer'],
 };
 
-const SINGLE_HEADLINES: ByTone<Variants<string>> = {
-  duration: {
-    positive: ['A good long night', 'Longer than usual'],
-    negative: ['A short night', 'Shorter than usual'],
-  },
-  deep: {
-    positive: ['Plenty of deep sleep', 'Deeper than usual'],
-    negative: ['A lighter night', 'Lighter than usual'],
-  },
-  onset: {
-    positive: ['An early night', 'Earlier than usual'],
-    negative: ['A late night', 'Later than usual'],
-  },
-  awakenings: {
-    positive: ['A settled night', 'More settled than usual'],
-    negative: ['A wakeful night', 'More wakeful than usual'],
-  },
-};
-
-const ORDINARY_HEADLINES: Variants<string> = [
-  'A typical night',
+const USUAL_HEADLINES: Variants<string> = [
   'Much like your usual',
-  'A steady night',
+  'A typical night for you',
+  'In your usual range',
 ];
 
-/** Sums up a night by its two largest `deviations`. */
-export function writeHeadline(deviations: readonly AspectComparison[], nightId: DateKey): string {
+/** Sums up a night by the two largest of its ranked `deviations`. */
+export function writeHeadline(
+  deviations: readonly AspectComparison[],
+  nightId: DateKey,
+  hasChange: boolean,
+): string {
   const [first, second] = deviations;
-  if (!first) return pickVariant(ORDINARY_HEADLINES, nightId);
-  if (!second) return pickVariant(selectByTone(SINGLE_HEADLINES, first), nightId);
+  if (!first) return hasChange ? 'Normal for these weeks' : pickVariant(USUAL_HEADLINES, nightId);
 
-  const firstAdjective = selectByTone(ADJECTIVES, first);
-  const article = /^[aeiou]/.test(firstAdjective) ? 'An' : 'A';
-  const separator = first.tone === second.tone ? ', ' : ' but ';
-  return `${article} ${firstAdjective}${separator}${selectByTone(ADJECTIVES, second)} night`;
+  const words = second
+    ? [getComparative(first), isContrast(first, second) ? 'but' : 'and', getComparative(second)]
+    : [getComparative(first)];
+  return capitalize(`${words.join(' ')} than usual`);
 }
 
-function selectByTone<Value>(table: ByTone<Value>, { aspect, tone }: AspectComparison): Value {
-  return table[aspect][tone === 'positive' ? 'positive' : 'negative'];
+function getComparative({ aspect, difference }: AspectComparison): string {
+  return COMPARATIVES[aspect][difference > 0 ? 0 : 1];
 }

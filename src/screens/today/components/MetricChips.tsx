@@ -17,66 +17,64 @@ import { TONE_COLORS } from '@/components/ui/toneColors';
 import { describeComparison, formatUsual } from '@/components/nights/nightText';
 import { useColor } from '@/components/ui/useColor';
 import type { Comparison } from '@/domain/baseline';
-import { formatMetric, getShownField, METRICS, type Metrics } from '@/domain/metrics';
+import { formatMetric, listMetricNames, METRICS } from '@/domain/metrics';
 import { useOpenNight } from '@/navigation/useOpenNight';
 import type { NightReview } from '@/services/night.service';
 import { useLocale } from '@/stores/session/SessionContext';
+import { findShownMetric, type ShownMetric } from '../shownMetric';
 
+const CHIPS = [
+  { field: 'totalSleepMin', icon: Clock },
+  { field: 'deepMin', icon: Waves },
+  { field: 'onsetMinutesFromMidnight', icon: Moon },
+  { field: 'awakenings', icon: Eye },
+] as const;
+
+/** A chip for each aspect that the night has, and one line on those that it lacks. */
 export function MetricChips({ review }: { review: NightReview }): ReactElement {
-  const isPhoneOnly = review.night.source === 'phoneOnly';
+  const openNight = useOpenNight();
+  const chips = CHIPS.map((chip) => ({ ...chip, metric: findShownMetric(review, chip.field) }));
+  const missingFields = chips.filter(({ metric }) => !metric).map(({ field }) => field);
   return (
-    <TileGrid>
-      <MetricChip
-        review={review}
-        field={isPhoneOnly ? 'timeInBedMin' : 'totalSleepMin'}
-        icon={Clock}
-      />
-      <MetricChip review={review} field="deepMin" icon={Waves} />
-      <MetricChip review={review} field="onsetMinutesFromMidnight" icon={Moon} />
-      <MetricChip review={review} field="awakenings" icon={Eye} />
-    </TileGrid>
+    <View className="gap-3">
+      <TileGrid>
+        {chips.map(
+          ({ field, icon, metric }) =>
+            metric && (
+              <MetricChip
+                key={field}
+                metric={metric}
+                icon={icon}
+                onPress={() => openNight(review.night.id)}
+              />
+            ),
+        )}
+      </TileGrid>
+      {missingFields.length > 0 && (
+        <AppText variant="caption" color="muted" className="text-center">
+          {review.night.source === 'watch' ? 'A watch with sleep stages' : 'A watch'} would add{' '}
+          {listMetricNames(missingFields)}.
+        </AppText>
+      )}
+    </View>
   );
 }
 
 interface MetricChipProps {
-  review: NightReview;
-  field: keyof Metrics;
+  metric: ShownMetric;
   icon: LucideIcon;
+  onPress: () => void;
 }
 
-function MetricChip({
-  review: { night, comparisons },
-  field,
-  icon,
-}: MetricChipProps): ReactElement {
+function MetricChip({ metric, ...tileProps }: MetricChipProps): ReactElement {
   const locale = useLocale();
-  const openNight = useOpenNight();
-  const isPhoneOnly = night.source === 'phoneOnly';
-  const title = field === 'totalSleepMin' ? 'Duration' : METRICS[getShownField(night, field)].label;
-  const value = night.metrics[field];
-  const comparison = comparisons[field];
-  const tileProps = { icon, title, onPress: () => openNight(night.id) };
-
-  if (value === null) {
-    return (
-      <Tile {...tileProps} accessibilityLabel={`${title}, not measured`}>
-        <AppText
-          color="muted"
-          className="font-semibold text-[15px] leading-8 min-[360px]:text-[17px]"
-        >
-          Not measured
-        </AppText>
-        <AppText variant="caption" color="muted" className="mt-auto">
-          {isPhoneOnly ? 'Needs a watch' : 'Needs sleep stages'}
-        </AppText>
-      </Tile>
-    );
-  }
-
+  const { field, value, comparison } = metric;
+  const title = field === 'totalSleepMin' ? 'Duration' : METRICS[field].label;
   const valueText = formatMetric(field, value, locale);
   return (
     <Tile
       {...tileProps}
+      title={title}
       accessibilityLabel={`${title}, ${valueText}, ${describeComparison(comparison, locale)}`}
     >
       <View className="flex-row flex-wrap items-center justify-between">
@@ -105,7 +103,7 @@ function Arrow({ comparison }: { comparison: Comparison }): ReactElement {
 /** The user's 25th to 75th percentile, with a dot for the night. */
 function UsualRangeBar({ comparison }: { comparison: Comparison }): ReactElement {
   const { lowerQuartile, median, upperQuartile } = comparison.baseline;
-  const span = 3 * Math.max(upperQuartile - lowerQuartile, 1);
+  const span = 3 * Math.max(upperQuartile - lowerQuartile, METRICS[comparison.field].minChange);
   const center = (lowerQuartile + upperQuartile) / 2;
   const toPercent = (value: number): number => clamp(50 + ((value - center) / span) * 100, 4, 96);
   return (

@@ -1,73 +1,111 @@
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import MoonStar from 'lucide-react-native/icons/moon-star';
-import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { NightRow } from '@/components/nights/NightRow';
+import { SkyCard } from '@/components/sky/SkyCard';
 import { AppText, Heading } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { SkyCard } from '@/components/sky/SkyCard';
-import { NIGHT_SKY } from '@/components/sky/skyPalette';
-import {
-  describeAccessProblem,
-  useHealthWording,
-  type AccessProblem,
-} from '@/stores/health/healthWording';
-import { useSessionState, useSession } from '@/stores/session/SessionContext';
-import { startSync } from '@/stores/health/sync.actions';
+import { ListSection } from '@/components/ui/List';
+import { Spinner } from '@/components/ui/Spinner';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useOpenNight } from '@/navigation/useOpenNight';
+import { ManualNightSheet } from '@/screens/manual-night/ManualNight.sheet';
+import type { TodayOverview } from '@/services/today.service';
 import { resolveAccessProblem } from '@/stores/health/healthAccess.actions';
+import { describeAccessProblem, useHealthWording } from '@/stores/health/healthWording';
+import type { AccessProblem } from '@/stores/health/healthWording';
+import { startSync } from '@/stores/health/sync.actions';
+import { useDates, useSession, useSessionState } from '@/stores/session/SessionContext';
 
 interface NoNightProps {
-  /** Null when access is granted, or when a banner already explains it. */
+  overview: TodayOverview;
+  /** Null when access is granted, or needs no explaining here. */
   accessProblem: AccessProblem | null;
-  onAddNight: () => void;
 }
 
 /** Today without last night: still reading, no access, a failed read, or nothing recorded. */
-export function NoNight({ accessProblem, onAddNight }: NoNightProps): ReactElement {
+export function NoNight({ overview, accessProblem }: NoNightProps): ReactElement {
   const session = useSession();
+  const openNight = useOpenNight();
   const wording = useHealthWording();
+  const { lastNightId } = useDates();
   const hasSyncFailed = useSessionState((state) => state.hasSyncFailed);
   const isReading = useSessionState((state) => state.accessStatus === null && !state.hasSyncFailed);
-  const access = accessProblem && describeAccessProblem(accessProblem, wording);
+  const [isAddingNight, setIsAddingNight] = useState(false);
 
-  const readMessage = hasSyncFailed
-    ? `${wording.healthStoreName} couldn’t be read just now, so last night may still turn up.`
-    : `Wear your watch to bed, and the night shows up here once it reaches ${wording.healthStoreName}.`;
+  const { latest } = overview;
+  const access = accessProblem && describeAccessProblem(accessProblem, wording);
+  const title = isReading ? 'Reading your sleep…' : 'No sleep recorded last night.';
+  useAnnouncement(title);
+
+  function getMessage(): string {
+    const { healthStoreName } = wording;
+    if (isReading) return `Checking ${healthStoreName} for last night.`;
+    if (access) return access.message;
+    if (hasSyncFailed) {
+      return `${healthStoreName} couldn’t be read just now, so last night may still turn up.`;
+    }
+    return describeMissingNight(overview, healthStoreName);
+  }
+
   return (
-    <View className="gap-5">
-      <SkyCard sky={NIGHT_SKY} className="h-28 min-[360px]:h-44 items-center justify-center">
-        {isReading ? (
-          <ActivityIndicator aria-hidden size="large" color="white" />
-        ) : (
-          <Icon icon={MoonStar} color="white" size={72} />
-        )}
-      </SkyCard>
-      <View className="gap-2 px-2">
-        <Heading variant="display" aria-live="polite" className="text-center text-[22px] leading-7">
-          {isReading ? 'Reading your sleep…' : 'No sleep recorded last night.'}
-        </Heading>
-        <AppText color="muted" className="text-center">
-          {isReading
-            ? `Checking ${wording.healthStoreName} for last night.`
-            : (access?.message ?? readMessage)}
-        </AppText>
-      </View>
-      {!isReading && (
-        <View className="gap-4">
-          {access?.actionLabel && (
-            <Button label={access.actionLabel} onPress={() => resolveAccessProblem(session)} />
+    <View className="gap-4">
+      <SkyCard className="items-center gap-2 py-6">
+        <View className="size-12 items-center justify-center">
+          {isReading ? (
+            <Spinner size="large" color="white" />
+          ) : (
+            <Icon icon={MoonStar} color="white" size={44} />
           )}
-          {hasSyncFailed && (
-            <Button label="Try again" onPress={() => startSync(session, 'refresh')} />
-          )}
-          <Button
-            variant="tertiary"
-            icon={BedDouble}
-            label="Add a night yourself"
-            onPress={onAddNight}
-          />
         </View>
+        <Heading variant="cardHeadline" color="white" className="text-center">
+          {title}
+        </Heading>
+        <AppText variant="callout" color="white" className="text-center">
+          {getMessage()}
+        </AppText>
+      </SkyCard>
+      {access?.actionLabel && (
+        <Button label={access.actionLabel} onPress={() => resolveAccessProblem(session)} />
+      )}
+      {hasSyncFailed && (
+        <Button label="Try again" onPress={() => startSync(session, 'incremental')} />
+      )}
+      {!isReading && (
+        <Button
+          variant="tertiary"
+          icon={BedDouble}
+          label="Add a night yourself"
+          onPress={() => setIsAddingNight(true)}
+        />
+      )}
+      {latest && (
+        <ListSection label="Your latest night">
+          <NightRow
+            night={latest.night}
+            score={latest.score?.total ?? null}
+            tags={latest.note?.tags ?? []}
+            onOpenNight={openNight}
+          />
+        </ListSection>
+      )}
+      {isAddingNight && (
+        <ManualNightSheet isNew nightId={lastNightId} onClose={() => setIsAddingNight(false)} />
       )}
     </View>
   );
+}
+
+function describeMissingNight(
+  { trackingMethod, isDaySleeper }: TodayOverview,
+  healthStoreName: string,
+): string {
+  if (trackingMethod === 'manual') return 'Add your times once you’re up.';
+  if (isDaySleeper) return `Today’s sleep shows up here once it reaches ${healthStoreName}.`;
+  if (trackingMethod === 'watch') {
+    return `If you wore your watch, the night shows up here once it reaches ${healthStoreName}.`;
+  }
+  return `Nights show up here once they reach ${healthStoreName}. You can also add one yourself.`;
 }

@@ -4,7 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useColor } from '@/components/ui/useColor';
 import { DiaryScreen } from '@/screens/diary/Diary.screen';
@@ -18,6 +18,7 @@ import { HealthAccessScreen } from '@/screens/settings/HealthAccess.screen';
 import { ManageTagsScreen } from '@/screens/settings/ManageTags.screen';
 import { RemindersScreen } from '@/screens/settings/Reminders.screen';
 import { useSessionState } from '@/stores/session/SessionContext';
+import { pauseWhileHidden } from './PausedWhileHidden';
 import type { RootParams } from './routes';
 import { Tabs } from './Tabs';
 import { usePrivacyRequests } from './usePrivacyRequests';
@@ -29,10 +30,7 @@ export function RootNavigator(): ReactElement {
   const isPro = useSessionState((state) => state.isPro);
   const animation = useReducedMotion() ? 'none' : 'default';
   const background = useColor('background');
-  const theme = useMemo(
-    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
-    [background],
-  );
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
   const navigation = useNavigationContainerRef<RootParams>();
   usePrivacyRequests(navigation);
 
@@ -40,6 +38,7 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer ref={navigation} theme={theme}>
       {/* The back swipe starts only at the edge, so that a slide across a chart does not leave it. */}
       <Stack.Navigator
+        screenLayout={pauseWhileHidden}
         screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}
       >
         {isOnboarded ? (

@@ -1,24 +1,22 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
+import { Deferred } from '@/components/ui/Deferred';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListRow, ListSection } from '@/components/ui/List';
 import { MissingNightScreen } from './MissingNight.screen';
 import { NoteCard } from '@/components/nights/NoteCard';
 import { ReadingCard } from '@/components/nights/ReadingCard';
-import { formatNightDates, formatNightTime, isSameYear } from '@/domain/dateFormat';
-import { formatDuration } from '@/domain/format';
-import { MINUTE_MS, type DateKey } from '@/domain/time';
+import { formatNightDates, isSameYear } from '@/domain/dateFormat';
+import type { DateKey } from '@/domain/time';
 import { Screen } from '@/layouts/Screen.layout';
 import type { RootScreenProps } from '@/navigation/routes';
+import { RatingCard } from '@/screens/note/RatingCard';
 import { TagSheet } from '@/screens/note/Tag.sheet';
 import { useJournalQuery } from '@/stores/session/useJournalQuery';
 import { getNightDetail } from '@/services/night.service';
 import { useLocale, usePlayHaptic, useDates } from '@/stores/session/SessionContext';
+import { NapList } from './components/NapList';
 import { NightMetrics } from './components/NightMetrics';
 import { NightOptions } from './components/NightOptions';
 import { NightSummaryCard } from './components/NightSummaryCard';
@@ -70,7 +68,7 @@ export function NightDetailScreen({
         isEditingNote && <TagSheet nightId={nightId} onClose={() => setIsEditingNote(false)} />
       }
     >
-      <NightSummaryCard review={detail} />
+      <NightSummaryCard detail={detail} />
       {timeline.segments.length > 0 && (
         <TimelineCard
           key={nightId}
@@ -79,32 +77,14 @@ export function NightDetailScreen({
           heartSamples={heartSamples}
         />
       )}
-      <ReadingCard title="Reading" review={detail} />
-      {note ? (
+      <Deferred>
+        <ReadingCard title="Reading" review={detail} />
+        <RatingCard nightId={nightId} />
         <NoteCard title="Your note" note={note} onEdit={() => setIsEditingNote(true)} />
-      ) : (
-        <Button
-          variant="tertiary"
-          icon={Plus}
-          label="Add note"
-          onPress={() => setIsEditingNote(true)}
-        />
-      )}
-      <NightMetrics review={detail} />
-      {timeline.naps.length > 0 && (
-        <ListSection label="Naps, not counted in the night">
-          {timeline.naps.map(({ start, end }) => (
-            <ListRow
-              key={start}
-              title={`${formatNightTime(start, night, locale)} – ${formatNightTime(end, night, locale)}`}
-              suffix={
-                <AppText variant="strong">{formatDuration((end - start) / MINUTE_MS)}</AppText>
-              }
-            />
-          ))}
-        </ListSection>
-      )}
-      <NightOptions night={night} hasManualEntry={detail.hasManualEntry} />
+        <NightMetrics review={detail} />
+        {timeline.naps.length > 1 && <NapList night={night} naps={timeline.naps} />}
+        <NightOptions night={night} hasManualEntry={detail.hasManualEntry} />
+      </Deferred>
     </Screen>
   );
 }

@@ -1,37 +1,15 @@
-import { minBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import type { AxisLabel } from '@/components/charts/axes';
-import type { ColorName } from '@/components/ui/useColor';
-import { formatNightTime, getNightUtcOffsetMin } from '@/domain/dateFormat';
+import { getNightUtcOffsetMin } from '@/domain/dateFormat';
 import { formatShortClockTime } from '@/domain/format';
 import type { Interval } from '@/domain/intervals';
 import type { Locale } from '@/domain/locale';
-import type { Night, Segment } from '@/domain/nights/types';
-import type { SleepStage } from '@/domain/samples';
+import type { Night } from '@/domain/nights/types';
 import type { HeartSample } from '@/domain/nights/heart';
 import { getMinuteOfDay, HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 /** The heart rate line breaks where samples are further apart than this. */
-const MAX_HEART_GAP_MS = 30 * MINUTE_MS;
-
-export const STAGES: Record<SleepStage, { label: string; color: ColorName }> = {
-  awake: { label: 'Awake', color: 'stage-awake' },
-  rem: { label: 'REM', color: 'stage-rem' },
-  core: { label: 'Core', color: 'stage-core' },
-  deep: { label: 'Deep', color: 'stage-deep' },
-  asleepUnspecified: { label: 'Asleep', color: 'accent' },
-  inBed: { label: 'In bed', color: 'accent' },
-};
-
-/** Returns the timeline's rows, from top to bottom. */
-export function listLanes(night: Night, segments: readonly Segment[]): SleepStage[] {
-  if (night.source === 'phoneOnly') return ['inBed'];
-  if (!night.hasStages) return ['awake', 'asleepUnspecified'];
-  const hasUnspecified = segments.some(({ stage }) => stage === 'asleepUnspecified');
-  return hasUnspecified
-    ? ['awake', 'asleepUnspecified', 'rem', 'core', 'deep']
-    : ['awake', 'rem', 'core', 'deep'];
-}
+export const MAX_HEART_GAP_MS = 30 * MINUTE_MS;
 
 export function getFraction(time: number, { start, end }: Interval): number {
   return (time - start) / (end - start);
@@ -60,25 +38,4 @@ export function splitHeartRuns(samples: readonly HeartSample[]): HeartSample[][]
     previousTime = sample.time;
   }
   return runs;
-}
-
-/** "3:12 AM · Deep · 52 bpm". */
-export function describeMoment(
-  time: number,
-  night: Night,
-  segments: readonly Segment[],
-  heartSamples: readonly HeartSample[],
-  locale: Locale,
-): string {
-  const segment = segments.find(({ start, end }) => time >= start && time <= end);
-  const nearbySamples = heartSamples.filter(
-    (sample) => Math.abs(sample.time - time) <= MAX_HEART_GAP_MS / 2,
-  );
-  const heartSample = minBy(nearbySamples, (sample) => Math.abs(sample.time - time));
-  const parts = [
-    formatNightTime(time, night, locale),
-    segment ? STAGES[segment.stage].label : 'Out of bed',
-  ];
-  if (heartSample) parts.push(`${Math.round(heartSample.bpm)} bpm`);
-  return parts.join(' · ');
 }

@@ -2,59 +2,57 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { MissingNightScreen } from '@/screens/night/MissingNight.screen';
-import { describeScore, ScoreRing } from '@/components/nights/ScoreRing';
-import { MIN_BASELINE_NIGHTS } from '@/domain/baseline';
 import { formatNightDates } from '@/domain/dateFormat';
-import { formatList } from '@/domain/format';
-import { findScorePart, SCORE_PART_NAMES } from '@/domain/score';
+import { SCORE_PART_NAMES } from '@/domain/score';
+import { getScoreFigures } from '@/domain/scoreFigures';
 import { Screen } from '@/layouts/Screen.layout';
 import type { RootScreenProps } from '@/navigation/routes';
-import { useJournalQuery } from '@/stores/session/useJournalQuery';
+import { MissingNightScreen } from '@/screens/night/MissingNight.screen';
 import { getNightReview } from '@/services/night.service';
-import { useLocale } from '@/stores/session/SessionContext';
+import { useDates, useLocale } from '@/stores/session/SessionContext';
+import { useJournalQuery } from '@/stores/session/useJournalQuery';
+import { describeNightScore, NightScoreRing } from './components/NightScoreRing';
 import { ScorePartCard } from './components/ScorePartCard';
+import { ScoreSum } from './components/ScoreSum';
+import { describeStatus } from './scoreText';
 
 export function ScoreDetailScreen({ route }: RootScreenProps<'ScoreDetail'>): ReactElement {
   const { nightId } = route.params;
   const locale = useLocale();
+  const { lastNightId } = useDates();
   const review = useJournalQuery(getNightReview, nightId);
   if (!review) return <MissingNightScreen nightId={nightId} />;
 
-  const { night, score, baselineProgress } = review;
+  const { night, score } = review;
+  const figures = score && getScoreFigures(score);
+  const status = describeStatus(review, nightId === lastNightId);
   return (
     <Screen title="Sleep score" subtitle={formatNightDates(nightId, locale)}>
       <Card className="items-center gap-1 py-5">
         <View
           accessible
           role="img"
-          accessibilityLabel={describeScore(score?.total, baselineProgress)}
+          accessibilityLabel={describeNightScore(review)}
           className="mb-3"
         >
-          <ScoreRing
-            size={144}
-            score={score?.total}
-            baselineProgress={baselineProgress}
-            caption="of 100"
-          />
+          <NightScoreRing size={120} review={review} caption="of 100" />
         </View>
-        <AppText className="text-center">
-          {score
-            ? `${score.earnedPoints.toFixed(1)} of ${score.measuredWeight} measured points`
-            : 'No score yet'}
+        <AppText variant="label" className="text-center">
+          {status.title}
         </AppText>
         <AppText variant="caption" color="muted" className="text-center">
-          {score
-            ? `Includes ${formatList(score.parts.map(({ name }) => name))}`
-            : `Scores start once there are ${MIN_BASELINE_NIGHTS} nights to compare with`}
+          {status.detail}
         </AppText>
       </Card>
       {SCORE_PART_NAMES.map((name) => (
-        <ScorePartCard key={name} name={name} part={findScorePart(score, name)} night={night} />
+        <ScorePartCard
+          key={name}
+          name={name}
+          part={figures?.parts.find((part) => part.name === name)}
+          night={night}
+        />
       ))}
-      <AppText variant="caption" color="muted" className="px-4 text-center">
-        The score compares this night with your own usual, not with an ideal.
-      </AppText>
+      {score && figures && <ScoreSum score={score} figures={figures} />}
     </Screen>
   );
 }

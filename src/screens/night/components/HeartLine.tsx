@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { getY, type ValueAxis } from '@/components/charts/axes';
@@ -17,12 +17,7 @@ interface HeartLineProps {
   width: number;
 }
 
-export const HeartLine = memo(function HeartLine({
-  samples,
-  axis,
-  bounds,
-  width,
-}: HeartLineProps): ReactElement {
+export function HeartLine({ samples, axis, bounds, width }: HeartLineProps): ReactElement {
   const color = useColor('danger');
   const getX = ({ time }: HeartSample): number => getFraction(time, bounds) * width;
   const getTop = ({ bpm }: HeartSample): number => getY(bpm, axis, HEART_HEIGHT);
@@ -56,7 +51,6 @@ export const HeartLine = memo(function HeartLine({
               width={width - getX(first)}
               height={HEART_HEIGHT}
               maxValue={HEART_HEIGHT}
-
               thickness={2}
               color={color}
               startFillColor={color}
@@ -69,4 +63,4 @@ export const HeartLine = memo(function HeartLine({
       })}
     </View>
   );
-});
+}

@@ -1,13 +1,16 @@
-import { memo, type ReactElement } from 'react';
-import Svg, { G, Line, Rect } from 'react-native-svg';
+import type { ReactElement } from 'react';
+import Svg, { Path } from 'react-native-svg';
+import { createRectanglesPath } from '@/components/charts/paths';
+import { STAGE_COLORS } from '@/components/nights/stageColors';
 import { useColor } from '@/components/ui/useColor';
-import { getBounds, type Interval } from '@/domain/intervals';
+import { getBounds } from '@/domain/intervals';
 import type { Segment } from '@/domain/nights/types';
 import type { SleepStage } from '@/domain/samples';
-import { getFraction, STAGES } from '../timelineModel';
+import { getFraction } from '../timelineModel';
 
 export const LANE_HEIGHT = 36;
 const BLOCK_HEIGHT = 20;
+const BLOCK_RADIUS = 5;
 const MIN_BLOCK_WIDTH = 1.5;
 
 interface HypnogramProps {
@@ -16,79 +19,40 @@ interface HypnogramProps {
   width: number;
 }
 
-export const Hypnogram = memo(function Hypnogram({
-  segments,
-  lanes,
-  width,
-}: HypnogramProps): ReactElement {
-  const separatorColor = useColor('separator');
-  const connectorColor = useColor('stage-core');
+export function Hypnogram({ segments, lanes, width }: HypnogramProps): ReactElement {
   const bounds = getBounds(segments);
-  const getLaneCenter = (stage: SleepStage): number => (lanes.indexOf(stage) + 0.5) * LANE_HEIGHT;
+  const getX = (time: number): number => getFraction(time, bounds) * width;
+  const getCenterY = (stage: SleepStage): number => (lanes.indexOf(stage) + 0.5) * LANE_HEIGHT;
+
+  const separators = lanes.slice(1).map((_, index) => `M0 ${(index + 1) * LANE_HEIGHT}H${width}`);
+  const connectors = segments.map(({ stage, start }, index) => {
+    const previous = segments[index - 1];
+    if (previous?.end !== start) return '';
+    return `M${getX(start)} ${getCenterY(previous.stage)}V${getCenterY(stage)}`;
+  });
+  function createLanePath(stage: SleepStage): string {
+    const blocks = segments
+      .filter((segment) => segment.stage === stage)
+      .map(({ start, end }) => ({
+        left: getX(start),
+        top: getCenterY(stage) - BLOCK_HEIGHT / 2,
+        width: Math.max(getX(end) - getX(start), MIN_BLOCK_WIDTH),
+        height: BLOCK_HEIGHT,
+      }));
+    return createRectanglesPath(blocks, BLOCK_RADIUS);
+  }
 
   return (
     <Svg width={width} height={lanes.length * LANE_HEIGHT}>
-      {lanes.slice(1).map((stage, index) => {
-        const y = (index + 1) * LANE_HEIGHT;
-        return <Line key={stage} x1={0} x2={width} y1={y} y2={y} stroke={separatorColor} />;
-      })}
-      {segments.map((segment, index) => {
-        const previous = segments[index - 1];
-        if (previous?.end !== segment.start) return null;
-        const x = getFraction(segment.start, bounds) * width;
-        return (
-          <Line
-            key={segment.start}
-            x1={x}
-            x2={x}
-            y1={getLaneCenter(previous.stage)}
-            y2={getLaneCenter(segment.stage)}
-            stroke={connectorColor}
-            opacity={0.3}
-          />
-        );
-      })}
+      <Path d={separators.join('')} stroke={useColor('separator')} />
+      <Path d={connectors.join('')} stroke={useColor('stage-core')} strokeOpacity={0.3} />
       {lanes.map((stage) => (
-        <Lane
-          key={stage}
-          stage={stage}
-          segments={segments.filter((segment) => segment.stage === stage)}
-          bounds={bounds}
-          width={width}
-          centerY={getLaneCenter(stage)}
-        />
+        <Lane key={stage} stage={stage} path={createLanePath(stage)} />
       ))}
     </Svg>
   );
-});
-
-interface LaneProps {
-  stage: SleepStage;
-  segments: Segment[];
-  bounds: Interval;
-  width: number;
-  centerY: number;
 }
 
-function Lane({ stage, segments, bounds, width, centerY }: LaneProps): ReactElement {
-  return (
-    <G fill={useColor(STAGES[stage].color)}>
-      {segments.map(({ start, end }) => {
-        const x = getFraction(start, bounds) * width;
-        const blockWidth = Math.max(getFraction(end, bounds) * width - x, MIN_BLOCK_WIDTH);
-        const radius = Math.min(blockWidth / 2, 5);
-        return (
-          <Rect
-            key={start}
-            x={x}
-            y={centerY - BLOCK_HEIGHT / 2}
-            width={blockWidth}
-            height={BLOCK_HEIGHT}
-            rx={radius}
-            ry={radius}
-          />
-        );
-      })}
-    </G>
-  );
+function Lane({ stage, path }: { stage: SleepStage; path: string }): ReactElement {
+  return <Path d={path} fill={useColor(STAGE_COLORS[stage])} />;
 }

@@ -1,34 +1,93 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
 import { formatNightDuration } from '@/components/nights/nightText';
-import { describeScore, ScoreRing } from '@/components/nights/ScoreRing';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { formatNightTime } from '@/domain/dateFormat';
+import { formatCount, formatDuration } from '@/domain/format';
+import { getCoveredMinutes } from '@/domain/intervals';
+import type { Locale } from '@/domain/locale';
+import { getNightBreakdown, type NightBreakdown } from '@/domain/nightBreakdown';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
-import type { NightReview } from '@/services/night.service';
+import { describeNightScore, NightScoreRing } from '@/screens/score/components/NightScoreRing';
+import type { NightDetail } from '@/services/night.service';
+import { useLocale } from '@/stores/session/SessionContext';
 
-export function NightSummaryCard({ review }: { review: NightReview }): ReactElement {
+export function NightSummaryCard({ detail }: { detail: NightDetail }): ReactElement {
   const navigation = useRootNavigation();
-  const { night, score, reading, baselineProgress } = review;
+  const locale = useLocale();
+  const { night, timeline } = detail;
   const duration = formatNightDuration(night);
-  const caption = night.isExcluded ? 'Left out' : reading.headline;
+  const napText = describeNaps(detail, locale);
+  const status = describeStatus(detail);
+  const caption = status ?? detail.reading.headline;
+  const figures = listFigures(getNightBreakdown(night, timeline));
+
   return (
-    <Touchable
-      accessibilityLabel={`${describeScore(score?.total, baselineProgress)}, ${duration}, ${caption}`}
-      accessibilityHint="Shows how the score is made"
-      onPress={() => navigation.navigate('ScoreDetail', { nightId: night.id })}
-      className="flex-row items-center gap-4 rounded-3xl bg-surface p-4"
-    >
-      <ScoreRing size={72} score={score?.total} baselineProgress={baselineProgress} />
-      <View className="flex-1">
-        <AppText variant="figure">{duration}</AppText>
-        <AppText variant="detail" color={night.isExcluded ? 'warning' : 'muted'}>
-          {caption}
-        </AppText>
-      </View>
-      <Icon icon={ChevronRight} color="muted" size={18} />
-    </Touchable>
+    <Card className="gap-0 p-0">
+      <Touchable
+        accessibilityLabel={[describeNightScore(detail), duration, napText, caption]
+          .filter(Boolean)
+          .join(', ')}
+        accessibilityHint="Shows how the score is made"
+        onPress={() => navigation.navigate('ScoreDetail', { nightId: night.id })}
+        className="flex-row items-center gap-4 p-4"
+      >
+        <NightScoreRing size={72} review={detail} />
+        <View className="flex-1">
+          <AppText variant="display">{duration}</AppText>
+          {napText && (
+            <AppText variant="detail" color="muted">
+              {napText}
+            </AppText>
+          )}
+          <AppText variant="detail" color={status ? 'warning' : 'muted'}>
+            {caption}
+          </AppText>
+        </View>
+        <Icon icon={ChevronRight} color="muted" size={18} />
+      </Touchable>
+      {figures.length > 0 && (
+        <View className="mx-4 flex-row flex-wrap gap-x-3 gap-y-2 border-t border-separator pt-3 pb-4">
+          {figures.map(([label, value]) => (
+            <View key={label} accessible accessibilityLabel={`${label}, ${value}`} className="grow">
+              <AppText variant="subheading">{value}</AppText>
+              <AppText variant="caption" color="muted">
+                {label}
+              </AppText>
+            </View>
+          ))}
+        </View>
+      )}
+    </Card>
   );
+}
+
+function describeStatus({ night }: NightDetail): string | null {
+  if (night.isExcluded) return 'Left out';
+  return night.isPartial ? 'Partial night, not counted' : null;
+}
+
+function describeNaps({ night, timeline: { naps } }: NightDetail, locale: Locale): string | null {
+  const [firstNap] = naps;
+  if (!firstNap) return null;
+  const duration = formatDuration(getCoveredMinutes(naps));
+  return naps.length === 1
+    ? `and a nap of ${duration} at ${formatNightTime(firstNap.start, night, locale)}`
+    : `and ${duration} in ${formatCount(naps.length, 'nap')}`;
+}
+
+/** Returns the label and value of each figure that the night has. */
+function listFigures(breakdown: NightBreakdown): [string, string][] {
+  const { latencyMin, awakeMin, efficiencyPercent } = breakdown;
+  const figures: [string, string][] = [];
+  if (latencyMin !== null) figures.push(['To fall asleep', formatDuration(latencyMin)]);
+  if (awakeMin !== null) figures.push(['Awake', formatDuration(awakeMin)]);
+  if (efficiencyPercent !== null) {
+    figures.push(['Asleep in bed', `${Math.round(efficiencyPercent)}%`]);
+  }
+  return figures;
 }

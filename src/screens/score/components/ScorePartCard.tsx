@@ -8,13 +8,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { Bar } from '@/components/ui/ProgressBar';
-import { MIN_BASELINE_NIGHTS } from '@/domain/baseline';
-import { capitalize, formatCount, formatDurationInWords } from '@/domain/format';
-import type { Locale } from '@/domain/locale';
-import { formatMetric, METRICS } from '@/domain/metrics';
+import { capitalize } from '@/domain/format';
 import type { Night } from '@/domain/nights/types';
 import { SCORE_WEIGHTS, type ScorePart, type ScorePartName } from '@/domain/score';
 import { useLocale } from '@/stores/session/SessionContext';
+import { describeMissingPart, explainPart, formatPoints } from '../scoreText';
 
 const ICONS: Record<ScorePartName, LucideIcon> = {
   duration: Clock,
@@ -24,7 +22,7 @@ const ICONS: Record<ScorePartName, LucideIcon> = {
 
 interface ScorePartCardProps {
   name: ScorePartName;
-  /** Undefined when the part was not measured. */
+  /** Undefined when the part has no points. */
   part: ScorePart | undefined;
   night: Night;
 }
@@ -33,10 +31,12 @@ export function ScorePartCard({ name, part, night }: ScorePartCardProps): ReactE
   const locale = useLocale();
   const weight = SCORE_WEIGHTS[name];
   const title = capitalize(name);
-  const explanation = part
-    ? describeInput(part, night, locale)
-    : `Worth ${weight} points. ${explainMissingPart(name, night)}`;
-  const pointsText = part ? `${part.points.toFixed(1)} of ${weight} points` : 'Not measured';
+  const { title: pointsText, detail: explanation } = part
+    ? {
+        title: `${formatPoints(part.points)} of ${weight} points`,
+        detail: explainPart(part, locale),
+      }
+    : describeMissingPart(name, night);
 
   return (
     <Card
@@ -52,46 +52,20 @@ export function ScorePartCard({ name, part, night }: ScorePartCardProps): ReactE
           </AppText>
           {part ? (
             <AppText variant="subheading">
-              {part.points.toFixed(1)}
+              {formatPoints(part.points)}
               <AppText variant="caption" color="muted">{` of ${weight}`}</AppText>
             </AppText>
           ) : (
             <AppText variant="detail" color="muted">
-              Not measured
+              {pointsText}
             </AppText>
           )}
         </View>
       </View>
-      <Bar fraction={(part?.points ?? 0) / weight} />
+      {part && <Bar fraction={part.points / weight} />}
       <AppText variant="detail" color="muted">
         {explanation}
       </AppText>
     </Card>
   );
-}
-
-function describeInput({ name, comparison }: ScorePart, night: Night, locale: Locale): string {
-  const { field, value, baseline, displayedDifference } = comparison;
-  const valueText = formatMetric(field, value, locale);
-  const usualText = formatMetric(field, baseline.median, locale);
-  switch (name) {
-    case 'duration':
-      return `${field === 'totalSleepMin' ? 'Slept' : 'In bed'} ${valueText}, against your usual ${usualText}`;
-    case 'consistency': {
-      const action = `${METRICS[field].label} at ${valueText}`;
-      if (displayedDifference === 0) return `${action}, your usual time`;
-      return `${action}, ${formatDurationInWords(Math.abs(displayedDifference))} from your usual ${usualText}`;
-    }
-    case 'interruptions':
-      return `${formatCount(value, 'awakening')}, against your usual ${usualText}`;
-  }
-}
-
-function explainMissingPart(name: ScorePartName, night: Night): string {
-  if (name !== 'interruptions' || night.metrics.awakenings !== null) {
-    return `Needs ${MIN_BASELINE_NIGHTS} earlier nights to compare with.`;
-  }
-  return night.source === 'phoneOnly'
-    ? 'Needs a watch worn to bed, so it is left out.'
-    : 'Waking wasn’t recorded this night, so it is left out.';
 }

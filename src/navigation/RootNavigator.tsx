@@ -8,6 +8,8 @@ import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useColor } from '@/components/ui/useColor';
 import { DiaryScreen } from '@/screens/diary/Diary.screen';
+import { ExperimentScreen } from '@/screens/experiment/Experiment.screen';
+import { ExperimentsScreen } from '@/screens/experiment/Experiments.screen';
 import { HistoryScreen } from '@/screens/history/History.screen';
 import { NightDetailScreen } from '@/screens/night/NightDetail.screen';
 import { OnboardingScreen } from '@/screens/onboarding/Onboarding.screen';
@@ -50,6 +52,8 @@ export function RootNavigator(): ReactElement {
             {isPro && <Stack.Screen name="Report" component={ReportScreen} />}
             <Stack.Screen name="HealthAccess" component={HealthAccessScreen} />
             <Stack.Screen name="ManageTags" component={ManageTagsScreen} />
+            <Stack.Screen name="Experiment" component={ExperimentScreen} />
+            <Stack.Screen name="Experiments" component={ExperimentsScreen} />
             <Stack.Screen name="Reminders" component={RemindersScreen} />
             <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
             <Stack.Screen name="Terms" component={TermsScreen} />

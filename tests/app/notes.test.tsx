@@ -210,6 +210,12 @@ describe('the note card', () => {
     expect(readDraft(adapters, TODAY).tagLabels).toEqual(['Coffee']);
   });
 
+  test('mentions in the morning what is noted for tonight', async () => {
+    const notes = [{ nightId: TOMORROW, tagLabels: ['Alcohol'], text: 'Party' }];
+    await app.launchApp(app.createOnboarded(app.createNights(10), notes));
+    app.expectText('Noted for tonight: Alcohol · Party');
+  });
+
   test('tags tonight from 14:00', async () => {
     const adapters = await app.launchApp(app.createOnboarded(app.createNights(10)));
     adapters.clock.time = Date.parse(`${TODAY}T14:00Z`);

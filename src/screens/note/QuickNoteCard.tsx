@@ -5,13 +5,13 @@ import { AppText, Heading } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import type { NoteNight } from '@/domain/noteNight';
-import { findTagByLabel } from '@/domain/notes';
+import { findTagByLabel, hasTagsOrText } from '@/domain/notes';
 import { shiftDate, type DateKey } from '@/domain/time';
-import { findNote } from '@/services/note.service';
+import { findNote, type NoteWithTags } from '@/services/note.service';
 import { listTagsByRecentUse } from '@/services/tag.service';
 import { toggleNightTag } from '@/stores/notes/note.actions';
 import { useNoteNight } from '@/stores/notes/useNoteNight';
-import { useSession } from '@/stores/session/SessionContext';
+import { useDates, useSession } from '@/stores/session/SessionContext';
 import { useJournalQuery } from '@/stores/session/useJournalQuery';
 import { TagChips } from './components/TagChips';
 import { TagSheet } from './Tag.sheet';
@@ -29,6 +29,8 @@ export function QuickNoteCard(): ReactElement {
   const session = useSession();
   const { nightId, name } = useNoteNight();
   const note = useJournalQuery(findNote, nightId);
+  const { tonightId } = useDates();
+  const tonightNote = useJournalQuery(findNote, tonightId);
   // The order ignores this night, so that a tap does not change it.
   const tags = useJournalQuery(listTagsByRecentUse, shiftDate(nightId, -1));
   const [editedNightId, setEditedNightId] = useState<DateKey | null>(null);
@@ -51,6 +53,11 @@ export function QuickNoteCard(): ReactElement {
         />
       )}
       {note?.text ? <AppText color="muted">{note.text}</AppText> : null}
+      {nightId !== tonightId && tonightNote && hasTagsOrText(tonightNote) && (
+        <AppText variant="caption" color="muted" numberOfLines={2}>
+          {`Noted for tonight: ${summarizeNote(tonightNote)}`}
+        </AppText>
+      )}
       <Button
         variant="tertiary"
         icon={note?.text ? Pencil : Plus}
@@ -62,4 +69,8 @@ export function QuickNoteCard(): ReactElement {
       )}
     </Card>
   );
+}
+
+function summarizeNote({ tags, text }: NoteWithTags): string {
+  return [...tags.map(({ label }) => label), text].filter(Boolean).join(' · ');
 }

@@ -1,4 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -49,6 +50,13 @@ export function SettingsScreen(): ReactElement {
           title="Manage tags"
           description={formatCount(useTags().length, 'tag')}
           onPress={() => navigation.navigate('ManageTags')}
+        />
+        <ListRow
+          hasChevron
+          icon={FlaskConical}
+          title="Experiments"
+          description="What you’ve tried, and how it went"
+          onPress={() => navigation.navigate('Experiments')}
         />
         <ListRow
           hasChevron

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { union, xor } from 'es-toolkit/array';
+import { intersection, union, xor } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
@@ -29,7 +29,7 @@ export interface NoteForm {
   hasChanges: boolean;
   /** True when `selectNight(nextId)` would discard typed text. */
   wouldLoseText: (nextId: DateKey) => boolean;
-  /** Loads the note of `nextId`. Text typed into an empty note moves to another empty one. */
+  /** Loads the note of `nextId`. Typed tags move along, and so does text when neither note has any. */
   selectNight: (nextId: DateKey) => void;
   /** Selects the tag named in `newLabel`, new or existing. Returns false for an invalid label. */
   submitNewTag: () => boolean;
@@ -68,7 +68,7 @@ export function useNoteForm(initialNightId: DateKey, onSaved: () => void): NoteF
   function selectNight(nextId: DateKey): void {
     const next = getNoteDraft(getJournal(session), nextId);
     if (!canMoveText(nextId)) setValue('text', next.text, { shouldValidate: true });
-    setValue('tagLabels', next.tagLabels);
+    setValue('tagLabels', union(next.tagLabels, intersection(tagLabels, typedLabels)));
     setSaved(next);
     setNightId(nextId);
   }

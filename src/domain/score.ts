@@ -11,7 +11,7 @@ import { getMetricValue, type MetricField } from './metrics';
 import { isCounted, type Night, type NightSummary } from './nights/types';
 import { shiftDate, type DateKey } from './time';
 
-const CONSISTENCY_RANGE_MIN = 90;
+export const CONSISTENCY_RANGE_MIN = 90;
 
 export const SCORE_WEIGHTS = { duration: 50, consistency: 30, interruptions: 20 } as const;
 export type ScorePartName = keyof typeof SCORE_WEIGHTS;
@@ -48,7 +48,7 @@ export function scoreNight(night: NightSummary, baselineSource: BaselineSource):
     scorePart(
       'interruptions',
       compareMetric(night, baselineSource, 'awakenings'),
-      ({ value, baseline }) => 1 - value / (2 * baseline.median + 1),
+      ({ value, baseline }) => 1 - value / getAwakeningLimit(baseline.median),
     ),
   ].filter((part) => part !== null);
   if (parts.length === 0) return null;
@@ -106,6 +106,11 @@ export function getUsualScore(
     .map((night) => scoreNight(night, baselineSource))
     .flatMap((score) => (score?.measuredWeight === measuredWeight ? score.total : []));
   return totals.length < MIN_BASELINE_NIGHTS ? null : Math.round(median(totals));
+}
+
+/** Returns the number of awakenings at which the interruption points reach 0. */
+export function getAwakeningLimit(usualAwakenings: number): number {
+  return 2 * usualAwakenings + 1;
 }
 
 export function findScorePart(score: Score | null, name: ScorePartName): ScorePart | undefined {

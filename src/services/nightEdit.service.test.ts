@@ -8,7 +8,7 @@ import {
   hasManualNight,
   saveManualNight,
   setNightExcluded,
-  validateManualNight,
+  findNightEntryError,
 } from './nightEdit.service';
 import { getReport } from './report.service';
 
@@ -88,13 +88,13 @@ describe('a manual night', () => {
 
   test('cannot be added twice, but can be saved again', () => {
     const { journal, clock } = createPhone();
-    expect(validateManualNight(journal, input, true, clock).field).toBe('nightId');
-    expect(validateManualNight(journal, input, false, clock)).toBeNull();
+    expect(findNightEntryError(journal, input, true, clock).field).toBe('nightId');
+    expect(findNightEntryError(journal, input, false, clock)).toBeNull();
   });
 
   test('cannot be added for a watch night', async () => {
     const { journal, clock } = await TestPhone.createWithNights([TODAY]);
-    expect(validateManualNight(journal, input, true, clock).message).toBe(
+    expect(findNightEntryError(journal, input, true, clock).message).toBe(
       'Your watch already recorded this night.',
     );
   });

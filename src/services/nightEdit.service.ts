@@ -1,10 +1,17 @@
-import { createManualNight, findManualNightError } from '@/domain/nights/manualNight';
-import type { ManualNightError, ManualNightInput } from '@/domain/nights/manualNight';
+import {
+  createManualNight,
+  findManualNightError,
+  toManualNightInput,
+} from '@/domain/nights/manualNight';
+import type { ManualNight, ManualNightError, ManualNightInput } from '@/domain/nights/manualNight';
+import { isWholeWatchNight } from '@/domain/nights/sources';
 import { getMedian } from '@/domain/statistics';
 import { getMinuteOfDay, shiftDate, toMinuteOfDay, type DateKey } from '@/domain/time';
 import type { Clock } from '@/lib/device/types';
-import { getSettings, type Journal } from './journal/journal';
+import { getDecisionTime, undoCorrection } from './correction.service';
+import { getSettings, updateSettings, type Journal } from './journal/journal';
 import { getUpdateTime } from './journal/updateTime';
+import type { JournalView } from './journal/view';
 
 const DEFAULT_BED_MINUTE = 23 * 60;
 const DEFAULT_WAKE_MINUTE = 7 * 60;
@@ -17,12 +24,16 @@ export function hasManualNight({ tables }: Journal, nightId: DateKey): boolean {
 /** Returns the stored manual times of `nightId`, or else the user's usual times. */
 export function getManualNightInput(journal: Journal, nightId: DateKey): ManualNightInput {
   const manual = journal.tables.manualNights.getRow(nightId);
-  if (!manual) return { nightId, ...getUsualBedTimes(journal, nightId) };
-  return {
-    nightId,
-    bedMinute: getMinuteOfDay(manual.start, manual.utcOffsetMin),
-    wakeMinute: getMinuteOfDay(manual.end, manual.wakeUtcOffsetMin),
-  };
+  return manual ? toManualNightInput(manual) : { nightId, ...getUsualBedTimes(journal, nightId) };
+}
+
+/** Returns the times to start from when the user replaces a recorded night with their own. */
+export function suggestOwnTimes({ journal }: JournalView, nightId: DateKey): ManualNightInput {
+  const night = journal.nights.getNight(nightId);
+  if (!night || night.isPartial || hasManualNight(journal, nightId)) {
+    return getManualNightInput(journal, nightId);
+  }
+  return toManualNightInput({ ...night, nightId, start: night.inBedStart, end: night.inBedEnd });
 }
 
 /** Returns the median times of getting into and out of bed, up to and including `nightId`. */
@@ -41,32 +52,59 @@ export function getUsualBedTimes(
   };
 }
 
-/** `isNew` is false when the user edits the existing manual night of `input.nightId`. */
-export function validateManualNight(
+/** `isNew` is false when the user opened the night of `input.nightId` to change it. */
+export function findNightEntryError(
   journal: Journal,
   input: ManualNightInput,
   isNew: boolean,
   clock: Clock,
 ): ManualNightError | null {
-  if (journal.nights.getNight(input.nightId)?.source === 'watch' && isNew) {
+  if (isNew && hasWholeWatchNight(journal, input.nightId)) {
     return { field: 'nightId', message: 'Your watch already recorded this night.' };
   }
-  if (hasManualNight(journal, input.nightId) && isNew) {
+  if (isNew && journal.nights.getNight(input.nightId)?.origin === 'manual') {
     return { field: 'nightId', message: 'You already added this night. Open it to change it.' };
   }
   const now = clock.getTime();
   return findManualNightError(createManualNight(input, now, clock.getUtcOffsetMin), now);
 }
 
-/** `input` has passed `validateManualNight`. */
+/** `input` has passed `findNightEntryError`. */
 export function saveManualNight(journal: Journal, input: ManualNightInput, clock: Clock): void {
-  const { tables } = journal;
-  const updatedAt = getUpdateTime(tables.manualNights.getRow(input.nightId), clock.getTime());
-  const manual = createManualNight(input, updatedAt, clock.getUtcOffsetMin);
-  tables.manualNights.setRow(manual.nightId, manual);
+  const manual = createManualNight(input, clock.getTime(), clock.getUtcOffsetMin);
+  const overridesWatch = hasWholeWatchNight(journal, input.nightId);
+  writeManualNight(journal, { ...manual, overridesWatch });
 }
 
-export function deleteManualNight({ tables }: Journal, nightId: DateKey): void {
+/** Stores `manual` as the latest decision on its night, and ends a "Going to bed" from before its end. */
+export function writeManualNight(journal: Journal, manual: ManualNight): void {
+  const updatedAt = getDecisionTime(journal, manual.nightId, manual.updatedAt);
+  journal.tables.manualNights.setRow(manual.nightId, { ...manual, updatedAt });
+  const { inBedSince } = getSettings(journal);
+  if (inBedSince !== null && manual.end > inBedSince) updateSettings(journal, { inBedSince: null });
+}
+
+/** Saves the manual night of `previousNightId` under the date of `input`. Its note stays behind. */
+export function moveManualNight(
+  journal: Journal,
+  previousNightId: DateKey,
+  input: ManualNightInput,
+  clock: Clock,
+): void {
+  const isExcluded = journal.nights.getNight(previousNightId)?.isExcluded;
+  saveManualNight(journal, input, clock);
+  if (isExcluded) setNightExcluded(journal, input.nightId, true, clock.getTime());
+  deleteManualNight(journal, previousNightId);
+}
+
+/** The exclusion of a manual night goes with it, and does not pass to a recorded night. */
+export function deleteManualNight(journal: Journal, nightId: DateKey): void {
+  const { nights, tables } = journal;
+  const night = nights.getNight(nightId);
+  if (night?.origin === 'manual') {
+    tables.exclusions.removeRow(nightId);
+    if (tables.nights.hasRow(nightId)) undoCorrection(journal, nightId, night.importedAt);
+  }
   tables.manualNights.removeRow(nightId);
 }
 
@@ -78,6 +116,11 @@ export function setNightExcluded(
 ): void {
   const updatedAt = getUpdateTime(tables.exclusions.getRow(nightId), now);
   tables.exclusions.setRow(nightId, { isExcluded, updatedAt });
+}
+
+function hasWholeWatchNight({ nights }: Journal, nightId: DateKey): boolean {
+  const recorded = nights.getRecordedNight(nightId);
+  return recorded !== undefined && isWholeWatchNight(recorded);
 }
 
 function getUsualMinute(minutes: number[]): number | null {

@@ -3,11 +3,11 @@ import { formatLongDate } from '@/domain/dateFormat';
 import { formatDuration } from '@/domain/format';
 import type { Locale } from '@/domain/locale';
 import { formatChange, formatMetric } from '@/domain/metrics';
-import type { Night } from '@/domain/nights/types';
+import type { NightSummary } from '@/domain/nights/types';
 import type { CalendarDay } from '@/services/night.service';
 
 /** "7h 22m", or "7h 40m in bed" for a phone-only night. */
-export function formatNightDuration({ metrics }: Night): string {
+export function formatNightDuration({ metrics }: NightSummary): string {
   return metrics.totalSleepMin === null
     ? `${formatDuration(metrics.timeInBedMin)} in bed`
     : formatDuration(metrics.totalSleepMin);

@@ -30,3 +30,5 @@ export type Correction = z.infer<typeof correctionRow.stored>;
 export type Decision = Correction['decision'];
 export type SourceChoice = Extract<Decision, { kind: 'chosen' }>;
 export type Trim = SourceChoice['trim'];
+
+export const NO_TRIM: Trim = { start: null, end: null };

@@ -1,12 +1,17 @@
 import { z } from 'zod';
+import type { Interval } from '../intervals';
 import { dateKeySchema, defineRow, isOrdered, utcOffsetSchema } from '../rowSchema';
-import { MINUTE_MS, shiftDate, toInstant, type DateKey, type UtcOffsetLookup } from '../time';
+import { getMinuteOfDay, MINUTE_MS, shiftDate, toInstant } from '../time';
+import type { DateKey, UtcOffsetLookup } from '../time';
 import { createInBedRecording } from './measureNight';
-import { EVENING_START_HOUR, isNap } from './sleepPeriods';
+import { EVENING_START_HOUR, getNightId, isNap } from './sleepPeriods';
 import { MIN_NIGHT_MIN } from './sources';
 import type { Recording } from './types';
 
 const MANUAL_SOURCE_NAME = 'Added by you';
+
+/** A longer time in bed is more often a mistake than not, so the user confirms it. */
+export const MAX_PLAUSIBLE_IN_BED_MIN = 16 * 60;
 
 /** Time in bed that the user entered. */
 export const manualNightRow = defineRow((instant) =>
@@ -49,14 +54,34 @@ export function createManualNight(
   const wakeDate = spansMidnight ? nightId : bedDate;
   const start = toInstant(bedDate, bedMinute, getUtcOffsetMin);
   const end = toInstant(wakeDate, wakeMinute, getUtcOffsetMin);
+  return { ...createTimedNight({ start, end }, now, getUtcOffsetMin), nightId };
+}
+
+/** Returns the entry for the time in bed `inBed`, on the date that the grouping rules give it. */
+export function createTimedNight(
+  { start, end }: Interval,
+  now: number,
+  getUtcOffsetMin: UtcOffsetLookup,
+): ManualNight {
+  const utcOffsetMin = getUtcOffsetMin(start);
   return {
-    nightId,
+    nightId: getNightId({ start, end, utcOffsetMin }),
     start,
     end,
-    utcOffsetMin: getUtcOffsetMin(start),
+    utcOffsetMin,
     wakeUtcOffsetMin: getUtcOffsetMin(end),
     overridesWatch: false,
     updatedAt: now,
+  };
+}
+
+export function toManualNightInput(
+  times: Omit<ManualNight, 'overridesWatch' | 'updatedAt'>,
+): ManualNightInput {
+  return {
+    nightId: times.nightId,
+    bedMinute: Math.floor(getMinuteOfDay(times.start, times.utcOffsetMin)),
+    wakeMinute: Math.floor(getMinuteOfDay(times.end, times.wakeUtcOffsetMin)),
   };
 }
 

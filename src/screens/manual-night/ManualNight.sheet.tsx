@@ -1,28 +1,23 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { useState, type ReactElement } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
-import { DateTimeField, MINIMUM_PICKER_DATE } from '@/components/ui/forms/DateTimeField';
 import { Sheet, SheetPortal } from '@/components/ui/overlays/Sheet';
 import { formatNightDates } from '@/domain/dateFormat';
 import type { ManualNightInput } from '@/domain/nights/manualNight';
 import type { DateKey } from '@/domain/time';
-import {
-  getManualNightInput,
-  saveManualNight,
-  validateManualNight,
-} from '@/stores/nights/night.actions';
-import { useLocale, useSession, useDates } from '@/stores/session/SessionContext';
-
-const TIME_FIELDS = [
-  { name: 'bedMinute', label: 'Went to bed' },
-  { name: 'wakeMinute', label: 'Got up' },
-] as const;
+import { suggestNewNight } from '@/services/bedtime.service';
+import { getManualNightInput } from '@/services/nightEdit.service';
+import { useClockQuery } from '@/stores/nights/useClockQuery';
+import { useLocale } from '@/stores/session/SessionContext';
+import { OwnTimesForm } from './components/OwnTimesForm';
 
 interface ManualNightSheetProps {
   nightId: DateKey;
-  /** A new night's date can be changed; an existing one's cannot. */
   isNew?: boolean;
+  title?: string;
+  /** Defaults to the night's stored times, or to the usual ones. */
+  initialValue?: ManualNightInput;
+  /** Receives the date that the night was saved under. */
+  onSaved?: (nightId: DateKey) => void;
   onClose: () => void;
 }
 
@@ -34,79 +29,32 @@ export function ManualNightSheet(props: ManualNightSheetProps): ReactElement {
   );
 }
 
-function ManualNightEditor({
-  nightId,
-  isNew = false,
-  onClose,
-}: ManualNightSheetProps): ReactElement {
-  const session = useSession();
+function ManualNightEditor(props: ManualNightSheetProps): ReactElement {
+  const { nightId, isNew, title, initialValue, onSaved, onClose } = props;
   const locale = useLocale();
-  const { today } = useDates();
-  const [defaultValues] = useState(() => getManualNightInput(session, nightId));
-  const { control, handleSubmit, formState } = useForm<ManualNightInput>({
-    defaultValues,
-    resolver: (values) => {
-      const error = validateManualNight(session, values, isNew);
-      if (!error) return { values, errors: {} };
-      return {
-        values: {},
-        errors: { [error.field]: { type: 'validate', message: error.message } },
-      };
-    },
-  });
-  const selectedNightId = useWatch({ control, name: 'nightId' });
-  // A change to one field can solve the error at another.
-  const rules = { deps: ['nightId', 'bedMinute', 'wakeMinute'] as (keyof ManualNightInput)[] };
-
-  function saveNight(input: ManualNightInput): void {
-    if (saveManualNight(session, input)) onClose();
-  }
+  const suggestion = useClockQuery((view, clock) =>
+    isNew ? suggestNewNight(view, nightId, clock) : getManualNightInput(view.journal, nightId),
+  );
+  const [openedValue] = useState(initialValue ?? suggestion);
+  const [value, setValue] = useState(openedValue);
 
   return (
     <Sheet
-      title={isNew ? 'Add a night' : 'Edit your times'}
-      subtitle={formatNightDates(selectedNightId, locale)}
-      hasUnsavedChanges={formState.isDirty}
+      title={title ?? (isNew ? 'Add a night' : 'Edit your times')}
+      subtitle={formatNightDates(value.nightId, locale)}
+      hasUnsavedChanges={!isEqual(value, openedValue)}
       onClose={onClose}
     >
-      <View className="gap-3">
-        {isNew && (
-          <Controller
-            control={control}
-            name="nightId"
-            rules={rules}
-            render={({ field, fieldState }) => (
-              <DateTimeField
-                mode="date"
-                accessibilityLabel="Morning of"
-                minimumDate={MINIMUM_PICKER_DATE}
-                maximumDate={today}
-                value={field.value}
-                onChange={field.onChange}
-                error={fieldState.error?.message}
-              />
-            )}
-          />
-        )}
-        {TIME_FIELDS.map(({ name, label }) => (
-          <Controller
-            key={name}
-            control={control}
-            name={name}
-            rules={rules}
-            render={({ field, fieldState }) => (
-              <DateTimeField
-                mode="time"
-                accessibilityLabel={label}
-                value={field.value}
-                onChange={field.onChange}
-                error={fieldState.error?.message}
-              />
-            )}
-          />
-        ))}
-      </View>
-      <Button label="Save night" onPress={handleSubmit(saveNight)} />
+      <OwnTimesForm
+        hasDateField
+        value={value}
+        onChange={setValue}
+        editedNightId={isNew ? null : nightId}
+        onSaved={() => {
+          onSaved?.(value.nightId);
+          onClose();
+        }}
+      />
     </Sheet>
   );
 }

@@ -11,6 +11,7 @@ import { BackfillProgress, useIsBackfilling } from '@/components/sync/BackfillPr
 import { IconTile } from '@/components/ui/Icon';
 import { ListRow, ListSection } from '@/components/ui/List';
 import { Screen } from '@/layouts/Screen.layout';
+import { PreferredSourceSection } from '@/screens/fix-night/PreferredSourceSection';
 import { describeAccessProblem, useHealthWording } from '@/stores/health/healthWording';
 import { useSession } from '@/stores/session/SessionContext';
 import { readAllHistory } from '@/stores/health/sync.actions';
@@ -67,6 +68,7 @@ export function HealthAccessScreen(): ReactElement {
           />
         </ListSection>
       )}
+      <PreferredSourceSection />
       <ListSection label="Missing sleep stages?">
         <ListRow
           icon={Watch}

@@ -1,25 +1,24 @@
-import type { ManualNightError, ManualNightInput } from '@/domain/nights/manualNight';
+import type { Trim } from '@/domain/nights/correction';
+import type { ManualNightInput } from '@/domain/nights/manualNight';
+import type { Recording } from '@/domain/nights/types';
 import type { DateKey } from '@/domain/time';
+import * as correctionService from '@/services/correction.service';
+import { updateSettings } from '@/services/journal/journal';
 import * as nightEditService from '@/services/nightEdit.service';
 import { commitChange, commitWithConfirmation } from '../session/commitChange';
-import { getJournal, type Session } from '../session/session';
+import type { Session } from '../session/session';
 
-export function getManualNightInput(session: Session, nightId: DateKey): ManualNightInput {
-  return nightEditService.getManualNightInput(getJournal(session), nightId);
-}
-
-export function validateManualNight(
+/** `editedNightId` is the night that the user opened to change, or null for a new one. */
+export function saveManualNight(
   session: Session,
   input: ManualNightInput,
-  isNew: boolean,
-): ManualNightError | null {
+  editedNightId: DateKey | null,
+): boolean {
   const { clock } = session.adapters;
-  return nightEditService.validateManualNight(getJournal(session), input, isNew, clock);
-}
-
-export function saveManualNight(session: Session, input: ManualNightInput): boolean {
   return commitWithConfirmation(session, 'Night saved', (journal) =>
-    nightEditService.saveManualNight(journal, input, session.adapters.clock),
+    editedNightId === null || editedNightId === input.nightId
+      ? nightEditService.saveManualNight(journal, input, clock)
+      : nightEditService.moveManualNight(journal, editedNightId, input, clock),
   );
 }
 
@@ -33,4 +32,26 @@ export function setNightExcluded(session: Session, nightId: DateKey, isExcluded:
   return commitChange(session, (journal, now) =>
     nightEditService.setNightExcluded(journal, nightId, isExcluded, now),
   );
+}
+
+export function chooseRecording(session: Session, recording: Recording, trim: Trim): boolean {
+  return commitWithConfirmation(session, 'Night saved', (journal, now) =>
+    correctionService.chooseRecording(journal, recording, trim, now),
+  );
+}
+
+export function confirmNight(session: Session, nightId: DateKey): boolean {
+  return commitWithConfirmation(session, 'This night now counts', (journal, now) =>
+    correctionService.confirmNight(journal, nightId, now),
+  );
+}
+
+export function undoCorrection(session: Session, nightId: DateKey): boolean {
+  return commitWithConfirmation(session, 'Your changes were undone', (journal, now) =>
+    correctionService.undoCorrection(journal, nightId, now),
+  );
+}
+
+export function setPreferredSource(session: Session, preferredSourceName: string | null): boolean {
+  return commitChange(session, (journal) => updateSettings(journal, { preferredSourceName }));
 }

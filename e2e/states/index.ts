@@ -1,3 +1,4 @@
+import { CHANGE_STATES } from './change';
 import { HEALTH_STATES } from './health';
 import { NIGHT_STATES } from './night';
 import { NOTES_STATES } from './notes';
@@ -14,6 +15,7 @@ export const STATES = {
   ...TODAY_STATES,
   ...NIGHT_STATES,
   ...NOTES_STATES,
+  ...CHANGE_STATES,
   ...TRENDS_STATES,
   ...REPORTS_STATES,
   ...HEALTH_STATES,

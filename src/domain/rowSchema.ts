@@ -11,8 +11,12 @@ export const storedInstant = z.number().min(-MAX_DATE_MS).max(MAX_DATE_MS);
 
 export const exportedInstant = z.codec(z.iso.datetime({ offset: true }), z.number(), {
   decode: (text) => Date.parse(text),
-  encode: (time) => new Date(time).toISOString(),
+  encode: formatInstant,
 });
+
+export function formatInstant(time: number): string {
+  return new Date(time).toISOString();
+}
 
 export const dateKeySchema = z.iso.date();
 export const utcOffsetSchema = z.number().min(-MAX_UTC_OFFSET_MIN).max(MAX_UTC_OFFSET_MIN);

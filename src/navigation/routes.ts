@@ -19,6 +19,7 @@ export type RootParams = {
   History: { date: DateKey };
   Report: { period: CalendarPeriod };
   Tag: { tagId: string };
+  Change: undefined;
   HealthAccess: undefined;
   ManageTags: undefined;
   Experiment: { id: string };

@@ -9,11 +9,12 @@ interface EffectWording {
 
 const EFFECT_WORDINGS: Record<RestoreEffect, EffectWording> = {
   addedNight: { describeCount: (count) => formatCount(count, 'night') },
-  replacedNight: { describeCount: (count) => `A fuller record of ${formatCount(count, 'night')}` },
+  extendedNight: { describeCount: (count) => `A fuller record of ${formatCount(count, 'night')}` },
   addedHeartRate: { describeCount: (count) => `Heart rate for ${formatCount(count, 'night')}` },
   addedManualNight: {
     describeCount: (count) => `Your own times for ${formatCount(count, 'night')}`,
   },
+  addedCorrection: { describeCount: (count) => `Your fixes to ${formatCount(count, 'night')}` },
   changedExclusion: {
     describeCount: (count) => `${formatCount(count, 'night')} left out or counted again`,
   },

@@ -23,10 +23,14 @@ export async function assembleBackup(tables: ParsedTables): Promise<Backup> {
   requireUnique('notes', 'nightId', notes);
   requireUnique('manualNights', 'nightId', manualNights);
   requireUnique('experiments', 'id', tables.experiments);
+  requireUnique('corrections', 'nightId', tables.corrections);
   requireUnique('exclusions', 'nightId', tables.exclusions);
 
   requireEach('nights', 'id', nights, ({ id }) => isPlausibleDate(id));
   requireEach('manualNights', 'nightId', manualNights, ({ nightId }) => isPlausibleDate(nightId));
+  requireEach('corrections', 'nightId', tables.corrections, ({ nightId }) =>
+    isPlausibleDate(nightId),
+  );
   requireEach('notes', 'text', notes, ({ text }) => isWithinLength(text, MAX_NOTE_LENGTH));
   requireEach(
     'tags',
@@ -39,7 +43,10 @@ export async function assembleBackup(tables: ParsedTables): Promise<Backup> {
   requireEach('notes', 'tagIds', notes, (note) => note.tagIds.every((id) => tagIds.has(id)));
   const manualIds = new Set(manualNights.map(({ nightId }) => nightId));
   requireEach('nights', 'isManual', nights, (row) => !row.isManual || manualIds.has(row.id));
-  requireEach('manualNights', 'recorded', manualNights, hasOwnRecordedNight);
+  requireEach('manualNights', 'recorded', manualNights, (row) =>
+    isRecordedOn(row.nightId, row.recorded),
+  );
+  requireEach('nights', 'recorded', nights, (row) => isRecordedOn(row.id, row.recorded));
 
   await yieldToUi();
   const records = await assembleRecords(tables);
@@ -62,17 +69,18 @@ async function assembleRecords(tables: ParsedTables): Promise<NightRecord[]> {
   );
 
   // The user's version of a night is computed again, from their entry and the recorded night.
-  const manualIds = new Set(tables.nights.filter(({ isManual }) => isManual).map(({ id }) => id));
-  await forEachRow(tables.manualNights, NIGHT_BATCH_SIZE, ({ nightId, recorded }) => {
+  const manualRecorded = new Map(tables.manualNights.map((row) => [row.nightId, row.recorded]));
+  await forEachRow(tables.nights, NIGHT_BATCH_SIZE, (row) => {
+    const recorded = row.isManual ? manualRecorded.get(row.id) : row.recorded;
+    if (recorded === null) recordsById.delete(row.id);
     if (!recorded) return;
     const record = createRecord(recorded.night);
-    record.timeline.segments = recorded.segments.map((row) => omit(row, ['nightId']));
-    record.heart = recordsById.get(nightId)?.heart ?? [];
-    recordsById.set(nightId, record);
-    manualIds.delete(nightId);
+    record.timeline.segments = recorded.segments.map((segment) => omit(segment, ['nightId']));
+    record.heart = recordsById.get(row.id)?.heart ?? [];
+    recordsById.set(row.id, record);
   });
 
-  const records = [...recordsById.values()].filter(({ night }) => !manualIds.has(night.id));
+  const records = [...recordsById.values()];
   await forEachRow(records, NIGHT_BATCH_SIZE, ({ timeline, heart }) => {
     timeline.segments.sort((a, b) => a.start - b.start);
     heart.sort((a, b) => a.time - b.time);
@@ -89,14 +97,8 @@ function createRecord(row: ParsedRow<'nights'>): NightRecord {
   };
 }
 
-function hasOwnRecordedNight({
-  nightId,
-  recorded,
-}: {
-  nightId: DateKey;
-  recorded: RecordedRows;
-}): boolean {
-  return recorded === null || recorded.night.id === nightId;
+function isRecordedOn(nightId: DateKey, recorded: RecordedRows | undefined): boolean {
+  return !recorded || recorded.night.id === nightId;
 }
 
 /** Reports are listed from the first night on, so one in the year 1 would give thousands. */

@@ -27,6 +27,7 @@ test('an export is JSON of version 1 with every table', async () => {
     reports: 3,
     manualNights: 2,
     exclusions: 1,
+    corrections: 0,
     inclusions: 0,
     acceptedChanges: 0,
     experiments: 0,

@@ -1,6 +1,6 @@
 import { PERIOD_KINDS } from '@/domain/periods';
 import type { Night } from '@/domain/nights/types';
-import { exportedInstant } from '@/domain/rowSchema';
+import { formatInstant } from '@/domain/rowSchema';
 import type { ExportFile, FileAccess } from '@/lib/files/types';
 import { processInBatches, type OnProgress } from '@/lib/scheduling';
 import type { Table } from '@/lib/storage/Table';
@@ -19,11 +19,11 @@ import {
   createNightRow,
   createRecordedRows,
   createReportRow,
+  encodeHeartRows,
   encodeSegmentRows,
 } from './exportRows';
 
 const NIGHT_BATCH_SIZE = 20;
-const HEART_BATCH_SIZE = 8;
 const ENTRY_BATCH_SIZE = 100;
 const REPORT_BATCH_SIZE = 2;
 /** The tables that a restore reads, and `reports`. */
@@ -92,27 +92,28 @@ async function writeJournal(
     });
   }
 
-  file.appendText(`{"version":${EXPORT_VERSION},"exportedAt":"${exportedInstant.encode(now)}"`);
+  file.appendText(`{"version":${EXPORT_VERSION},"exportedAt":"${formatInstant(now)}"`);
   // Later tables follow these lists, so a change to the journal meanwhile breaks no reference.
   const writtenNights: Night[] = [];
   const manualNights: ParsedRow<'manualNights'>[] = [];
   const tagsById = new Map(listTags(journal).map((tag) => [tag.id, tag]));
 
   await writeTable('nights', nights.listNightIds(), NIGHT_BATCH_SIZE, (id) => {
-    const manual = tables.manualNights.getRow(id);
-    if (manual) manualNights.push({ ...manual, recorded: createRecordedRows(journal, id) });
     const night = nights.getNight(id);
+    const manual = tables.manualNights.getRow(id);
+    if (manual) {
+      const recorded = night?.origin === 'manual' ? createRecordedRows(journal, id) : null;
+      manualNights.push({ ...manual, recorded });
+    }
     if (!night) return [];
     writtenNights.push(night);
-    return [ROW_SCHEMAS.nights.encode(createNightRow(night, nights.getTimeline(id)))];
+    return [ROW_SCHEMAS.nights.encode(createNightRow(journal, night))];
   });
   await writeTable('segments', writtenNights, NIGHT_BATCH_SIZE, (night) =>
     encodeSegmentRows(night, nights.getTimeline(night.id)),
   );
-  await writeTable('heart', writtenNights, HEART_BATCH_SIZE, ({ id }) =>
-    (tables.heart.getRow(id) ?? []).map((sample) =>
-      ROW_SCHEMAS.heart.encode({ nightId: id, ...sample }),
-    ),
+  await writeTable('heart', writtenNights, NIGHT_BATCH_SIZE, ({ id }) =>
+    encodeHeartRows(journal, id),
   );
   await writeTable('notes', tables.notes.listIds(), ENTRY_BATCH_SIZE, (id) => {
     const note = getNote(journal, id);
@@ -132,6 +133,9 @@ async function writeJournal(
   await writeTable('manualNights', manualNights, NIGHT_BATCH_SIZE, (row) => [
     ROW_SCHEMAS.manualNights.encode(row),
   ]);
+  await writeEntries('corrections', tables.corrections, (row) =>
+    ROW_SCHEMAS.corrections.encode(row),
+  );
   await writeEntries('exclusions', tables.exclusions, (row, nightId) =>
     row.isExcluded ? ROW_SCHEMAS.exclusions.encode({ nightId, ...row }) : null,
   );

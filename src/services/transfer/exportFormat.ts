@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { acceptedChangeRow } from '@/domain/change/sustainedChange';
 import { experimentRow } from '@/domain/experiment';
+import { correctionRow } from '@/domain/nights/correction';
 import { exclusionRow } from '@/domain/nights/exclusion';
 import { heartSampleRow } from '@/domain/nights/heart';
 import { manualNightRow } from '@/domain/nights/manualNight';
@@ -19,7 +20,7 @@ const { isExcluded, ...exclusionShape } = exclusionRow.exported.shape;
 /** `assembleBackup` checks that it names a row of `nights`. */
 const nightReference = z.string();
 
-const nightSchema = z
+const baseNightSchema = z
   .object({ ...nightShape, ...timelineShape, isManual: z.boolean().default(false) })
   .check(hasTimeInBed);
 const segmentSchema = z
@@ -29,17 +30,19 @@ const exclusionSchema = z.object({ nightId: dateKeySchema, ...exclusionShape });
 
 /** The night as a device recorded it, where `nights` holds the user's version instead. */
 const recordedSchema = z
-  .object({ night: nightSchema, segments: z.array(segmentSchema) })
+  .object({ night: baseNightSchema, segments: z.array(segmentSchema) })
   .nullable();
 
 /** The tables that a restore reads. It recomputes `reports`. */
 export const ROW_SCHEMAS = {
-  nights: nightSchema,
+  /** `recorded` is absent when the row is the recorded night itself, and for a manual night. */
+  nights: baseNightSchema.safeExtend({ recorded: recordedSchema.optional() }),
   segments: segmentSchema,
   heart: z.object({ nightId: nightReference, ...heartSampleRow.exported.shape }),
   notes: noteRow.exported,
   tags: tagRow.exported,
   manualNights: manualNightRow.exported.safeExtend({ recorded: recordedSchema }),
+  corrections: correctionRow.exported,
   exclusions: exclusionSchema,
   /** Nights that were left out and then counted again. */
   inclusions: exclusionSchema,
@@ -52,6 +55,9 @@ export const TABLE_NAMES = Object.keys(ROW_SCHEMAS) as TableName[];
 
 /** Every other table is optional, so that a file of an earlier release is valid. */
 export const REQUIRED_TABLE_NAMES: TableName[] = ['nights', 'segments', 'heart', 'notes', 'tags'];
+
+/** A row as the file holds it. */
+export type FileRow<Name extends TableName> = z.input<(typeof ROW_SCHEMAS)[Name]>;
 
 /** A validated row, with times in epoch milliseconds. */
 export type ParsedRow<Name extends TableName> = z.output<(typeof ROW_SCHEMAS)[Name]>;

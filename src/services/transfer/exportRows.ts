@@ -1,4 +1,5 @@
 import { pick } from 'es-toolkit/object';
+import { isSameSource } from '@/domain/nights/recordings';
 import {
   RULES_VERSION,
   type Night,
@@ -6,11 +7,12 @@ import {
   type Timeline,
 } from '@/domain/nights/types';
 import { getPeriodId, type CalendarPeriod } from '@/domain/periods';
+import { formatInstant } from '@/domain/rowSchema';
 import type { DateKey } from '@/domain/time';
 import type { Journal } from '../journal/journal';
 import type { JournalView } from '../journal/view';
 import { getReportWithFindings, type ReportWithFindings } from '../report.service';
-import { ROW_SCHEMAS, type ParsedRow, type RecordedRows } from './exportFormat';
+import type { FileRow, ParsedRow, RecordedRows } from './exportFormat';
 
 export interface ReportRow extends Pick<
   ReportWithFindings,
@@ -22,35 +24,60 @@ export interface ReportRow extends Pick<
   end: DateKey;
 }
 
-export function createNightRow(
-  night: Night | RecordedNight,
-  timeline: Timeline,
-): ParsedRow<'nights'> {
+/** Returns `night` as the user sees it, with what a restore needs to compute it again. */
+export function createNightRow(journal: Journal, night: Night): ParsedRow<'nights'> {
+  const { nights } = journal;
+  const recorded = nights.getRecordedNight(night.id);
+  const isManual = night.origin === 'manual';
+  if (recorded && !isManual && !differsFromRecorded(night, recorded)) {
+    return { ...recorded, ...nights.getRecordedTimeline(night.id), isManual };
+  }
   return {
-    alternatives: [],
-    rulesVersion: RULES_VERSION,
     ...night,
-    ...timeline,
-    isManual: night.origin === 'manual',
+    ...nights.getTimeline(night.id),
+    alternatives: [],
+    otherRecordings: [],
+    rulesVersion: RULES_VERSION,
+    isManual,
+    recorded: isManual ? undefined : createRecordedRows(journal, night.id),
   };
 }
 
+function differsFromRecorded(night: Night, recorded: RecordedNight): boolean {
+  return (
+    night.isCorrected || night.isPartial !== recorded.isPartial || !isSameSource(night, recorded)
+  );
+}
+
+// Segments and heart samples are 95% of the rows, and `encode` would validate each of them again.
+
 /** The file's segments also carry an `id` and a `sourceName`, which a restore does not need. */
-export function encodeSegmentRows({ id, sourceName }: Night, { segments }: Timeline): object[] {
+export function encodeSegmentRows(
+  { id, sourceName }: Night,
+  { segments }: Timeline,
+): FileRow<'segments'>[] {
   return segments.map((segment, index) => ({
     id: `${id}-${index}`,
-    ...ROW_SCHEMAS.segments.encode({ nightId: id, ...segment }),
+    nightId: id,
+    ...segment,
+    start: formatInstant(segment.start),
+    end: formatInstant(segment.end),
     sourceName,
   }));
 }
 
-/** Returns the recorded night beneath the user's entry for `nightId`, or null when it has none. */
-export function createRecordedRows({ nights, tables }: Journal, nightId: DateKey): RecordedRows {
-  const night = tables.nights.getRow(nightId);
+export function encodeHeartRows({ tables }: Journal, nightId: DateKey): FileRow<'heart'>[] {
+  const samples = tables.heart.getRow(nightId) ?? [];
+  return samples.map((sample) => ({ nightId, ...sample, time: formatInstant(sample.time) }));
+}
+
+/** Returns the recorded night beneath the user's version of `nightId`, or null when it has none. */
+export function createRecordedRows({ nights }: Journal, nightId: DateKey): RecordedRows {
+  const night = nights.getRecordedNight(nightId);
   if (!night) return null;
   const timeline = nights.getRecordedTimeline(nightId);
   return {
-    night: createNightRow(night, timeline),
+    night: { ...night, ...timeline, isManual: false },
     segments: timeline.segments.map((segment) => ({ nightId, ...segment })),
   };
 }

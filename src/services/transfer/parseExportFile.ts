@@ -8,8 +8,8 @@ import { MAX_RESTORE_MEGABYTES, RestoreFileError } from './restoreProblem';
 
 /** Twice the arrays and objects of the largest export. It bounds the memory of `JSON.parse`. */
 const MAX_CONTAINER_COUNT = 3_000_000;
-const BATCH_SIZES: Partial<Record<TableName, number>> = { segments: 1000, heart: 1000 };
-const DEFAULT_BATCH_SIZE = 50;
+const BATCH_SIZES: Partial<Record<TableName, number>> = { segments: 2000, heart: 3000 };
+const DEFAULT_BATCH_SIZE = 100;
 
 const headerSchema = z.looseObject({
   version: z.unknown().nonoptional(),

@@ -6,7 +6,7 @@ import { assembleBackup, type Backup } from './backup';
 import { parseExportFile } from './parseExportFile';
 import { listRestoreSteps, type RestoreEffect } from './restoreSteps';
 
-const STEP_BATCH_SIZE = 40;
+const STEP_BATCH_SIZE = 80;
 
 /** How often a restore would have each effect. */
 export type RestorePreview = Partial<Record<RestoreEffect, number>>;

@@ -1,6 +1,12 @@
 import { isEqual } from 'es-toolkit/predicate';
 import type { Experiment } from '@/domain/experiment';
-import { getLowestBpm, selectHeartSamples } from '@/domain/nights/heart';
+import {
+  applyHeartSamples,
+  findHeartRateInterval,
+  keepMissingRecordings,
+} from '@/domain/nights/recordings';
+import { isRicherNight } from '@/domain/nights/sources';
+import { upgradeNight } from '@/domain/nights/upgradeNight';
 import { getLabelKey, isNoteEmpty, type NightNote, type Tag } from '@/domain/notes';
 import type { Table } from '@/lib/storage/Table';
 import type { Journal } from '../journal/journal';
@@ -13,9 +19,10 @@ import { mergeNotes } from './mergeNotes';
 
 export type RestoreEffect =
   | 'addedNight'
-  | 'replacedNight'
+  | 'extendedNight'
   | 'addedHeartRate'
   | 'addedManualNight'
+  | 'addedCorrection'
   | 'changedExclusion'
   | 'addedNote'
   | 'mergedNote'
@@ -59,6 +66,9 @@ export function listRestoreSteps(journal: Journal, backup: Backup): RestoreStep[
       ({ recorded, ...row }) =>
         () =>
           planEntry(tables.manualNights, row.nightId, row, 'addedManualNight'),
+    ),
+    ...backup.corrections.map(
+      (row) => () => planEntry(tables.corrections, row.nightId, row, 'addedCorrection'),
     ),
     ...exclusions.map(
       ({ nightId, ...row }) =>
@@ -136,30 +146,36 @@ function planEntry<Row extends { updatedAt: number }>(
   return isSame ? NO_CHANGE : { effects: ['skippedOlderEntry'] };
 }
 
-/** The richer night wins, and takes the other's heart rate when it has none. */
+/** The richer night wins, and the other's sources stay as recordings that the user can choose. */
 function planRecord({ nights, tables }: Journal, restored: NightRecord): RestoreChange {
   const { id } = restored.night;
   const saveRecord = (effect: RestoreEffect, record: NightRecord): RestoreChange => ({
     effects: [effect],
     writeRows: () => nights.saveRecords([record]),
   });
-  const night = tables.nights.getRow(id);
+  const night = nights.getRecordedNight(id);
   const timeline = night && tables.timelines.getRow(id);
   if (!night || !timeline) return saveRecord('addedNight', restored);
 
-  const local = { night, timeline, heart: tables.heart.getRow(id) ?? [] };
-  if (night.source === 'phoneOnly' && restored.night.source === 'watch') {
-    return saveRecord('replacedNight', fillHeartRate(restored, local));
+  const local = { night, timeline, heart: nights.getHeartSamples(id) };
+  const restoredNight = upgradeNight(restored.night, () => restored.timeline);
+  if (isRicherNight(restoredNight, night)) {
+    return saveRecord('extendedNight', mergeRecords(restored, local));
   }
-  const filled = fillHeartRate(local, restored);
-  return filled.heart.length > local.heart.length
-    ? saveRecord('addedHeartRate', filled)
+  const merged = mergeRecords(local, restored);
+  if (merged.timeline.otherRecordings.length > timeline.otherRecordings.length) {
+    return saveRecord('extendedNight', merged);
+  }
+  return merged.heart.length > local.heart.length
+    ? saveRecord('addedHeartRate', merged)
     : NO_CHANGE;
 }
 
-function fillHeartRate(record: NightRecord, other: NightRecord): NightRecord {
-  if (record.heart.length > 0) return record;
-  const heart = selectHeartSamples(other.heart, record.night);
-  const metrics = { ...record.night.metrics, hrLowBpm: getLowestBpm(heart) };
-  return { ...record, night: { ...record.night, metrics }, heart };
+/** Adds to `record` the sources that only `other` has, and its heart rate when `record` has none. */
+function mergeRecords(record: NightRecord, other: NightRecord): NightRecord {
+  const built = { summary: record.night, timeline: record.timeline };
+  const { summary, timeline } = keepMissingRecordings(built, other.night, other.timeline);
+  const heart =
+    record.heart.length > 0 || !findHeartRateInterval(timeline) ? record.heart : other.heart;
+  return { night: applyHeartSamples({ ...record.night, ...summary }, heart), timeline, heart };
 }

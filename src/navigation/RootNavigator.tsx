@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useColor } from '@/components/ui/useColor';
+import { ChangeScreen } from '@/screens/change/Change.screen';
 import { DiaryScreen } from '@/screens/diary/Diary.screen';
 import { ExperimentScreen } from '@/screens/experiment/Experiment.screen';
 import { ExperimentsScreen } from '@/screens/experiment/Experiments.screen';
@@ -48,6 +49,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="NightDetail" component={NightDetailScreen} />
             <Stack.Screen name="ScoreDetail" component={ScoreDetailScreen} />
+            <Stack.Screen name="Change" component={ChangeScreen} />
             <Stack.Screen name="History" component={HistoryScreen} />
             {isPro && <Stack.Screen name="Report" component={ReportScreen} />}
             <Stack.Screen name="HealthAccess" component={HealthAccessScreen} />

@@ -30,7 +30,7 @@ test('an export is JSON of version 1 with every table', async () => {
     corrections: 0,
     inclusions: 0,
     acceptedChanges: 0,
-    experiments: 0,
+    experiments: 1,
   });
 });
 

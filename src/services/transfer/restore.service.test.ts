@@ -34,6 +34,7 @@ test('the preview counts what a restore would change, and writes nothing', async
   const { writeCount } = phone.storage;
   expect(await previewRestore(phone.journal, await readBackupText(exportText))).toEqual({
     addedNight: 4,
+    addedExperiment: 1,
     addedNote: 2,
     mergedNote: 1,
     addedTag: 2,

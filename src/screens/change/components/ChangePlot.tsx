@@ -57,7 +57,7 @@ export function ChangePlot({ change, width, height, dotSize }: ChangePlotProps):
   }
 
   return (
-    <Svg aria-hidden width={width} height={height}>
+    <Svg width={width} height={height}>
       {renderPeriod(change.earlierPoints, change.earlierMedian, earlierColor, [0, sinceX])}
       {renderPeriod(change.recentPoints, change.recentMedian, recentColor, [sinceX, width])}
     </Svg>

@@ -1,4 +1,5 @@
 import sortedIndexBy from 'es-toolkit/compat/sortedIndexBy';
+import { range } from 'es-toolkit/math';
 import { delay } from 'es-toolkit/promise';
 import type { SleepSample } from '@/domain/samples';
 import type { HeartSample } from '@/domain/nights/heart';
@@ -8,7 +9,10 @@ import type {
   HealthResult,
   HealthSource,
   HealthStoreKind,
+  OnHeartPage,
 } from '@/lib/health/types';
+
+const HEART_RATE_PAGE_SIZE = 1000;
 
 export interface HealthData {
   sleepSamples: SleepSample[];
@@ -22,6 +26,8 @@ export class FakeHealthSource implements HealthSource {
   /** The status after the permission dialog. */
   requestOutcome: HealthAccessStatus = 'granted';
   isHeartRateDenied = false;
+  /** Replaces the fixed heart rate by one generated sample per interval, all day. */
+  heartRateIntervalMs: number | null = null;
   isFailing = false;
   delayMs = 0;
   readableHistoryStart: number | null = null;
@@ -32,6 +38,10 @@ export class FakeHealthSource implements HealthSource {
 
   constructor(data: HealthData = { sleepSamples: [], heartSamples: [] }) {
     this.setData(data);
+  }
+
+  get hasReadQuota(): boolean {
+    return this.healthStoreKind === 'healthConnect';
   }
 
   setData({ sleepSamples, heartSamples }: HealthData): void {
@@ -56,15 +66,37 @@ export class FakeHealthSource implements HealthSource {
     );
   }
 
-  async readHeartRate(from: number, to: number): Promise<HealthResult<HeartSample[]>> {
-    if (this.isHeartRateDenied) return { kind: 'denied' };
-    return this.respond(() => sliceByTime(this.heartSamples, ({ time }) => time, from, to));
+  async readHeartRate(
+    from: number,
+    to: number,
+    signal: AbortSignal,
+    onPage: OnHeartPage,
+  ): Promise<HealthResult<void>> {
+    // HealthKit cannot tell a store without any heart rate from a refusal.
+    const isEmpty = this.heartSamples.length === 0 && this.heartRateIntervalMs === null;
+    if (this.isHeartRateDenied || (isEmpty && this.healthStoreKind === 'healthKit')) {
+      return { kind: 'denied' };
+    }
+    const result = this.respond(() => undefined);
+    if (result.kind !== 'success') return result;
+
+    let page = this.readHeartRatePage(from, to);
+    onPage(page);
+    while (page.length === HEART_RATE_PAGE_SIZE) {
+      await delay(0);
+      if (signal.aborted) return { kind: 'failed', cause: signal.reason };
+      page = this.readHeartRatePage((page.at(-1)?.time ?? to) + 1, to);
+      onPage(page);
+    }
+    return result;
   }
 
-  async getEarliestSleepTime(): Promise<HealthResult<number | null>> {
+  async getEarliestSleepTime(from: number): Promise<HealthResult<number | null>> {
     const readableFrom = this.readableHistoryStart ?? -Infinity;
     return this.respond(
-      () => this.sleepSamples.find(({ end }) => end > readableFrom)?.start ?? null,
+      () =>
+        this.sleepSamples.find(({ start, end }) => start >= from && end > readableFrom)?.start ??
+        null,
     );
   }
 
@@ -78,6 +110,22 @@ export class FakeHealthSource implements HealthSource {
 
   async openHealthApp(): Promise<void> {
     this.openedScreens.push('healthApp');
+  }
+
+  private readHeartRatePage(from: number, to: number): HeartSample[] {
+    const intervalMs = this.heartRateIntervalMs;
+    if (intervalMs === null) {
+      return sliceByTime(this.heartSamples, ({ time }) => time, from, to + 1).slice(
+        0,
+        HEART_RATE_PAGE_SIZE,
+      );
+    }
+    const firstIndex = Math.ceil(from / intervalMs);
+    const endIndex = Math.min(Math.floor(to / intervalMs) + 1, firstIndex + HEART_RATE_PAGE_SIZE);
+    return range(firstIndex, endIndex).map((index) => ({
+      time: index * intervalMs,
+      bpm: 50 + (index % 17),
+    }));
   }
 
   private async respondSlowly<Value>(getValue: () => Value): Promise<HealthResult<Value>> {

@@ -6,7 +6,6 @@ import { consoleLogger } from '@/lib/logger/consoleLogger';
 import { FORMAT_VERSION } from '@/lib/storage/migrations';
 import { updateSettings } from '@/services/journal/journal';
 import { getToday } from '@/services/journal/view';
-import { syncHealthStore } from '@/services/sync/sync.service';
 import { createStarterTags } from '@/services/tag.service';
 import { createFakeAdapters, type FakeAdapters } from '../createFakeAdapters';
 import { FakeClock } from '../FakeClock';
@@ -16,6 +15,7 @@ import { saveManualNightFixtures } from '../fixtures/saveManualNightFixtures';
 import { saveNoteFixtures } from '../fixtures/saveNoteFixtures';
 import { SCENARIOS } from '../fixtures/scenarios';
 import { openSupportedJournal } from '../openSupportedJournal';
+import { syncHealthStore } from '../syncHealthStore';
 import type { SamplesFile } from '../replay/samplesFile';
 import { chooseFileBytes, downloadFile } from './browserFiles';
 import type { PreviewOptions } from './options';
@@ -53,7 +53,7 @@ export async function installApp(
   if (options.start === 'today' || options.health === 'revoke') {
     updateSettings(journal, { onboarded: true });
     await health.requestAccess();
-    if (wasEverAllowed) await syncHealthStore({ ...adapters, journal }, 'incremental', () => {});
+    if (wasEverAllowed) await syncHealthStore({ ...adapters, journal });
   }
 
   damageStorage(adapters, options.storage);

@@ -101,6 +101,19 @@ test('a score is printed with its parts', async () => {
   });
 });
 
+test('a sustained change is printed as of each night', async () => {
+  const sleepSamples = listDates({ start: '2026-01-01', end: '2026-03-10' }).map((date) => ({
+    ...SAMPLE,
+    start: `${date}T00:00Z`,
+    end: `${date}T0${date < '2026-02-15' ? 8 : 6}:00Z`,
+  }));
+  const { nights } = await replaySamples(parseFile({ sleepSamples }));
+  expect([nights[0].change, nights.at(-1).change]).toEqual([
+    null,
+    { metric: 'totalSleepMin', since: '2026-02-15', difference: -120 },
+  ]);
+});
+
 test('reports are printed oldest first, with weeks from Monday and with findings', async () => {
   const { reports } = await replayFebruary();
   expect(reports).toMatchObject([

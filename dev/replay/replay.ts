@@ -3,10 +3,10 @@ import { pick } from 'es-toolkit/object';
 import type { Night } from '@/domain/nights/types';
 import { PERIOD_KINDS } from '@/domain/periods';
 import { findScorePart } from '@/domain/score';
+import { findChange } from '@/services/change.service';
 import { createView, type JournalView } from '@/services/journal/view';
 import { reviewNight } from '@/services/night.service';
 import { listReportPeriods } from '@/services/report.service';
-import { syncHealthStore } from '@/services/sync/sync.service';
 import { createReportRow, type ReportRow } from '@/services/transfer/exportRows';
 import { readBackup, restoreBackup } from '@/services/transfer/restore.service';
 import { FakeClock } from '../FakeClock';
@@ -16,6 +16,7 @@ import { FakeHealthSource } from '../FakeHealthSource';
 import { saveNoteFixtures } from '../fixtures/saveNoteFixtures';
 import { MemoryStorage } from '../MemoryStorage';
 import { openSupportedJournal } from '../openSupportedJournal';
+import { syncHealthStore } from '../syncHealthStore';
 import type { Launch, SamplesFile } from './samplesFile';
 
 /** Runs the restore and the syncs of `file`, and returns the nights and reports, oldest first. */
@@ -51,12 +52,13 @@ async function syncLaunch(storage: MemoryStorage, launch: Launch): Promise<void>
   const clock = new FakeClock(launch.now, launch.timeZone);
   const health = new FakeHealthSource(launch);
   await health.requestAccess();
-  const outcome = await syncHealthStore({ journal, health, clock }, 'incremental', () => {});
+  const outcome = await syncHealthStore({ journal, health, clock });
   if (outcome.kind !== 'completed') throw new Error(`Sync ended with ${JSON.stringify(outcome)}`);
 }
 
 function describeNight(view: JournalView, night: Night): object {
   const { score, reading } = reviewNight(view, night);
+  const change = findChange(view.journal, night.id);
   return {
     ...pick(night, ['id', 'source', 'hasStages', 'isPartial']),
     naps: view.journal.nights.getTimeline(night.id).naps.map(({ start, end }) => ({
@@ -74,6 +76,8 @@ function describeNight(view: JournalView, night: Night): object {
     reading: {
       ...pick(reading, ['headline', 'paragraph', 'baselineNights']),
       tryTonight: reading.tip.text,
+      tagSentence: reading.tagSentence?.text ?? null,
     },
+    change: change && pick(change, ['metric', 'since', 'difference']),
   };
 }

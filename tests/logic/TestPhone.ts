@@ -6,7 +6,7 @@ import type { DataLossKind } from '@/lib/storage/createTables';
 import { eraseJournal, type Journal } from '@/services/journal/journal';
 import { createView, type JournalView } from '@/services/journal/view';
 import { getNote } from '@/services/note.service';
-import { syncHealthStore, type OnSyncProgress, type SyncMode } from '@/services/sync/sync.service';
+import type { OnSyncProgress, SyncMode } from '@/services/sync/sync.service';
 import type { SyncOutcome } from '@/services/sync/healthReader';
 import type { Backup } from '@/services/transfer/backup';
 import { exportJournal } from '@/services/transfer/export.service';
@@ -19,6 +19,7 @@ import { FakeLogger } from '../../dev/FakeLogger';
 import { saveNoteFixtures } from '../../dev/fixtures/saveNoteFixtures';
 import { MemoryStorage } from '../../dev/MemoryStorage';
 import { openSupportedJournal } from '../../dev/openSupportedJournal';
+import { syncHealthStore } from '../../dev/syncHealthStore';
 import { createWatchSleep } from './samples';
 
 export const TODAY = '2026-03-10';

@@ -54,7 +54,7 @@ test('the next sync completes an interrupted first sync', async () => {
   }
 });
 
-test('the next sync completes an interrupted refresh that adds, changes and deletes', async () => {
+test('the next sync completes an interrupted one that adds, changes and deletes', async () => {
   const createPhone = async () => {
     const phone = await createFilledPhone();
     phone.setSamples([
@@ -66,12 +66,11 @@ test('the next sync completes an interrupted refresh that adds, changes and dele
     return phone;
   };
   const { completed, interrupted } = await interruptAtEachWrite(createPhone, (phone) =>
-    phone.sync('refresh'),
+    phone.sync(),
   );
 
   expect(completed.getNight(TODAY)).toBeUndefined();
-  // The first write records the range. Without it, the refresh has not started.
-  for (const phone of interrupted.slice(1)) {
+  for (const phone of interrupted) {
     await phone.sync();
     expect(readNights(phone)).toEqual(readNights(completed));
     expect(phone.journal.tables.heart.listIds()).toEqual(completed.journal.tables.heart.listIds());

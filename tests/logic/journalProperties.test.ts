@@ -61,7 +61,7 @@ test('readings and reports equal fresh ones after any edits and syncs', async ()
         const phone = await createPhone(samples);
         readScreens(phone);
         phone.setSamples(laterSamples);
-        await phone.sync('refresh');
+        await phone.sync();
         for (const edit of edits) await edit(phone);
         expect(readScreens(phone)).toEqual(readScreens(phone.launchCopy()));
       },

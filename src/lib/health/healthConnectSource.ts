@@ -7,15 +7,15 @@ import {
   openHealthConnectSettings,
   readRecords,
   requestPermission,
-  type RecordResult,
+  type ReadRecordsResult,
 } from 'react-native-health-connect';
 
 import type { SleepSample } from '@/domain/samples';
-import type { HeartSample } from '@/domain/nights/heart';
 import { DAY_MS } from '@/domain/time';
 
+import { assertNotAborted } from './assertNotAborted';
 import { toHeartSamples, toSleepSamples } from './healthConnectSamples';
-import type { HealthAccessStatus, HealthResult, HealthSource } from './types';
+import type { HealthAccessStatus, HealthResult, HealthSource, OnHeartPage } from './types';
 
 type ReadableRecordType = 'SleepSession' | 'HeartRate';
 type Availability = 'available' | 'installRequired' | 'unavailable';
@@ -57,18 +57,20 @@ async function hasReadPermission(recordType: ReadableRecordType): Promise<boolea
   );
 }
 
+function isPermissionError(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'PERMISSION_ERROR';
+}
+
 /** A read that is interrupted by backgrounding also fails with `PERMISSION_ERROR`. */
-async function isConfirmedDenial(error: unknown, recordType: ReadableRecordType): Promise<boolean> {
-  const isPermissionError =
-    typeof error === 'object' &&
-    error !== null &&
-    'code' in error &&
-    error.code === 'PERMISSION_ERROR';
-  if (!isPermissionError) return false;
+async function confirmDenial(
+  permissionError: unknown,
+  recordType: ReadableRecordType,
+): Promise<HealthResult<never>> {
   try {
-    return !(await hasReadPermission(recordType));
-  } catch {
-    return false;
+    const isGranted = await hasReadPermission(recordType);
+    return isGranted ? { kind: 'failed', cause: permissionError } : { kind: 'denied' };
+  } catch (cause) {
+    return { kind: 'failed', cause };
   }
 }
 
@@ -80,29 +82,37 @@ async function captureResult<Value>(
     assertAvailable(await initializeIfAvailable());
     return { kind: 'success', value: await read() };
   } catch (cause) {
-    const isDenied = await isConfirmedDenial(cause, recordType);
-    return isDenied ? { kind: 'denied' } : { kind: 'failed', cause };
+    return isPermissionError(cause) ? confirmDenial(cause, recordType) : { kind: 'failed', cause };
   }
 }
 
-/** Reads every page of the records that can overlap `from`..`to`. A failed page fails the read. */
-function readRange<Type extends ReadableRecordType, Sample>(
+/** Reads one page of the records that can overlap `from`..`to`, newest first. */
+function readPage<Type extends ReadableRecordType>(
   recordType: Type,
   from: number,
   to: number,
-  convertRecord: (record: RecordResult<Type>) => Sample[],
-): Promise<HealthResult<Sample[]>> {
-  return captureResult(recordType, async () => {
-    const timeRangeFilter = {
-      operator: 'between',
-      startTime: new Date(from - MAX_RECORD_DURATION_MS).toISOString(),
-      endTime: new Date(to).toISOString(),
-    } as const;
-    const samplePages: Sample[][] = [];
+  pageToken: string | undefined,
+): Promise<ReadRecordsResult<Type>> {
+  const timeRangeFilter = {
+    operator: 'between',
+    startTime: new Date(from - MAX_RECORD_DURATION_MS).toISOString(),
+    endTime: new Date(to).toISOString(),
+  } as const;
+  return readRecords(recordType, { timeRangeFilter, ascendingOrder: false, pageToken });
+}
+
+function readSleep(
+  from: number,
+  to: number,
+  signal: AbortSignal,
+): Promise<HealthResult<SleepSample[]>> {
+  return captureResult('SleepSession', async () => {
+    const samplePages: SleepSample[][] = [];
     let pageToken: string | undefined;
     do {
-      const page = await readRecords(recordType, { timeRangeFilter, pageToken });
-      samplePages.push(page.records.flatMap(convertRecord));
+      assertNotAborted(signal);
+      const page = await readPage('SleepSession', from, to, pageToken);
+      samplePages.push(page.records.flatMap(toSleepSamples));
       // The last page's token is null or an empty string.
       pageToken = page.pageToken;
     } while (pageToken);
@@ -110,19 +120,28 @@ function readRange<Type extends ReadableRecordType, Sample>(
   });
 }
 
-function readSleep(from: number, to: number): Promise<HealthResult<SleepSample[]>> {
-  return readRange('SleepSession', from, to, toSleepSamples);
+function readHeartRate(
+  from: number,
+  to: number,
+  signal: AbortSignal,
+  onPage: OnHeartPage,
+): Promise<HealthResult<void>> {
+  return captureResult('HeartRate', async () => {
+    let pageToken: string | undefined;
+    do {
+      assertNotAborted(signal);
+      const page = await readPage('HeartRate', from, to, pageToken);
+      onPage(page.records.flatMap(toHeartSamples).filter(({ time }) => time >= from && time <= to));
+      // With a record every few seconds, the rest of the day before `from` would use up the quota.
+      const hasPassedRange = page.records.some(({ endTime }) => Date.parse(endTime) < from);
+      pageToken = hasPassedRange ? undefined : page.pageToken;
+    } while (pageToken);
+  });
 }
 
-function readHeartRate(from: number, to: number): Promise<HealthResult<HeartSample[]>> {
-  return readRange('HeartRate', from, to, (record) =>
-    toHeartSamples(record).filter(({ time }) => time >= from && time <= to),
-  );
-}
-
-async function queryEarliestSleepTime(): Promise<number | null> {
+async function queryEarliestSleepTime(from: number): Promise<number | null> {
   const { records } = await readRecords('SleepSession', {
-    timeRangeFilter: { operator: 'after', startTime: new Date(0).toISOString() },
+    timeRangeFilter: { operator: 'after', startTime: new Date(from).toISOString() },
     ascendingOrder: true,
     pageSize: 1,
   });
@@ -135,8 +154,12 @@ async function requestAccess(): Promise<void> {
   await requestPermission([
     { accessType: 'read', recordType: 'SleepSession' },
     { accessType: 'read', recordType: 'HeartRate' },
-    { accessType: 'read', recordType: 'ReadHealthDataHistory' },
   ]);
+  // The library cannot tell whether a device has the history feature. In a request of its own, the
+  // permission cannot affect the grant of sleep on a device without it.
+  if (await hasReadPermission('SleepSession')) {
+    await requestPermission([{ accessType: 'read', recordType: 'ReadHealthDataHistory' }]);
+  }
 }
 
 /** Never returns `notRequested`: Health Connect does not distinguish it from a refusal. */
@@ -160,11 +183,13 @@ async function openAccessSettings(): Promise<void> {
 export function createHealthConnectSource(): HealthSource {
   return {
     healthStoreKind: 'healthConnect',
+    hasReadQuota: true,
     requestAccess,
     getAccessStatus,
     readSleep,
     readHeartRate,
-    getEarliestSleepTime: () => captureResult('SleepSession', queryEarliestSleepTime),
+    getEarliestSleepTime: (from) =>
+      captureResult('SleepSession', () => queryEarliestSleepTime(from)),
     // The library never reports the history permission. The last 30 days are always readable.
     getReadableHistoryStart: async () => ({ kind: 'success', value: null }),
     openAccessSettings,

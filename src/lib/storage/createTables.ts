@@ -31,6 +31,8 @@ export interface Tables {
   nights: Table<RecordedNight>;
   timelines: Table<Timeline>;
   heart: Table<HeartSample[]>;
+  /** The ids of the nights whose heart rate has to be read. */
+  heartQueue: Table<true>;
   syncState: Table<SyncState>;
 }
 
@@ -117,6 +119,11 @@ export function createTables(
       fileName: 'heart',
       keyPrefix: 'heart',
       schema: z.array(heartSampleRow.stored),
+    }),
+    heartQueue: createTable(null, {
+      fileName: 'nights',
+      keyPrefix: 'heartQueue',
+      schema: z.literal(true),
     }),
     syncState: createTable(null, {
       fileName: 'nights',

@@ -14,7 +14,8 @@ export interface SyncContext {
 
 export interface SyncFailure {
   kind: 'failed';
-  reason: 'timeout' | 'read' | 'write';
+  /** `write` is a write that the phone refused, and `unexpected` is a defect of the app. */
+  reason: 'timeout' | 'read' | 'write' | 'unexpected';
   cause: unknown;
 }
 
@@ -27,7 +28,9 @@ export type SyncOutcome =
 /** Ends a sync early with `outcome`. */
 export class SyncInterruption extends Error {
   constructor(readonly outcome: SyncOutcome) {
-    super(`Sync ended early with outcome "${outcome.kind}"`);
+    super(`Sync ended early with outcome "${outcome.kind}"`, {
+      cause: outcome.kind === 'failed' ? outcome.cause : undefined,
+    });
   }
 }
 
@@ -37,7 +40,9 @@ export async function requireAccess({ health }: SyncContext): Promise<void> {
 }
 
 /** Returns the value of `read`. Any other result, or none within the timeout, ends the sync. */
-export async function readValue<Value>(read: () => Promise<HealthResult<Value>>): Promise<Value> {
+export async function readValue<Value>(
+  read: (signal: AbortSignal) => Promise<HealthResult<Value>>,
+): Promise<Value> {
   const result = await callWithTimeout(read);
   switch (result.kind) {
     case 'success':
@@ -49,11 +54,16 @@ export async function readValue<Value>(read: () => Promise<HealthResult<Value>>)
   }
 }
 
-async function callWithTimeout<Value>(call: () => Promise<Value>): Promise<Value> {
+/** Aborts the signal of `call` when it is abandoned. */
+async function callWithTimeout<Value>(
+  call: (signal: AbortSignal) => Promise<Value>,
+): Promise<Value> {
+  const controller = new AbortController();
   try {
-    return await withTimeout(call, READ_TIMEOUT_MS);
-  } catch (error) {
-    const reason = error instanceof TimeoutError ? 'timeout' : 'read';
-    throw new SyncInterruption({ kind: 'failed', reason, cause: error });
+    return await withTimeout(() => call(controller.signal), READ_TIMEOUT_MS);
+  } catch (cause) {
+    controller.abort();
+    const reason = cause instanceof TimeoutError ? 'timeout' : 'read';
+    throw new SyncInterruption({ kind: 'failed', reason, cause });
   }
 }

@@ -1,17 +1,115 @@
+import { listRecordings } from '@/domain/nights/recordings';
+import { MINUTE_MS } from '@/domain/time';
 import { readRawStorage } from '../../../tests/logic/journalContent';
 import {
-  createHeartSample,
   createPhoneSleep,
   createWatchSample,
   createWatchSleep,
 } from '../../../tests/logic/samples';
 import { getPastDate, listRecentDates, TestPhone, TODAY } from '../../../tests/logic/TestPhone';
+import { updateSettings } from '../journal/journal';
 
 const YESTERDAY = getPastDate(1);
 
 async function createWatchExport(nightIds) {
   return (await TestPhone.createWithNights(nightIds)).exportText();
 }
+
+function removeZone(samples) {
+  return samples.map((sample) => ({ ...sample, utcOffsetMin: null }));
+}
+
+/** Returns a ring's sleep without stages, from 23:00 UTC before `nightId` to 06:40. */
+function createRingSleep(nightId) {
+  const [{ start }, { end }] = createWatchSleep(nightId, 460);
+  const source = { sourceName: 'Ring', deviceType: 'unknown', utcOffsetMin: 0 };
+  return [{ ...source, stage: 'asleepUnspecified', start, end }];
+}
+
+function listSourceNames({ journal: { nights } }, nightId) {
+  return listRecordings(nights.getRecordedNight(nightId), nights.getRecordedTimeline(nightId)).map(
+    ({ summary }) => summary.sourceName,
+  );
+}
+
+test('a night at the edge of a chunk has all of its sleep, in any zone', async () => {
+  const phone = new TestPhone();
+  const nightIds = listRecentDates(80).slice(0, -1);
+  const nightsByOffset = [];
+  for (const utcOffsetMin of [-720, 840]) {
+    const samples = nightIds.flatMap((id) =>
+      [
+        [-5, -1],
+        [3, 13],
+      ].map(([startHour, endHour]) => ({
+        ...createWatchSleep(id)[0],
+        start: Date.parse(id) + (startHour * 60 - utcOffsetMin) * MINUTE_MS,
+        end: Date.parse(id) + (endHour * 60 - utcOffsetMin) * MINUTE_MS,
+        utcOffsetMin,
+      })),
+    );
+    phone.erase();
+    phone.setSamples(samples);
+    await phone.sync();
+    nightsByOffset.push(phone.listNights().map(({ metrics }) => metrics.totalSleepMin));
+  }
+  expect(nightsByOffset).toEqual([Array(79).fill(840), Array(79).fill(840)]);
+});
+
+describe('samples without a zone', () => {
+  test('keep the offset of a night that was first read within 2 days of waking', async () => {
+    const phone = new TestPhone();
+    phone.advanceDays(1);
+    phone.setSamples(removeZone(createWatchSleep(TODAY)));
+    await phone.sync();
+    phone.clock.timeZone = 'Asia/Tokyo';
+    await phone.sync();
+    expect(phone.listNights()).toMatchObject([{ id: TODAY, utcOffsetMin: 0 }]);
+  });
+
+  test('take the nearest recorded offset within 2 days', async () => {
+    const phone = new TestPhone();
+    const createZonedSleep = (age, utcOffsetMin) =>
+      createWatchSleep(getPastDate(age)).map((sample) => ({ ...sample, utcOffsetMin }));
+    phone.setSamples([
+      ...createZonedSleep(12, 120),
+      ...removeZone(createWatchSleep(getPastDate(10))),
+      ...createZonedSleep(9, 60),
+    ]);
+    await phone.sync();
+    expect(phone.getNight(getPastDate(10)).utcOffsetMin).toBe(60);
+  });
+
+  test("take the phone's zone when the nearest recorded offset is 3 days away", async () => {
+    const phone = new TestPhone();
+    phone.clock.timeZone = 'Europe/Berlin';
+    phone.setSamples([
+      ...removeZone(createWatchSleep(getPastDate(10))),
+      ...createWatchSleep(getPastDate(7)),
+    ]);
+    await phone.sync();
+    expect(phone.getNight(getPastDate(10)).utcOffsetMin).toBe(60);
+  });
+
+  test.each(['America/Los_Angeles', 'Asia/Tokyo'])(
+    'that were first read in %s get their home times at home',
+    async (timeZone) => {
+      const phone = new TestPhone();
+      // Every tenth night is missing, so a night that changes its date leaves an empty date behind.
+      const nightIds = listRecentDates(438)
+        .slice(0, -5)
+        .filter((_, index) => index % 10 !== 9);
+      phone.clock.timeZone = timeZone;
+      phone.setSamples(removeZone(nightIds.flatMap((id) => createWatchSleep(id))));
+      await phone.sync();
+      phone.clock.timeZone = 'UTC';
+      await phone.sync('full');
+      expect(
+        phone.listNights().map(({ id, metrics }) => [id, metrics.onsetMinutesFromMidnight]),
+      ).toEqual(nightIds.map((id) => [id, -60]));
+    },
+  );
+});
 
 test('a night from another zone keeps its offset when a late upload extends it', async () => {
   const phone = new TestPhone();
@@ -21,6 +119,65 @@ test('a night from another zone keeps its offset when a late upload extends it',
   phone.setSamples([evening, createWatchSample('core', '10 01:00', '10 09:00')]);
   await phone.sync();
   expect(phone.getNight(TODAY)).toMatchObject({ utcOffsetMin: 60, wakeUtcOffsetMin: 60 });
+});
+
+describe('a night over 28 days old', () => {
+  const OLD_ID = getPastDate(40);
+
+  async function syncTwice(firstSamples, laterSamples) {
+    const phone = new TestPhone();
+    phone.setSamples(firstSamples);
+    await phone.sync();
+    phone.setSamples(laterSamples);
+    await phone.sync('full');
+    return phone;
+  }
+
+  test("stays a watch night after the tracker's data has left the store", async () => {
+    const oldIds = listRecentDates(730).slice(0, 700);
+    const phoneSamples = oldIds.flatMap((id) => createPhoneSleep(id));
+    const watchSamples = oldIds.flatMap((id) => createWatchSleep(id));
+    const phone = await syncTwice([...phoneSamples, ...watchSamples], phoneSamples);
+    expect(phone.listNights().filter(({ source }) => source === 'watch')).toHaveLength(700);
+  });
+
+  test('stays a watch night when its source holds only time in bed', async () => {
+    const inBed = { ...createPhoneSleep(OLD_ID)[0], sourceName: 'Watch', deviceType: 'watch' };
+    const phone = await syncTwice([inBed, ...createWatchSleep(OLD_ID)], [inBed]);
+    expect(phone.getNight(OLD_ID).source).toBe('watch');
+  });
+
+  test('is kept when only a fragment of it is left in the store', async () => {
+    const [firstHour] = createWatchSleep(OLD_ID);
+    const fragment = { ...firstHour, end: firstHour.start + 10 * MINUTE_MS };
+    const phone = await syncTwice(createWatchSleep(OLD_ID), [fragment]);
+    expect(phone.getNight(OLD_ID).metrics.totalSleepMin).toBe(480);
+  });
+
+  test('is replaced by a richer night, and keeps its own recording beside it', async () => {
+    const phone = await syncTwice(createRingSleep(OLD_ID), createWatchSleep(OLD_ID));
+    expect(listSourceNames(phone, OLD_ID)).toEqual(['Watch', 'Ring']);
+  });
+
+  test('keeps the recording of another source that has left the store', async () => {
+    const watchSamples = createWatchSleep(OLD_ID);
+    const phone = await syncTwice([...watchSamples, ...createRingSleep(OLD_ID)], watchSamples);
+    expect(listSourceNames(phone, OLD_ID)).toEqual(['Watch', 'Ring']);
+  });
+
+  test('still shows a preferred source that has left the store', async () => {
+    const watchSamples = createWatchSleep(OLD_ID);
+    const phone = await syncTwice([...watchSamples, ...createRingSleep(OLD_ID)], watchSamples);
+    updateSettings(phone.journal, { preferredSourceName: 'Ring' });
+    expect(phone.getNight(OLD_ID).sourceName).toBe('Ring');
+  });
+
+  test('with a kept recording is not written again', async () => {
+    const phone = await syncTwice(createRingSleep(OLD_ID), createWatchSleep(OLD_ID));
+    const { changeCount } = phone.journal.nights;
+    await phone.sync('full');
+    expect(phone.journal.nights.changeCount).toBe(changeCount);
+  });
 });
 
 describe('deletion', () => {
@@ -39,7 +196,7 @@ describe('deletion', () => {
     expect(phone.listNightIds()).toEqual([29, 0].map(getPastDate));
   });
 
-  test('a note outlives its night', async () => {
+  test('a note is kept when its night is deleted', async () => {
     const phone = await TestPhone.createWithNights([TODAY]);
     phone.saveNote(TODAY, ['Coffee']);
     phone.setWatchNights([]);
@@ -48,10 +205,10 @@ describe('deletion', () => {
     expect(phone.getNoteContent(TODAY)).toEqual({ tagLabels: ['Coffee'], text: '' });
   });
 
-  test('nights from before the readable history are neither deleted nor cut', async () => {
+  test('nights from before the readable history are neither deleted nor truncated', async () => {
     const phone = await TestPhone.createWithNights(listRecentDates(5));
     phone.health.readableHistoryStart = Date.parse(getPastDate(2));
-    await phone.sync('refresh');
+    await phone.sync();
     expect(phone.listNights().map(({ metrics }) => metrics.totalSleepMin)).toEqual(
       Array(5).fill(480),
     );
@@ -67,7 +224,7 @@ describe('a restored night', () => {
 
   test('is not deleted when the health store lacks it', async () => {
     const phone = await createRestoredPhone();
-    await phone.sync('refresh');
+    await phone.sync();
     expect(phone.listNightIds()).toEqual([TODAY]);
   });
 
@@ -76,6 +233,13 @@ describe('a restored night', () => {
     phone.setSamples(createPhoneSleep(TODAY));
     await phone.sync();
     expect(phone.getNight(TODAY).source).toBe('watch');
+  });
+
+  test('keeps its stages when the store holds only an app without stages', async () => {
+    const phone = await createRestoredPhone();
+    phone.setSamples(createRingSleep(TODAY));
+    await phone.sync();
+    expect(phone.getNight(TODAY)).toMatchObject({ hasStages: true, metrics: { deepMin: 60 } });
   });
 
   test('is updated by watch data and stays protected from deletion', async () => {
@@ -91,56 +255,12 @@ describe('a restored night', () => {
     const exportText = await createWatchExport([TODAY]);
     const phone = new TestPhone();
     phone.setSamples([...createWatchSleep(YESTERDAY), ...createPhoneSleep(TODAY)]);
-    jest.spyOn(phone.health, 'readHeartRate').mockImplementationOnce(async () => {
+    const readSleep = phone.health.readSleep.bind(phone.health);
+    jest.spyOn(phone.health, 'readSleep').mockImplementationOnce(async (from, to) => {
       await phone.restoreText(exportText);
-      return { kind: 'success', value: [] };
+      return readSleep(from, to);
     });
     await phone.sync();
     expect(phone.getNight(TODAY).source).toBe('watch');
-  });
-});
-
-describe('heart rate', () => {
-  async function createPhoneWithHeartRate() {
-    const phone = new TestPhone();
-    phone.setWatchNights([TODAY], [createHeartSample(TODAY, 48)]);
-    await phone.sync();
-    return phone;
-  }
-
-  test('is stored with its night', async () => {
-    const phone = await createPhoneWithHeartRate();
-    expect(phone.getNight(TODAY).metrics.hrLowBpm).toBe(48);
-    expect(phone.journal.nights.getHeartSamples(TODAY)).toEqual([createHeartSample(TODAY, 48)]);
-  });
-
-  test('that is refused neither fails the sync nor wipes stored samples', async () => {
-    const phone = await createPhoneWithHeartRate();
-    phone.health.isHeartRateDenied = true;
-    phone.setSamples(createWatchSleep(TODAY, 400));
-    expect(await phone.sync()).toEqual({ kind: 'completed' });
-    expect(phone.getNight(TODAY).metrics).toMatchObject({ totalSleepMin: 400, hrLowBpm: 48 });
-  });
-
-  test('that fails still lets last night be stored after a long absence', async () => {
-    const phone = new TestPhone();
-    phone.advanceDays(-90);
-    await phone.sync();
-    phone.advanceDays(90);
-    phone.setWatchNights([80, 0].map(getPastDate));
-    jest.spyOn(phone.health, 'readHeartRate').mockResolvedValue({ kind: 'failed', cause: null });
-    expect(await phone.sync()).toMatchObject({ kind: 'failed', reason: 'read' });
-    expect(phone.listNightIds()).toEqual([TODAY]);
-  });
-
-  test('that failed for late uploads is read by the next sync', async () => {
-    const phone = await TestPhone.createWithNights([getPastDate(10)]);
-    phone.setWatchNights(listRecentDates(11), [createHeartSample(getPastDate(8), 48)]);
-    jest
-      .spyOn(phone.health, 'readHeartRate')
-      .mockResolvedValueOnce({ kind: 'failed', cause: null });
-    await phone.sync();
-    await phone.sync();
-    expect(phone.getNight(getPastDate(8)).metrics.hrLowBpm).toBe(48);
   });
 });

@@ -1,12 +1,7 @@
 import { HEALTH_WORDING } from './healthWording';
 import { type Session } from '../session/session';
 import { createErrorHandler } from '../session/toasts';
-import { startSync } from './sync.actions';
-
-async function requestHealthAccess(session: Session): Promise<void> {
-  await showPermissionDialog(session);
-  await startSync(session, 'refresh');
-}
+import { clearAccessProblem, startSync } from './sync.actions';
 
 export async function showPermissionDialog({ adapters }: Session): Promise<void> {
   const { healthStoreName } = HEALTH_WORDING[adapters.health.healthStoreKind];
@@ -22,10 +17,28 @@ export async function showPermissionDialog({ adapters }: Session): Promise<void>
     );
 }
 
-/** Asks for access if the user has never been asked, and otherwise opens the system's settings. */
+/** Shows the permission dialog if it can help, and otherwise opens the system's settings. */
 export async function resolveAccessProblem(session: Session): Promise<void> {
-  if (session.store.getState().accessStatus === 'notRequested') return requestHealthAccess(session);
-  return openAccessSettings(session);
+  const { accessStatus } = session.store.getState();
+  if (accessStatus !== 'notRequested' && accessStatus !== 'denied')
+    return openAccessSettings(session);
+
+  await showPermissionDialog(session);
+  // Health Connect reports a dismissed dialog as a denial, and shows none after two refusals.
+  if (accessStatus === 'denied' && (await isAccessMissing(session)))
+    return openAccessSettings(session);
+  clearAccessProblem(session);
+  await startSync(session, 'incremental');
+}
+
+/** After an error the answer is false, so that a sync follows and reports it. */
+async function isAccessMissing({ adapters: { health, logger } }: Session): Promise<boolean> {
+  try {
+    return (await health.getAccessStatus()) !== 'granted';
+  } catch (error) {
+    logger.logError('Reading the access status failed', error);
+    return false;
+  }
 }
 
 export async function openAccessSettings({ adapters: { health, logger } }: Session): Promise<void> {

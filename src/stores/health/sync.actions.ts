@@ -1,20 +1,24 @@
+import { AppState } from 'react-native';
 import type { SyncFailure, SyncOutcome } from '@/services/sync/healthReader';
-import { syncHealthStore, type SyncMode } from '@/services/sync/sync.service';
-import { HEALTH_WORDING } from './healthWording';
-import { getJournal, refreshView, type Session } from '../session/session';
-import { reportSaveError } from '../session/commitChange';
+import { syncSleep, type SyncMode, type SyncStep } from '@/services/sync/sync.service';
+import { findBackfillStatus } from '@/services/sync/syncStateRow';
+import { describeWriteFailure } from '../session/commitChange';
+import { getJournal, type Session } from '../session/session';
 import { showError, showToast } from '../session/toasts';
+import { createViewRefresher } from './createViewRefresher';
+import { HEALTH_WORDING } from './healthWording';
+import { readHeartRate } from './heartRate.actions';
 
-/** Each mode covers all that the ones before it cover. */
-const MODES_BY_COVERAGE: SyncMode[] = ['incremental', 'refresh', 'full'];
-
-/** Starts a sync, or queues it behind the running one. */
+/**
+ * Starts a sync, or queues it behind the running one. Resolves once sleep has been read, while heart
+ * rate follows.
+ */
 export async function startSync(session: Session, mode: SyncMode): Promise<void> {
   const { store } = session;
   const { syncMode, queuedSyncMode, settings } = store.getState();
   if (!settings.onboarded) return;
   if (syncMode !== null) {
-    store.setState({ queuedSyncMode: getWiderMode(mode, queuedSyncMode ?? mode) });
+    if (queuedSyncMode !== 'full') store.setState({ queuedSyncMode: mode });
     return;
   }
 
@@ -26,6 +30,7 @@ export async function startSync(session: Session, mode: SyncMode): Promise<void>
 
   const nextMode = store.getState().queuedSyncMode;
   if (nextMode !== null) return startSync(session, nextMode);
+  if (outcome.kind === 'completed') void readHeartRate(session);
 }
 
 export async function readAllHistory(session: Session): Promise<void> {
@@ -33,47 +38,68 @@ export async function readAllHistory(session: Session): Promise<void> {
   await startSync(session, 'full');
 }
 
+/** Replaces an access problem that may no longer hold by the state of an unchecked access. */
+export function clearAccessProblem({ store }: Session): void {
+  if (store.getState().accessStatus !== 'granted') store.setState({ accessStatus: null });
+}
+
 async function runSync(session: Session, mode: SyncMode): Promise<SyncOutcome> {
   const { adapters, store } = session;
   const journal = getJournal(session);
-  const initialChangeCount = journal.nights.changeCount;
-  let hasShownRecentNights = false;
+  const refreshViewIfChanged = createViewRefresher(session);
 
-  const outcome = await syncHealthStore({ ...adapters, journal }, mode, (fraction) => {
+  function showProgress(step: SyncStep): void {
     if (journal.generation.isErased) return;
-    store.setState({ accessStatus: 'granted', backfillFraction: fraction < 1 ? fraction : null });
+    if (step === 'accessConfirmed') return clearAccessProblem(session);
+    store.setState({ backfill: findBackfillStatus(journal) });
     // Older chunks do not change Today, so they are shown together when the sync ends.
-    if (!hasShownRecentNights && journal.nights.changeCount !== initialChangeCount) {
-      hasShownRecentNights = true;
-      refreshView(session);
-    }
-  });
+    if (step !== 'recentNightsStored') return;
+    refreshViewIfChanged();
+    store.setState({ accessStatus: 'granted', hasSyncFailed: false });
+  }
+
+  const outcome = await syncSleep({ ...adapters, journal }, mode, showProgress);
   if (journal.generation.isErased) return { kind: 'erased' };
-  if (journal.nights.changeCount !== initialChangeCount) refreshView(session);
+  refreshViewIfChanged();
   return outcome;
 }
 
 function applyOutcome(session: Session, outcome: SyncOutcome): void {
   const { store } = session;
-  if (outcome.kind === 'noAccess') store.setState({ accessStatus: outcome.status });
-  if (outcome.kind === 'failed') showSyncError(session, outcome);
-  store.setState({
-    syncMode: null,
-    backfillFraction: null,
-    hasSyncFailed: outcome.kind === 'failed',
-  });
+  if (outcome.kind === 'noAccess')
+    store.setState({ accessStatus: outcome.status, hasSyncFailed: false });
+  if (outcome.kind === 'failed') handleFailure(session, outcome);
+  store.setState({ syncMode: null, backfill: findBackfillStatus(getJournal(session)) });
 }
 
-function showSyncError(session: Session, { reason, cause }: SyncFailure): void {
-  if (reason === 'write') return reportSaveError(session, cause);
-  const { adapters } = session;
-  adapters.logger.logError('Reading the health store failed', cause);
+function handleFailure(session: Session, failure: SyncFailure): void {
+  session.adapters.logger.logError(`Sync failed with reason "${failure.reason}"`, failure.cause);
+  if (isFollowedBySync(session)) return;
+  clearAccessProblem(session);
+  session.store.setState({ hasSyncFailed: true });
+  showFailure(session, failure);
+}
+
+/**
+ * Locking the phone or leaving the app fails or times out the running read. The return to the
+ * foreground requests a sync, which resumes this one and reports a failure that persists.
+ */
+function isFollowedBySync({ store }: Session): boolean {
+  const isAway = AppState.currentState === 'background' || AppState.currentState === 'inactive';
+  return isAway || store.getState().queuedSyncMode !== null;
+}
+
+function showFailure({ adapters }: Session, { reason, cause }: SyncFailure): void {
   const { healthStoreName } = HEALTH_WORDING[adapters.health.healthStoreKind];
-  const title =
-    reason === 'timeout' ? `${healthStoreName} took too long` : `Couldn’t read ${healthStoreName}`;
-  showError(title, 'Your saved nights are safe. Pull down on Today to try again.');
-}
-
-function getWiderMode(a: SyncMode, b: SyncMode): SyncMode {
-  return MODES_BY_COVERAGE.indexOf(a) > MODES_BY_COVERAGE.indexOf(b) ? a : b;
+  const retryAdvice = 'Your saved nights are safe. Pull down on Today to try again.';
+  switch (reason) {
+    case 'timeout':
+      return showError(`${healthStoreName} took too long`, retryAdvice);
+    case 'read':
+      return showError(`Couldn’t read ${healthStoreName}`, retryAdvice);
+    case 'write':
+      return showError('Couldn’t save', describeWriteFailure(cause));
+    case 'unexpected':
+      return showError('Couldn’t update your nights', retryAdvice);
+  }
 }

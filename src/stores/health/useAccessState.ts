@@ -17,6 +17,6 @@ export function useAccessState(): AccessState {
     problem: useSessionState(({ accessStatus }) =>
       accessStatus === 'granted' ? null : accessStatus,
     ),
-    hasSyncedBefore: useLastSyncTime() !== null,
+    hasSyncedBefore: useSessionState((state) => getLastSyncTime(state.view.journal) !== null),
   };
 }

@@ -12,6 +12,6 @@ export function waitForBackfill({ store }: Session): Promise<void> {
   });
 }
 
-function isBackfillRunning({ backfillFraction }: SessionState): boolean {
-  return backfillFraction !== null;
+function isBackfillRunning({ backfill, syncMode, queuedSyncMode }: SessionState): boolean {
+  return backfill !== null && (syncMode !== null || queuedSyncMode !== null);
 }

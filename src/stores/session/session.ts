@@ -4,11 +4,13 @@ import { isEntitlementActive, type Entitlement } from '@/domain/entitlement';
 import type { HealthAccessStatus } from '@/lib/health/types';
 import type { Adapters } from '@/lib/adapters';
 import type { Settings } from '@/domain/settings';
+import type { BackfillStatus } from '@/domain/syncState';
 import type { DataLossKind } from '@/lib/storage/createTables';
 import { getCachedEntitlement } from '@/services/entitlement.service';
 import { getSettings, openJournal, type Journal } from '@/services/journal/journal';
 import { createView, getCurrentMinuteOfDay, type JournalView } from '@/services/journal/view';
 import type { SyncMode } from '@/services/sync/sync.service';
+import { findBackfillStatus } from '@/services/sync/syncStateRow';
 
 export interface SessionState {
   view: JournalView;
@@ -16,14 +18,14 @@ export interface SessionState {
   minuteOfDay: number;
   entitlement: Entitlement;
   isPro: boolean;
-  /** Null until the first sync of this launch has checked it. */
+  /** Null until a sync has found a problem or read the recent nights. */
   accessStatus: HealthAccessStatus | null;
   /** The mode of the running sync, or null. */
   syncMode: SyncMode | null;
   /** The mode of a sync that was requested while another one ran. */
   queuedSyncMode: SyncMode | null;
-  /** The fraction of older history that has been read, or null when none is being read. */
-  backfillFraction: number | null;
+  /** Null unless older nights are unread. */
+  backfill: BackfillStatus | null;
   hasSyncFailed: boolean;
   dataLossKinds: DataLossKind[];
 }
@@ -56,7 +58,7 @@ export function createInitialState({ clock, device }: Adapters, journal: Journal
     accessStatus: null,
     syncMode: null,
     queuedSyncMode: null,
-    backfillFraction: null,
+    backfill: findBackfillStatus(journal),
     hasSyncFailed: false,
     dataLossKinds: [],
   };

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { getBounds, type Interval } from '@/domain/intervals';
 import type { Segment } from '@/domain/nights/types';
-import { useColor, type ColorName } from '../ui/useColor';
-import { STAGE_COLORS } from './stageColors';
+import { useColor } from '../ui/useColor';
+import { SKY_STAGE_COLORS, STAGE_COLORS } from './stageColors';
 
 /** The drawing's width in its own units. It stretches over the view, so it needs no layout pass. */
 const VIEW_BOX_WIDTH = 1000;
@@ -19,12 +19,14 @@ interface StageRibbonProps {
   /** Fades the time outside this interval into the surface colour. */
   keptInterval?: Interval;
   height?: number;
+  isOnSky?: boolean;
 }
 
 /** A night's stages as one bar. It is decorative: the text around it carries the summary. */
 export function StageRibbon(props: StageRibbonProps): ReactElement {
-  const { segments, keptInterval, height = 12 } = props;
+  const { segments, keptInterval, height = 12, isOnSky } = props;
   const bounds = props.bounds ?? getBounds(segments);
+  const surfaceColor = useColor('surface');
   return (
     <View aria-hidden className="overflow-hidden rounded-md" style={{ height }}>
       <Svg
@@ -34,22 +36,27 @@ export function StageRibbon(props: StageRibbonProps): ReactElement {
         preserveAspectRatio="none"
       >
         {uniq(segments.map(({ stage }) => stage)).map((stage) => (
-          <Blocks
+          <StageBlocks
             key={stage}
-            intervals={segments.filter((segment) => segment.stage === stage)}
-            bounds={bounds}
-            color={STAGE_COLORS[stage]}
+            stage={stage}
+            isOnSky={isOnSky}
+            path={drawBlocks(
+              segments.filter((segment) => segment.stage === stage),
+              bounds,
+            )}
           />
         ))}
         {keptInterval && (
-          <Blocks
-            intervals={[
-              { start: bounds.start, end: keptInterval.start },
-              { start: keptInterval.end, end: bounds.end },
-            ]}
-            bounds={bounds}
-            color="surface"
-            opacity={TRIMMED_OPACITY}
+          <Path
+            d={drawBlocks(
+              [
+                { start: bounds.start, end: keptInterval.start },
+                { start: keptInterval.end, end: bounds.end },
+              ],
+              bounds,
+            )}
+            fill={surfaceColor}
+            fillOpacity={TRIMMED_OPACITY}
           />
         )}
       </Svg>
@@ -57,16 +64,20 @@ export function StageRibbon(props: StageRibbonProps): ReactElement {
   );
 }
 
-interface BlocksProps {
-  intervals: readonly Interval[];
-  bounds: Interval;
-  color: ColorName;
-  opacity?: number;
+interface StageBlocksProps extends Pick<StageRibbonProps, 'isOnSky'> {
+  stage: Segment['stage'];
+  path: string;
 }
 
-function Blocks({ intervals, bounds, color, opacity }: BlocksProps): ReactElement {
+function StageBlocks({ stage, path, isOnSky }: StageBlocksProps): ReactElement {
+  const themeColor = useColor(STAGE_COLORS[stage]);
+  return <Path d={path} fill={isOnSky ? SKY_STAGE_COLORS[stage] : themeColor} />;
+}
+
+function drawBlocks(intervals: readonly Interval[], bounds: Interval): string {
   const toX = (time: number): number =>
     Math.round(((time - bounds.start) / (bounds.end - bounds.start)) * VIEW_BOX_WIDTH);
-  const path = intervals.map(({ start, end }) => `M${toX(start)} 0H${toX(end)}V1H${toX(start)}Z`);
-  return <Path d={path.join('')} fill={useColor(color)} fillOpacity={opacity} />;
+  return intervals
+    .map(({ start, end }) => `M${toX(start)} 0H${toX(end)}V1H${toX(start)}Z`)
+    .join('');
 }

@@ -122,7 +122,7 @@ function describeTypicalAspects(typical: readonly AspectComparison[], isAddition
 function describeChange({ change }: ParagraphInput, hasDeviation: boolean): string[] {
   if (!change || (hasDeviation && change.tone !== 'negative')) return [];
   const difference = describeOngoingDifference(change.metric, change.difference);
-  return [`lately you ${difference} than you used to`];
+  return [`lately you ${difference} than before`];
 }
 
 /** Names the metrics that the night has and its baseline lacks, as with a new watch. */

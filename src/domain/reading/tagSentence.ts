@@ -1,9 +1,10 @@
+import { compact } from 'es-toolkit/array';
 import { describeCaveat, describeEffect, type TagFinding } from '../findings';
 import { formatList } from '../format';
 import { listTagLabels, type Tag } from '../notes';
 import { joinRuns, type TextRun } from './textRuns';
 
-const MAX_NAMED_TAGS = 4;
+const MAX_NAMED_TAGS = 3;
 
 /** The sentence beside the paragraph, on the night's tags. */
 export interface TagSentence {
@@ -21,19 +22,26 @@ export function writeTagSentence(
 ): TagSentence | null {
   const [firstTag] = tags;
   if (!firstTag) return null;
-  const naming = `You tagged this night ${formatList(listTagLabels(tags, MAX_NAMED_TAGS))}.`;
   const runs = finding
-    ? describeTagFinding(finding, tags.length > 1 ? `${naming} With` : 'On nights tagged')
-    : [{ text: naming, isBold: false }];
+    ? describeTagFinding(finding, tags)
+    : [{ text: `You tagged this night ${formatTags(tags)}.`, isBold: false }];
   return { text: joinRuns(runs), runs, tagId: finding?.tagId ?? firstTag.id, finding };
 }
 
-function describeTagFinding(finding: TagFinding, opening: string): TextRun[] {
-  const caveat = describeCaveat(finding);
+function describeTagFinding(finding: TagFinding, tags: readonly Tag[]): TextRun[] {
   const verb = finding.strength === 'strong' ? 'you tend to have' : 'you’ve had';
-  return [
-    { text: `${opening} ${finding.tagLabel}, ${verb} `, isBold: false },
-    { text: describeEffect(finding), isBold: true },
-    { text: caveat ? `. ${caveat}` : '.', isBold: false },
+  const otherTags = tags.filter(({ id }) => id !== finding.tagId);
+  const additions = [
+    describeCaveat(finding),
+    otherTags.length > 0 && `You also tagged ${formatTags(otherTags)}.`,
   ];
+  return [
+    { text: `On nights tagged ${finding.tagLabel}, ${verb} `, isBold: false },
+    { text: describeEffect(finding), isBold: true },
+    { text: ['.', ...compact(additions)].join(' '), isBold: false },
+  ];
+}
+
+function formatTags(tags: readonly Tag[]): string {
+  return formatList(listTagLabels(tags, MAX_NAMED_TAGS));
 }

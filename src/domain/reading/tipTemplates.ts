@@ -22,7 +22,7 @@ function createTimedTip(
   return { action, timing: { preposition, leadMin } };
 }
 
-// No tip is in two lists and each list has several, so consecutive nights never share a tip.
+// No tip in this file is in two lists and each list has several, so consecutive nights never share a tip.
 // No tip needs a watch.
 export const NIGHT_TIPS: Record<TipTopic, Variants<TipTemplate>> = {
   duration: [
@@ -61,12 +61,12 @@ export const DAY_TIPS: Record<TipTopic, Variants<TipTemplate>> = {
     { action: 'Leave errands until after you have slept' },
   ],
   deep: [
-    createTimedTip('Switch to caffeine-free drinks', 'from', 6 * 60),
+    createTimedTip('Have your last caffeine', 'by', 6 * 60),
     { action: 'Close the blinds early to keep your bedroom cool' },
   ],
   onset: [
     { action: 'Keep out of bright light in the hour before bed' },
-    createTimedTip('Start winding down', 'by', WIND_DOWN_LEAD_MIN),
+    createTimedTip('Darken your bedroom and wind down', 'from', WIND_DOWN_LEAD_MIN),
   ],
   awakenings: [
     { action: 'Wear earplugs against daytime noise' },
@@ -74,7 +74,7 @@ export const DAY_TIPS: Record<TipTopic, Variants<TipTemplate>> = {
   ],
   general: [
     { action: 'Keep your last meal before bed light' },
-    { action: 'Stretch for five minutes before bed' },
+    { action: 'Unwind with a warm shower before bed' },
     { action: 'Take ten slow breaths once you lie down' },
   ],
 };

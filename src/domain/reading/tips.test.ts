@@ -2,7 +2,7 @@ import { US_LOCALE } from '../../../dev/FakeDevice';
 import { createNight, PHONE_ONLY, repeatMetrics } from '../../../tests/logic/nights';
 import { createChange, createFinding, createReading } from '../../../tests/logic/readings';
 import { STARTER_TAG_LABELS } from '../notes';
-import { STARTER_TAG_TIPS } from './tipTemplates';
+import { DAY_TIPS, NIGHT_TIPS, STARTER_TAG_TIPS } from './tipTemplates';
 
 const LATE = { onsetMinutesFromMidnight: 30 };
 
@@ -117,4 +117,11 @@ test.each([
     (id) => createTip({}, { night: createNight(changes, id), findings }).text,
   );
   expect(first).not.toBe(second);
+});
+
+test('no tip is in two lists', () => {
+  const actions = [NIGHT_TIPS, DAY_TIPS, STARTER_TAG_TIPS]
+    .flatMap((lists) => Object.values(lists).flat())
+    .map(({ action }) => action);
+  expect(new Set(actions).size).toBe(actions.length);
 });

@@ -125,13 +125,13 @@ describe('during a sustained change', () => {
     expect(createReading({}, { change: createChange() })).toMatchObject({
       headline: 'Normal for these weeks',
       paragraph:
-        'You fell asleep at 23:00 and slept 7h 00m, both normal for these weeks. Lately you have been sleeping 1h 20m less than you used to.',
+        'You fell asleep at 23:00 and slept 7h 00m, both normal for these weeks. Lately you have been sleeping 1h 20m less than before.',
     });
   });
 
   test('a night longer than usual still names the change', () => {
     expect(createReading({ totalSleepMin: 450 }, { change: createChange() }).paragraph).toMatch(
-      /sleeping 1h 20m less than you used to\.$/,
+      /sleeping 1h 20m less than before\.$/,
     );
   });
 });
@@ -148,9 +148,9 @@ describe('the tag sentence', () => {
     });
   });
 
-  test('counts the tags after the fourth', () => {
+  test('counts the tags after the third', () => {
     const tags = [...'ABCDEFG'].map((label) => ({ id: label, label, createdAt: 0 }));
-    expect(createReading({}, { tags }).tagSentence.text).toContain('A, B, C, D and 3 more.');
+    expect(createReading({}, { tags }).tagSentence.text).toContain('A, B, C and 4 more.');
   });
 
   test('states a strong finding as a tendency', () => {
@@ -170,7 +170,7 @@ describe('the tag sentence', () => {
   test('belongs to the tag that has the finding', () => {
     const input = { tags: [STRESS, COFFEE], findings: [createFinding()] };
     expect(createReading({}, input).tagSentence).toMatchObject({
-      text: expect.stringMatching(/^You tagged this night Stress and Coffee\. With Coffee,/),
+      text: expect.stringMatching(/^On nights tagged Coffee, .* You also tagged Stress\.$/),
       tagId: 'coffee',
     });
   });

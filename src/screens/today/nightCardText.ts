@@ -1,5 +1,5 @@
 import { MIN_BASELINE_NIGHTS } from '@/domain/baseline';
-import { formatCount, formatDuration } from '@/domain/format';
+import { formatDuration } from '@/domain/format';
 import { isCounted } from '@/domain/nights/types';
 import type { NightReview } from '@/services/night.service';
 
@@ -33,8 +33,7 @@ export function listCardNotes(review: NightReview): string[] {
 }
 
 function describeScoreStart(baselineProgress: number): string {
-  const remainingCount = MIN_BASELINE_NIGHTS + 1 - baselineProgress;
-  return remainingCount === 1
+  return baselineProgress === MIN_BASELINE_NIGHTS
     ? 'Scores start tomorrow'
-    : `Scores start in ${formatCount(remainingCount, 'night')}`;
+    : `Scores start after ${MIN_BASELINE_NIGHTS} nights`;
 }

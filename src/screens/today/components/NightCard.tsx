@@ -1,7 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ScopedTheme } from 'uniwind';
 import { describeScore, ScoreRing } from '@/components/nights/ScoreRing';
 import { StageRibbon } from '@/components/nights/StageRibbon';
 import { SkyCard } from '@/components/sky/SkyCard';
@@ -92,12 +91,9 @@ function Stages({ review: { night, timeline } }: { review: NightReview }): React
       role="img"
       accessibilityLabel={`Asleep from ${startText} to ${endText}`}
       style={styles.passesTouches}
-      className="gap-1"
+      className="mt-0.5 gap-1"
     >
-      {/* The sky is dark in both themes. */}
-      <ScopedTheme theme="dark">
-        <StageRibbon segments={timeline.segments} bounds={{ start, end }} />
-      </ScopedTheme>
+      <StageRibbon isOnSky segments={timeline.segments} bounds={{ start, end }} />
       <View className="flex-row justify-between">
         <AppText variant="caption" color="white">
           {startText}

@@ -1,7 +1,8 @@
-import { DAY_MS, MINUTE_MS } from '@/domain/time';
+import { screen } from '@testing-library/react-native';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { UK_LOCALE } from '../../dev/FakeDevice';
 import { createPhoneSleep, createWatchSleep } from '../logic/samples';
-import { getPastDate, TODAY } from '../logic/TestPhone';
+import { getPastDate, listRecentDates, TODAY } from '../logic/TestPhone';
 import * as app from './driver';
 
 describe('Onboarding', () => {
@@ -80,6 +81,136 @@ describe('Today', () => {
     await app.launchApp(app.createOnboarded(app.createNights(20)));
     await app.press('Thursday, March 5, score 100');
     app.expectText('Wed – Thu, Mar 5');
+  });
+});
+
+/** Returns `count` nights that end the day before `TODAY`. */
+function createEarlierNights(count, createSleep = (nightId) => createWatchSleep(nightId, 420)) {
+  return listRecentDates(count + 1)
+    .slice(0, -1)
+    .flatMap(createSleep);
+}
+
+describe('a watch night of 6 hours against a usual 7', () => {
+  beforeEach(() =>
+    app.launchApp(
+      app.createOnboarded([...createEarlierNights(19), ...createWatchSleep(TODAY, 360)]),
+    ),
+  );
+
+  test('the card shows the conclusion, the duration and the usual score', () => {
+    app.expectText('Shorter than usual');
+    app.expectText('asleep · usually 7h 00m');
+    app.expectText('Your usual score is 100');
+    app.expectLabel('Asleep from 11:00 PM to 5:00 AM');
+  });
+
+  test("the reading's key figure is a text of its own", () => {
+    app.expectText(/^You slept 1 hour less than usual\./);
+    app.expectText('1 hour less');
+  });
+
+  test('the ring opens the score', async () => {
+    await app.press('Sleep score 93 of 100');
+    app.expectText('42.9 of 50');
+  });
+
+  test('the rest of the card opens the night', async () => {
+    await app.press('Open this night');
+    app.expectText('Mon – Tue, Mar 10');
+  });
+
+  test('trying the tip turns it into the experiment', async () => {
+    await app.press('Try it');
+    app.expectText('Keep to your experiment');
+    app.expectNoText('Try tonight');
+  });
+
+  test("a tag's row opens the tag's page", async () => {
+    await app.press('Coffee', 'checkbox');
+    await app.press('You tagged this night Coffee.');
+    expect(screen.getByRole('heading', { name: 'Coffee' })).toBeOnTheScreen();
+  });
+});
+
+test('the seventh night says that scores start tomorrow', async () => {
+  await app.launchApp(app.createOnboarded(app.createNights(7)));
+  app.expectText('Scores start tomorrow');
+});
+
+test("a first watch night's card and chips show the time in bed that the reading compares", async () => {
+  const samples = [
+    ...listRecentDates(20).flatMap(createPhoneSleep),
+    ...createWatchSleep(TODAY, 420),
+  ];
+  await app.launchApp(app.createOnboarded(samples));
+  app.expectText('in bed · usually 8h 00m');
+  app.expectText('7h 00m of it asleep');
+  app.expectLabel('Time in bed, 8h 00m, The same as usual');
+  app.expectLabel('Bedtime, 10:30 PM, The same as usual');
+});
+
+describe('without a watch', () => {
+  test('there is no chip for what was not measured', async () => {
+    await app.launchApp(app.createOnboarded(listRecentDates(20).flatMap(createPhoneSleep)));
+    app.expectLabel(/^Bedtime, 10:30 PM/);
+    expect(screen.queryByLabelText(/^(Deep sleep|Awakenings),/)).not.toBeOnTheScreen();
+  });
+
+  test('a missing night does not mention a watch', async () => {
+    await app.launchApp(app.createOnboarded(createEarlierNights(10, createPhoneSleep)));
+    app.expectText('No sleep recorded last night.');
+    app.expectNoText(/watch/i);
+  });
+
+  test('one Save makes the usual times last night', async () => {
+    await app.launchApp(app.createOnboarded(createEarlierNights(10, createPhoneSleep)));
+    await app.press(/^Save · /);
+    app.expectText(/^You went to bed at 10:30 PM and spent 8h 00m in bed/);
+  });
+});
+
+test("a day sleeper's morning says that today's sleep is still to come", async () => {
+  const createDaySleep = (nightId) =>
+    createWatchSleep(nightId, 420).map(({ start, end, ...sample }) => ({
+      ...sample,
+      start: start + 9.5 * HOUR_MS,
+      end: end + 9.5 * HOUR_MS,
+    }));
+  await app.launchApp(app.createOnboarded(createEarlierNights(10, createDaySleep)));
+  app.expectText('Today’s sleep shows up here once it reaches Apple Health.');
+});
+
+test('a month of short nights is only normal for these weeks', async () => {
+  const samples = listRecentDates(70).flatMap((nightId, index) =>
+    createWatchSleep(nightId, index < 38 ? 450 : 345),
+  );
+  await app.launchApp(app.createOnboarded(samples));
+  await app.advanceTime(1000);
+  app.expectText('Normal for these weeks');
+  app.expectText(/Lately you have been sleeping 1h 45m less than before\.$/);
+});
+
+describe('a partial night', () => {
+  beforeEach(() =>
+    app.launchApp(
+      app.createOnboarded([...createEarlierNights(19), ...createWatchSleep(TODAY, 86)]),
+    ),
+  );
+
+  test('asks, and shows no score or comparison', () => {
+    app.expectText('Only part of the night?');
+    app.expectText('asleep, 11:00 PM – 12:26 AM');
+    app.expectNoText(/usual|Score/i);
+  });
+
+  test('is marked in the week strip', () => {
+    app.expectLabel('Tuesday, March 10, partial night');
+  });
+
+  test('is scored once the user confirms it', async () => {
+    await app.press('That was the whole night');
+    app.expectLabel('Sleep score 60 of 100');
   });
 });
 

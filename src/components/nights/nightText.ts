@@ -42,3 +42,12 @@ export function formatDayScore({ scoredNight }: CalendarDay): string {
   if (!scoredNight) return '–';
   return scoredNight.night.isPartial ? '?' : String(scoredNight.score ?? '•');
 }
+
+/** Says why a partial night is short, and that it does not count yet. */
+export function describePartialNight({ source }: Night): string {
+  const cause =
+    source === 'watch'
+      ? 'Your watch may have stopped early.'
+      : 'Your phone may have missed some of it.';
+  return `${cause} This night won’t count until you say so.`;
+}

@@ -7,6 +7,7 @@ import { formatLongDate } from '@/domain/dateFormat';
 import { Screen } from '@/layouts/Screen.layout';
 import { HistoryButton } from '@/navigation/HistoryButton';
 import { ExperimentCard } from '@/screens/experiment/ExperimentCard';
+import { QuickNightCard } from '@/screens/manual-night/QuickNightCard';
 import { QuickNoteCard } from '@/screens/note/QuickNoteCard';
 import { RatingCard } from '@/screens/note/RatingCard';
 import { getTodayOverview } from '@/services/today.service';
@@ -66,6 +67,8 @@ export function TodayScreen(): ReactElement {
     >
       {dataLossKinds.length > 0 && <DataLossBanner kinds={dataLossKinds} />}
       {hasAccessBanner && <AccessBanner problem={relevantProblem} />}
+      {/* Before 05:00 the night that has just ended is missing while yesterday's still shows. */}
+      {lastNight && trackingMethod !== 'watch' && <QuickNightCard />}
       {lastNight ? (
         <LastNight review={lastNight} />
       ) : (

@@ -1,23 +1,17 @@
 import BedDouble from 'lucide-react-native/icons/bed-double';
-import MoonStar from 'lucide-react-native/icons/moon-star';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { NightRow } from '@/components/nights/NightRow';
-import { SkyCard } from '@/components/sky/SkyCard';
-import { AppText, Heading } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
 import { ListSection } from '@/components/ui/List';
-import { Spinner } from '@/components/ui/Spinner';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useOpenNight } from '@/navigation/useOpenNight';
+import { BedtimeControl } from '@/screens/manual-night/BedtimeControl';
 import { ManualNightSheet } from '@/screens/manual-night/ManualNight.sheet';
+import { QuickNightCard } from '@/screens/manual-night/QuickNightCard';
 import type { TodayOverview } from '@/services/today.service';
-import { resolveAccessProblem } from '@/stores/health/healthAccess.actions';
-import { describeAccessProblem, useHealthWording } from '@/stores/health/healthWording';
 import type { AccessProblem } from '@/stores/health/healthWording';
-import { startSync } from '@/stores/health/sync.actions';
-import { useDates, useSession, useSessionState } from '@/stores/session/SessionContext';
+import { useDates, useSessionState } from '@/stores/session/SessionContext';
+import { MissingNightNotice } from './MissingNightNotice';
 
 interface NoNightProps {
   overview: TodayOverview;
@@ -25,55 +19,27 @@ interface NoNightProps {
   accessProblem: AccessProblem | null;
 }
 
-/** Today without last night: still reading, no access, a failed read, or nothing recorded. */
+/** Today without last night: why it is missing, how to add it, and the latest night. */
 export function NoNight({ overview, accessProblem }: NoNightProps): ReactElement {
-  const session = useSession();
   const openNight = useOpenNight();
-  const wording = useHealthWording();
   const { lastNightId } = useDates();
-  const hasSyncFailed = useSessionState((state) => state.hasSyncFailed);
+  const isInBed = useSessionState(({ settings }) => settings.inBedSince !== null);
   const isReading = useSessionState((state) => state.accessStatus === null && !state.hasSyncFailed);
   const [isAddingNight, setIsAddingNight] = useState(false);
-
-  const { latest } = overview;
-  const access = accessProblem && describeAccessProblem(accessProblem, wording);
-  const title = isReading ? 'Reading your sleep…' : 'No sleep recorded last night.';
-  useAnnouncement(title);
-
-  function getMessage(): string {
-    const { healthStoreName } = wording;
-    if (isReading) return `Checking ${healthStoreName} for last night.`;
-    if (access) return access.message;
-    if (hasSyncFailed) {
-      return `${healthStoreName} couldn’t be read just now, so last night may still turn up.`;
-    }
-    return describeMissingNight(overview, healthStoreName);
-  }
+  const { latest, trackingMethod } = overview;
 
   return (
     <View className="gap-4">
-      <SkyCard className="items-center gap-2 py-6">
-        <View className="size-12 items-center justify-center">
-          {isReading ? (
-            <Spinner size="large" color="white" />
-          ) : (
-            <Icon icon={MoonStar} color="white" size={44} />
-          )}
-        </View>
-        <Heading variant="cardHeadline" color="white" className="text-center">
-          {title}
-        </Heading>
-        <AppText variant="callout" color="white" className="text-center">
-          {getMessage()}
-        </AppText>
-      </SkyCard>
-      {access?.actionLabel && (
-        <Button label={access.actionLabel} onPress={() => resolveAccessProblem(session)} />
+      {!isInBed && (
+        <MissingNightNotice
+          overview={overview}
+          accessProblem={accessProblem}
+          isReading={isReading}
+        />
       )}
-      {hasSyncFailed && (
-        <Button label="Try again" onPress={() => startSync(session, 'incremental')} />
-      )}
-      {!isReading && (
+      <BedtimeControl />
+      {!isReading && trackingMethod !== 'watch' && <QuickNightCard />}
+      {!isReading && trackingMethod === 'watch' && (
         <Button
           variant="tertiary"
           icon={BedDouble}
@@ -96,16 +62,4 @@ export function NoNight({ overview, accessProblem }: NoNightProps): ReactElement
       )}
     </View>
   );
-}
-
-function describeMissingNight(
-  { trackingMethod, isDaySleeper }: TodayOverview,
-  healthStoreName: string,
-): string {
-  if (trackingMethod === 'manual') return 'Add your times once you’re up.';
-  if (isDaySleeper) return `Today’s sleep shows up here once it reaches ${healthStoreName}.`;
-  if (trackingMethod === 'watch') {
-    return `If you wore your watch, the night shows up here once it reaches ${healthStoreName}.`;
-  }
-  return `Nights show up here once they reach ${healthStoreName}. You can also add one yourself.`;
 }

@@ -1,6 +1,7 @@
 import { cn } from 'heroui-native/utils';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { describePartialNight } from '@/components/nights/nightText';
 import { SKY_PANEL_CLASSES, SkyCard } from '@/components/sky/SkyCard';
 import { AppText, Heading } from '@/components/ui/AppText';
 import { formatNightTimes } from '@/domain/dateFormat';
@@ -9,11 +10,10 @@ import { useLocale } from '@/stores/session/SessionContext';
 import { describeDuration } from '../nightCardText';
 
 /** Shows what was recorded of a partial night, without a score or a comparison. */
-export function PartialNightCard({ review }: { review: NightReview }): ReactElement {
+export function PartialNightQuestion({ review }: { review: NightReview }): ReactElement {
   const { night, reading } = review;
   const { figure, basis } = describeDuration(review);
   const times = formatNightTimes(night, useLocale());
-  const device = night.source === 'watch' ? 'watch' : 'phone';
   return (
     <SkyCard className="gap-3">
       <Heading variant="cardHeadline" color="white">
@@ -27,7 +27,7 @@ export function PartialNightCard({ review }: { review: NightReview }): ReactElem
       </View>
       <View className={cn(SKY_PANEL_CLASSES, 'px-3.5 py-3')}>
         <AppText variant="callout" color="white">
-          Your {device} may have missed the rest. This night won’t count until you say so.
+          {describePartialNight(night)}
         </AppText>
       </View>
     </SkyCard>

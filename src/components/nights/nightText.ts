@@ -44,7 +44,7 @@ export function formatDayScore({ scoredNight }: CalendarDay): string {
 }
 
 /** Says why a partial night is short, and that it does not count yet. */
-export function describePartialNight({ source }: Night): string {
+export function describePartialNight({ source }: NightSummary): string {
   const cause =
     source === 'watch'
       ? 'Your watch may have stopped early.'

@@ -6,6 +6,7 @@ import { useColor } from '@/components/ui/useColor';
 import { formatLongDate } from '@/domain/dateFormat';
 import { Screen } from '@/layouts/Screen.layout';
 import { HistoryButton } from '@/navigation/HistoryButton';
+import { ChangeCard } from '@/screens/change/components/ChangeCard';
 import { ExperimentCard } from '@/screens/experiment/ExperimentCard';
 import { QuickNightCard } from '@/screens/manual-night/QuickNightCard';
 import { QuickNoteCard } from '@/screens/note/QuickNoteCard';
@@ -77,6 +78,7 @@ export function TodayScreen(): ReactElement {
       {isBackfilling && <BackfillProgress />}
       <Deferred>
         {lastNight && !lastNight.night.isPartial && <MetricChips review={lastNight} />}
+        <ChangeCard />
         {lastNight && <RatingCard nightId={lastNight.night.id} />}
         <QuickNoteCard />
         <ExperimentCard />

@@ -2,12 +2,11 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { App } from '@/App';
 import { formatCount } from '@/domain/format';
-import type { FakeAdapters } from '../createFakeAdapters';
 import { parseSamplesFile, type SamplesFile } from '../replay/samplesFile';
 import { browserControls, pullToRefresh } from './browserControls';
 import { chooseFileBytes } from './browserFiles';
 import { DevPanel } from './DevPanel';
-import { applyOptions, applyPlan, installApp } from './installApp';
+import { applyOptions, applyPlan, installApp, type Installation } from './installApp';
 import { INSTALL_OPTION_NAMES, readOptions, writeOption, type OptionName } from './options';
 
 /** In a narrower window the app fills the page and the panel is hidden. */
@@ -17,23 +16,24 @@ const MIN_PANEL_WINDOW_WIDTH = 760;
 export function Preview(): ReactElement {
   const hasPanel = useWindowDimensions().width >= MIN_PANEL_WINDOW_WIDTH;
   const [options, setOptions] = useState(readOptions);
-  const [adapters, setAdapters] = useState<FakeAdapters | null>(null);
+  const [installation, setInstallation] = useState<Installation | null>(null);
+  const adapters = installation?.adapters;
   const [launchCount, setLaunchCount] = useState(0);
   const [message, setMessage] = useState('');
 
   useEffect(() => {
-    void installApp(readOptions(), null).then(setAdapters);
+    void installApp(readOptions(), null).then(setInstallation);
   }, []);
 
   function relaunchApp(): void {
     // The app keeps one session per adapters object.
-    setAdapters((current) => current && { ...current });
+    setInstallation((current) => current && { ...current, adapters: { ...current.adapters } });
     setLaunchCount((count) => count + 1);
   }
 
   async function reinstallApp(file: SamplesFile | null): Promise<void> {
-    setAdapters(null);
-    setAdapters(await installApp(readOptions(), file));
+    setInstallation(null);
+    setInstallation(await installApp(readOptions(), file));
     relaunchApp();
     setMessage(file ? `Loaded ${formatCount(file.sleepSamples.length, 'sleep sample')}.` : '');
   }
@@ -57,7 +57,19 @@ export function Preview(): ReactElement {
     }
   }
 
+  function skipTime(methodName: 'skipToBedtime' | 'skipToWaking'): void {
+    if (!installation) return;
+    installation.sleeper[methodName]();
+    const now = new Date(installation.adapters.clock.getTime());
+    setMessage(
+      `It is ${now.toLocaleString('en-US', { dateStyle: 'medium', timeStyle: 'short' })}.`,
+    );
+    returnToForeground();
+  }
+
   const actions = {
+    'Skip to bedtime': () => skipTime('skipToBedtime'),
+    'Sleep a night': () => skipTime('skipToWaking'),
     'Pull to refresh': pullToRefresh,
     'Return to foreground': returnToForeground,
     Relaunch: relaunchApp,

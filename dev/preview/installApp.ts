@@ -19,6 +19,8 @@ import { syncHealthStore } from '../syncHealthStore';
 import type { SamplesFile } from '../replay/samplesFile';
 import { chooseFileBytes, downloadFile } from './browserFiles';
 import type { PreviewOptions } from './options';
+import { SkippableClock } from './SkippableClock';
+import { Sleeper } from './Sleeper';
 
 const HEALTH_DELAYS_MS: Partial<Record<PreviewOptions['health'], number>> = {
   delay: 3000,
@@ -30,12 +32,17 @@ const HEALTH_REFUSALS: Partial<Record<PreviewOptions['health'], HealthAccessStat
   notInstalled: 'installRequired',
 };
 
-/** Returns the adapters of a new installation. A samples `file` replaces the scenario and the clock. */
+export interface Installation {
+  adapters: FakeAdapters;
+  sleeper: Sleeper;
+}
+
+/** Returns a new installation. A samples `file` replaces the scenario and the clock. */
 export async function installApp(
   options: PreviewOptions,
   file: SamplesFile | null,
-): Promise<FakeAdapters> {
-  const clock = file ? new FakeClock(file.now, file.timeZone) : systemClock;
+): Promise<Installation> {
+  const clock = new SkippableClock(file ? new FakeClock(file.now, file.timeZone) : systemClock);
   const fixture = file ?? SCENARIOS[options.scenario](getToday(clock), clock.getUtcOffsetMin);
   const adapters = createFakeAdapters(clock, fixture);
   const { files, health, storage } = adapters;
@@ -59,7 +66,7 @@ export async function installApp(
   damageStorage(adapters, options.storage);
   applyOptions(adapters, options);
   applyPlan(adapters, options.plan);
-  return adapters;
+  return { adapters, sleeper: new Sleeper(options.scenario, clock, health, fixture) };
 }
 
 export function applyOptions(adapters: FakeAdapters, options: PreviewOptions): void {

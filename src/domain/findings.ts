@@ -84,11 +84,16 @@ export function splitByTag(
 }
 
 export function sortFindings(findings: readonly TagFinding[]): TagFinding[] {
-  return [...findings].sort(
-    (a, b) =>
-      Number(b.strength === 'strong') - Number(a.strength === 'strong') ||
-      getRelativeSize(b) - getRelativeSize(a),
-  );
+  return [...findings].sort(orderFindings);
+}
+
+/** Sorts by leading finding, and the tags without one by use. */
+export function sortTagResults(results: readonly TagResult[]): TagResult[] {
+  return [...results].sort((a, b) => {
+    const [findingA, findingB] = [a.findings[0], b.findings[0]];
+    if (findingA && findingB) return orderFindings(findingA, findingB);
+    return b.findings.length - a.findings.length || b.taggedNightCount - a.taggedNightCount;
+  });
 }
 
 /** "15 minutes less deep sleep", "2 more awakenings", "falling asleep 20 minutes earlier". */
@@ -158,6 +163,13 @@ function describeDifference(comparison: GroupComparison): string {
 
 function getShownDifference({ metric, taggedMedian, untaggedMedian }: GroupComparison): number {
   return getDisplayedDifference(metric, taggedMedian, untaggedMedian);
+}
+
+function orderFindings(a: TagFinding, b: TagFinding): number {
+  return (
+    Number(b.strength === 'strong') - Number(a.strength === 'strong') ||
+    getRelativeSize(b) - getRelativeSize(a)
+  );
 }
 
 function getRelativeSize({ difference, untaggedMedian }: TagFinding): number {

@@ -1,26 +1,18 @@
-import { maxBy, minBy } from 'es-toolkit/array';
 import { findTagFindings, type TagFinding } from '@/domain/findings';
-import { getPeriod, getPreviousPeriod, listCompletedPeriods } from '@/domain/periods';
+import { getPreviousPeriod, listCompletedPeriods } from '@/domain/periods';
 import type { CalendarPeriod, PeriodKind } from '@/domain/periods';
-import { summarizeNights } from '@/domain/reports/periodSummary';
 import { buildReport, type Report } from '@/domain/reports/report';
-import { listTagUsage, type TagUsage } from '@/domain/reports/tagUsage';
-import { getEarlierDate, shiftDate, type DateKey } from '@/domain/time';
 import { buildTrend, type Trend } from '@/domain/trend';
 import type { JournalView } from './journal/view';
-import { listCalendarDays, type ScoredNight } from './night.service';
 import { attachTagIds } from './note.service';
 import { listTags } from './tag.service';
 
 export interface ReportWithFindings extends Report {
   tagFindings: TagFinding[];
-  tagsWithoutFinding: TagUsage[];
 }
 
-export interface ReportDetail extends ReportWithFindings {
+export interface ReportDetail extends Report {
   trend: Trend;
-  bestNight: ScoredNight | undefined;
-  hardestNight: ScoredNight | undefined;
 }
 
 /** Returns the latest `limit` periods that have a report, newest first. */
@@ -33,21 +25,10 @@ export function listReportPeriods(
   return firstNightId ? listCompletedPeriods(kinds, firstNightId, today, locale, limit) : [];
 }
 
-/** Returns the date on which the first of the current periods of `kinds` is complete. */
-export function getNextReportDate(
-  { today, locale }: JournalView,
-  kinds: readonly PeriodKind[],
-): DateKey {
-  const endDates = kinds.map((kind) => getPeriod(kind, today, locale).end);
-  return shiftDate(endDates.reduce(getEarlierDate), 1);
-}
-
 export function getReport({ journal, locale }: JournalView, period: CalendarPeriod): Report {
-  const current = summarizeNights(journal.nights.listCountedNights(period));
-  const previous = summarizeNights(
-    journal.nights.listCountedNights(getPreviousPeriod(period, locale)),
-  );
-  return buildReport(period, current, previous, locale);
+  const nights = journal.nights.listCountedNights(period);
+  const previousNights = journal.nights.listCountedNights(getPreviousPeriod(period, locale));
+  return buildReport(period, nights, previousNights, locale);
 }
 
 export function getReportWithFindings(
@@ -56,30 +37,17 @@ export function getReportWithFindings(
 ): ReportWithFindings {
   const { journal } = view;
   const report = getReport(view, period);
-  if (report.status === 'insufficient') {
-    return { ...report, tagFindings: [], tagsWithoutFinding: [] };
+  // A week cannot hold 5 nights with a tag and 5 without.
+  if (report.status === 'insufficient' || period.kind === 'week') {
+    return { ...report, tagFindings: [] };
   }
   const nights = attachTagIds(journal, journal.nights.listCountedNights(period));
-  const tags = listTags(journal);
-  const tagFindings = findTagFindings(nights, tags);
-  const tagsWithoutFinding = listTagUsage(nights, tags).filter(
-    ({ tag }) => !tagFindings.some(({ tagId }) => tagId === tag.id),
-  );
-  return { ...report, tagFindings, tagsWithoutFinding };
+  return { ...report, tagFindings: findTagFindings(nights, listTags(journal)) };
 }
 
 export function getReportDetail(view: JournalView, period: CalendarPeriod): ReportDetail {
-  const report = getReportWithFindings(view, period);
-  const scoredNights = listCalendarDays(view, period)
-    .flatMap(({ scoredNight }) => scoredNight ?? [])
-    .filter(({ night, score }) => score !== null && !night.isExcluded);
-  const bestNight = maxBy(scoredNights, ({ score }) => score ?? 0);
-  const hardestNight = minBy(scoredNights, ({ score }) => score ?? 0);
-  const hasContrast = bestNight?.score !== hardestNight?.score;
-  return {
-    ...report,
-    trend: buildTrend(view.journal.nights.listNights(period), report.durationField, period),
-    bestNight: hasContrast ? bestNight : undefined,
-    hardestNight: hasContrast ? hardestNight : undefined,
-  };
+  const report = getReport(view, period);
+  const field = report.fieldPair.durationField;
+  const trend = buildTrend(view.journal.nights.listNights(period), field, period);
+  return { ...report, trend: { ...trend, median: report.metrics[field].median } };
 }

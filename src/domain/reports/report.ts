@@ -1,9 +1,15 @@
 import type { Locale } from '../locale';
-import { getDifference, getDisplayedDifference, METRICS } from '../metrics';
-import type { MetricField } from '../metrics';
+import { getDifference, getDisplayedDifference, type MetricField } from '../metrics';
+import type { NightSummary } from '../nights/types';
 import type { CalendarPeriod, PeriodKind } from '../periods';
-import type { PeriodSummary } from './periodSummary';
-import { writeInsufficientText, writeReportText } from './reportText';
+import { selectFieldPair, summarizeNights, SUMMARY_FIELDS } from './periodSummary';
+import type { FieldPair, PeriodSummary } from './periodSummary';
+import {
+  writeInsufficientText,
+  writeReportText,
+  type MetricChanges,
+  type ReportText,
+} from './reportText';
 
 export const MIN_REPORT_NIGHTS: Record<PeriodKind, number> = {
   week: 4,
@@ -17,47 +23,60 @@ export interface Delta {
   median: number;
   previousMedian: number;
   difference: number;
+  nightCount: number;
+  previousNightCount: number;
 }
 
-export interface Report {
+export interface Report extends PeriodSummary, ReportText {
   period: CalendarPeriod;
   status: 'ready' | 'insufficient';
-  nightCount: number;
-  headline: string;
-  summary: string;
-  medians: PeriodSummary['medians'];
-  durationField: PeriodSummary['durationField'];
-  /** Empty when this period or the previous one has too few nights. */
+  /** The metrics by which the report describes and compares its nights. */
+  fieldPair: FieldPair;
+  /** One for each metric that has the minimum count of nights in both periods. */
   deltas: Delta[];
+  changes: MetricChanges;
 }
 
+/** `nights` and `previousNights` are the counted nights of `period` and of the period before. */
 export function buildReport(
   period: CalendarPeriod,
-  current: PeriodSummary,
-  previous: PeriodSummary,
+  nights: readonly NightSummary[],
+  previousNights: readonly NightSummary[],
   locale: Locale,
 ): Report {
   const minNightCount = MIN_REPORT_NIGHTS[period.kind];
-  if (current.nightCount < minNightCount) {
-    const text = writeInsufficientText(period, current.nightCount, minNightCount);
-    return { period, status: 'insufficient', ...current, ...text, deltas: [] };
-  }
-  const deltas = previous.nightCount < minNightCount ? [] : listDeltas(current, previous);
-  const changes = new Map(deltas.map((delta) => [delta.metric, getDisplayedChange(delta)]));
-  const text = writeReportText(period, current, changes, locale);
-  return { period, status: 'ready', ...current, ...text, deltas };
-}
-
-export function getDisplayedChange({ metric, median, previousMedian }: Delta): number {
-  return getDisplayedDifference(metric, median, previousMedian);
+  const current = summarizeNights(nights, minNightCount);
+  const previous = summarizeNights(previousNights, minNightCount);
+  const isCompared = previous.nightCount >= minNightCount;
+  const fieldPair = selectFieldPair(
+    isCompared ? [nights, previousNights] : [nights],
+    minNightCount,
+  );
+  const deltas = listDeltas(current, previous);
+  const changes = Object.fromEntries(
+    deltas
+      .filter(
+        ({ metric }) => ![current, previous].some(({ metrics }) => metrics[metric].isScattered),
+      )
+      .map(({ metric, median, previousMedian }) => [
+        metric,
+        getDisplayedDifference(metric, median, previousMedian),
+      ]),
+  );
+  const isReady = current.nightCount >= minNightCount;
+  const text = isReady
+    ? writeReportText({ period, summary: current, fieldPair, changes, locale })
+    : writeInsufficientText(period, current.nightCount, minNightCount);
+  const status = isReady ? 'ready' : 'insufficient';
+  return { period, status, ...current, ...text, fieldPair, deltas, changes };
 }
 
 function listDeltas(current: PeriodSummary, previous: PeriodSummary): Delta[] {
-  return (Object.keys(METRICS) as MetricField[]).flatMap((metric) => {
-    const median = current.medians[metric];
-    const previousMedian = previous.medians[metric];
+  return SUMMARY_FIELDS.flatMap((metric) => {
+    const { median, nightCount } = current.metrics[metric];
+    const { median: previousMedian, nightCount: previousNightCount } = previous.metrics[metric];
     if (median === null || previousMedian === null) return [];
     const difference = getDifference(metric, median, previousMedian);
-    return { metric, median, previousMedian, difference };
+    return { metric, median, previousMedian, difference, nightCount, previousNightCount };
   });
 }

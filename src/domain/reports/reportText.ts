@@ -1,21 +1,29 @@
 import { partition } from 'es-toolkit/array';
-import {
-  capitalize,
-  formatClockTime,
-  formatCount,
-  formatDuration,
-  formatDurationInWords,
-  formatList,
-  formatSentence,
-} from '../format';
+import { capitalize, formatClockTime, formatCount, formatList, formatSentence } from '../format';
 import type { Locale } from '../locale';
-import { getDirectionWord, METRICS, type MetricField } from '../metrics';
+import { METRICS, type MetricField } from '../metrics';
 import { describeComparisonPeriod, getPreviousPeriod, type CalendarPeriod } from '../periods';
-import type { PeriodSummary } from './periodSummary';
+import type { FieldPair, PeriodSummary } from './periodSummary';
+import { describeChange, describeDuration, describeMinutesChange, ONSET_VERBS } from './phrases';
 
-interface ReportText {
+export interface ReportText {
   headline: string;
+  /** The headline's first part, or null when the period is not compared. */
+  shortHeadline: string | null;
   summary: string;
+  /** One sentence on the duration. */
+  shortSummary: string;
+}
+
+/** Each metric's displayed change from the previous period. A scattered clock time has none. */
+export type MetricChanges = Partial<Record<MetricField, number>>;
+
+interface ReportTextInput {
+  period: CalendarPeriod;
+  summary: PeriodSummary;
+  fieldPair: FieldPair;
+  changes: MetricChanges;
+  locale: Locale;
 }
 
 interface Change {
@@ -26,9 +34,10 @@ interface Change {
 /** The headline words for an increase and a decrease. */
 const HEADLINE_WORDS: Partial<Record<MetricField, [string, string]>> = {
   totalSleepMin: ['longer nights', 'shorter nights'],
-  timeInBedMin: ['longer nights', 'shorter nights'],
-  deepMin: ['deeper sleep', 'lighter sleep'],
+  timeInBedMin: ['longer in bed', 'less time in bed'],
+  deepMin: ['more deep sleep', 'less deep sleep'],
   onsetMinutesFromMidnight: ['later starts', 'earlier starts'],
+  bedtimeMinutesFromMidnight: ['later bedtimes', 'earlier bedtimes'],
   awakenings: ['more waking', 'less waking'],
 };
 
@@ -37,96 +46,100 @@ export function writeInsufficientText(
   nightCount: number,
   minNightCount: number,
 ): ReportText {
+  const headline = 'Not enough nights yet';
+  const reason = `this ${kind} has ${formatCount(nightCount, 'night')}, and a report needs at least ${minNightCount}`;
   return {
-    headline: 'Not enough nights yet',
-    summary: `Not enough nights yet: this ${kind} has ${formatCount(nightCount, 'night')}, and a report needs at least ${minNightCount}.`,
+    headline,
+    shortHeadline: null,
+    summary: `${headline}: ${reason}.`,
+    shortSummary: formatSentence(reason),
   };
 }
 
-/** `changes` holds each metric's displayed change from the previous period, if there is one. */
-export function writeReportText(
-  period: CalendarPeriod,
-  summary: PeriodSummary,
-  changes: ReadonlyMap<MetricField, number>,
-  locale: Locale,
-): ReportText {
-  const opening = describeTypicalNight(summary, locale);
-  if (changes.size === 0) {
+export function writeReportText(input: ReportTextInput): ReportText {
+  const { period, fieldPair, changes, locale } = input;
+  const opening = describeTypicalNight(input);
+  const previousName = describeComparisonPeriod(getPreviousPeriod(period, locale));
+  const shortSummary = describeTypicalDuration(input, previousName);
+  if (changes[fieldPair.durationField] === undefined) {
     return {
       headline: `Your ${period.kind} at a glance`,
+      shortHeadline: null,
       summary: `${opening} The ${period.kind} before has too few nights to compare.`,
+      shortSummary,
     };
   }
 
-  const durationField = changes.has(summary.durationField) ? summary.durationField : 'timeInBedMin';
-  const fields: MetricField[] = [
-    durationField,
-    'onsetMinutesFromMidnight',
-    'deepMin',
-    'awakenings',
-  ];
+  const fields = [fieldPair.durationField, fieldPair.onsetField, 'deepMin', 'awakenings'] as const;
   const [moved, steady] = partition(
     fields.flatMap((field): Change | [] => {
-      const amount = changes.get(field);
+      const amount = changes[field];
       return amount === undefined ? [] : { field, amount };
     }),
     (change) => getRelativeSize(change) >= 1,
   );
   moved.sort((a, b) => getRelativeSize(b) - getRelativeSize(a));
+  const steadyNouns = formatList(steady.map(({ field }) => getSteadyNoun(field)));
 
-  const previousName = describeComparisonPeriod(getPreviousPeriod(period, locale));
-  if (moved.length === 0) {
-    return {
-      headline: `A steady ${period.kind}`,
-      summary: `${opening} That is much the same as ${previousName}.`,
-    };
+  const [largest] = moved;
+  if (!largest) {
+    const isScattered = input.summary.metrics[fieldPair.onsetField].isScattered;
+    const headline = isScattered ? 'Varied times' : `A steady ${period.kind}`;
+    const verb = steady.length === 1 ? 'was' : 'were';
+    const comparison = formatSentence(`${steadyNouns} ${verb} much the same as ${previousName}`);
+    return { headline, shortHeadline: headline, summary: `${opening} ${comparison}`, shortSummary };
   }
-  const actions = formatList(moved.map((change) => describeChange(change, summary)));
+  const actions = formatList(moved.map(({ field, amount }) => describeChange(field, amount)));
   const sentences = [opening, formatSentence(`you ${actions} than ${previousName}`)];
-  if (steady.length > 0) {
-    const nouns = formatList(steady.map(({ field }) => getSteadyNoun(field)));
-    sentences.push(formatSentence(`${nouns} held steady`));
-  }
-  const headline = moved
-    .slice(0, 2)
-    .map(({ field, amount }) => HEADLINE_WORDS[field]?.[amount > 0 ? 0 : 1])
-    .join(', ');
-  return { headline: capitalize(headline), summary: sentences.join(' ') };
+  if (steady.length > 0) sentences.push(formatSentence(`${steadyNouns} held steady`));
+  return {
+    headline: capitalize(moved.slice(0, 2).map(getHeadlineWords).join(', ')),
+    shortHeadline: capitalize(getHeadlineWords(largest)),
+    summary: sentences.join(' '),
+    shortSummary,
+  };
 }
 
-function describeTypicalNight(summary: PeriodSummary, locale: Locale): string {
-  const { nightCount, durationField, medians } = summary;
-  const duration = formatDuration(medians[durationField] ?? 0);
-  const onset = formatClockTime(
-    medians.onsetMinutesFromMidnight ?? medians.bedtimeMinutesFromMidnight ?? 0,
-    locale,
-  );
-  const durationAction =
-    durationField === 'totalSleepMin' ? `slept ${duration}` : `spent ${duration} in bed`;
-  return `Across ${nightCount} nights, you typically ${getOnsetVerb(summary)} at ${onset} and ${durationAction}.`;
+function describeTypicalNight(input: ReportTextInput): string {
+  const { summary, fieldPair, locale } = input;
+  const { median, isScattered } = summary.metrics[fieldPair.onsetField];
+  const verb = ONSET_VERBS[fieldPair.onsetField];
+  const actions =
+    median === null || isScattered
+      ? `${describeMedianDuration(input)}, and ${verb} at widely varying times`
+      : `${verb} at ${formatClockTime(median, locale)} and ${describeMedianDuration(input)}`;
+  return `${describeBasis(input)}, you typically ${actions}.`;
 }
 
-function describeChange({ field, amount }: Change, summary: PeriodSummary): string {
-  const direction = getDirectionWord(field, amount);
-  const minutes = formatDurationInWords(Math.abs(amount));
-  switch (field) {
-    case 'totalSleepMin':
-      return `slept ${minutes} ${direction}`;
-    case 'onsetMinutesFromMidnight':
-      return `${getOnsetVerb(summary)} ${minutes} ${direction}`;
-    case 'awakenings':
-      return `woke ${amount > 0 ? 'more' : 'less'} often`;
-    default:
-      return `had ${minutes} ${direction} ${METRICS[field].noun}`;
-  }
+function describeTypicalDuration(input: ReportTextInput, previousName: string): string {
+  const field = input.fieldPair.durationField;
+  const statement = `${describeBasis(input)}, you typically ${describeMedianDuration(input)}`;
+  const amount = input.changes[field];
+  if (amount === undefined) return `${statement}.`;
+  return getRelativeSize({ field, amount }) < 1
+    ? `${statement}, much the same as ${previousName}.`
+    : `${statement}, ${describeMinutesChange(field, amount)} than ${previousName}.`;
 }
 
-function getOnsetVerb({ durationField }: PeriodSummary): string {
-  return durationField === 'totalSleepMin' ? 'fell asleep' : 'went to bed';
+/** "Across 29 nights", "Across 15 nights with a watch". */
+function describeBasis({ summary, fieldPair }: ReportTextInput): string {
+  const { nightCount } = summary.metrics[fieldPair.durationField];
+  return `Across ${nightCount} nights${nightCount < summary.nightCount ? ' with a watch' : ''}`;
+}
+
+function describeMedianDuration({ summary, fieldPair }: ReportTextInput): string {
+  const field = fieldPair.durationField;
+  return describeDuration(field, summary.metrics[field].median ?? 0);
+}
+
+function getHeadlineWords({ field, amount }: Change): string {
+  return HEADLINE_WORDS[field]?.[amount > 0 ? 0 : 1] ?? '';
 }
 
 function getSteadyNoun(field: MetricField): string {
-  return field === 'totalSleepMin' ? 'total sleep' : METRICS[field].noun;
+  return field === 'onsetMinutesFromMidnight'
+    ? 'the time you fell asleep'
+    : METRICS[field].label.toLowerCase();
 }
 
 function getRelativeSize({ field, amount }: Change): number {

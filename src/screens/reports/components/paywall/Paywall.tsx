@@ -13,31 +13,35 @@ import { SkyCard } from '@/components/sky/SkyCard';
 import { PLAIN_SKY } from '@/components/sky/skyPalette';
 import { Screen } from '@/layouts/Screen.layout';
 import { usePurchaseRestore } from '@/stores/billing/usePurchaseRestore';
-import { useProducts } from '../hooks/useProducts';
+import { useProducts } from '../../hooks/useProducts';
 import { PlanPicker } from './PlanPicker';
+import { ReportTeaser } from './ReportTeaser';
 
 const BENEFITS = [
-  'Weeks, months, quarters and years, each read as one',
-  'Every period against the one before',
-  'What your tagged habits go with',
+  'What your habits go with, night by night',
+  'Every week, month, quarter and year',
+  'One thing to focus on next',
 ];
 
 export function Paywall(): ReactElement {
   const { isRestoring, startRestore } = usePurchaseRestore();
   return (
     <Screen isTab title="Reports">
-      <SkyCard sky={PLAIN_SKY} className="gap-3 p-5">
-        <Heading variant="display" color="white">
-          {'See what shapes\nyour sleep'}
-        </Heading>
-        {BENEFITS.map((benefit) => (
-          <View key={benefit} className="flex-row items-center gap-3">
-            <Icon icon={Check} color="white" size={18} />
-            <AppText color="white" className="flex-1 text-[15px] leading-[21px]">
-              {benefit}
-            </AppText>
-          </View>
-        ))}
+      <SkyCard sky={PLAIN_SKY} className="gap-3">
+        <View className="gap-2 px-1 pt-1">
+          <Heading variant="headline" color="white">
+            See what goes with good sleep
+          </Heading>
+          {BENEFITS.map((benefit) => (
+            <View key={benefit} className="flex-row items-center gap-2.5">
+              <Icon icon={Check} color="white" size={18} />
+              <AppText variant="callout" color="white" className="flex-1">
+                {benefit}
+              </AppText>
+            </View>
+          ))}
+        </View>
+        <ReportTeaser />
       </SkyCard>
       <Offer />
       <View className="-mt-2">

@@ -1,0 +1,90 @@
+import { partition } from 'es-toolkit/array';
+import { formatClockTime, formatDuration } from '../format';
+import { MIN_FINDING_NIGHTS } from '../groupComparison';
+import type { Locale } from '../locale';
+import { getMetricValue } from '../metrics';
+import type { Tag } from '../notes';
+import { isDifferenceSignificant, listValues, toLinearValues } from '../statistics';
+import type { RankedNight } from './nightRanking';
+import type { FieldPair } from './periodSummary';
+import { ONSET_VERBS } from './phrases';
+
+const BEST_SHARE = 0.25;
+const TAG_SIGNIFICANCE_LEVEL = 0.05;
+const MAX_TAG_TRAITS = 3;
+/** A wider range of start times is not something that nights share. */
+const MAX_SHARED_RANGE_MIN = 120;
+
+export interface BestNights {
+  nightCount: number;
+  minScore: number;
+  /** One sentence for each thing that the nights shared. */
+  traits: string[];
+}
+
+/** Describes the top quarter of `nights` by score. Returns null when it has fewer than 5 nights. */
+export function describeBestNights(
+  nights: readonly RankedNight[],
+  tags: readonly Tag[],
+  fieldPair: FieldPair,
+  locale: Locale,
+): BestNights | null {
+  // A phone-only night has fewer score parts, so it does not compete with watch nights.
+  const candidates = nights.filter(
+    ({ night }) => getMetricValue(night, fieldPair.durationField) !== null,
+  );
+  const bestCount = Math.floor(candidates.length * BEST_SHARE);
+  const minScore = candidates.map(getTotal).sort((a, b) => b - a)[bestCount - 1];
+  if (minScore === undefined || bestCount < MIN_FINDING_NIGHTS) return null;
+  const [best, others] = partition(candidates, (night) => getTotal(night) >= minScore);
+  if (best.length > others.length) return null;
+
+  const tagTraits = tags.flatMap((tag) => describeTagTrait(tag, best, others) ?? []);
+  return {
+    nightCount: best.length,
+    minScore,
+    traits: [...describeTimes(best, fieldPair, locale), ...tagTraits.slice(0, MAX_TAG_TRAITS)],
+  };
+}
+
+function describeTimes(
+  best: readonly RankedNight[],
+  { durationField, onsetField }: FieldPair,
+  locale: Locale,
+): string[] {
+  const nights = best.map(({ night }) => night);
+  const shortest = formatDuration(Math.min(...listValues(nights, durationField)));
+  const durationTrait = `Each had at least ${shortest} ${durationField === 'totalSleepMin' ? 'of sleep' : 'in bed'}.`;
+  const onsets = toLinearValues(onsetField, listValues(nights, onsetField));
+  const [earliest, latest] = [Math.min(...onsets), Math.max(...onsets)];
+  if (latest - earliest > MAX_SHARED_RANGE_MIN) return [durationTrait];
+  const [from, to] = [formatClockTime(earliest, locale), formatClockTime(latest, locale)];
+  const times = from === to ? `at ${from}` : `between ${from} and ${to}`;
+  return [`You ${ONSET_VERBS[onsetField]} ${times}.`, durationTrait];
+}
+
+/** Returns null unless the scores with and without `tag` differ, and its share of `best` does too. */
+function describeTagTrait(
+  tag: Tag,
+  best: readonly RankedNight[],
+  others: readonly RankedNight[],
+): string | null {
+  const hasTag = ({ night }: RankedNight): boolean => night.tagIds.includes(tag.id);
+  const [tagged, untagged] = partition([...best, ...others], hasTag);
+  if (Math.min(tagged.length, untagged.length) < MIN_FINDING_NIGHTS) return null;
+  const bestCount = best.filter(hasTag).length;
+  const otherCount = tagged.length - bestCount;
+  const shares = [bestCount / best.length, otherCount / others.length];
+  if (Math.max(...shares) < 2 * Math.min(...shares)) return null;
+  if (
+    !isDifferenceSignificant(tagged.map(getTotal), untagged.map(getTotal), TAG_SIGNIFICANCE_LEVEL)
+  ) {
+    return null;
+  }
+  const subject = bestCount === 0 ? 'None was' : `${bestCount} ${bestCount === 1 ? 'was' : 'were'}`;
+  return `${subject} tagged ${tag.label}, against ${otherCount || 'none'} of the other ${others.length}.`;
+}
+
+function getTotal({ score }: RankedNight): number {
+  return score.total;
+}

@@ -1,0 +1,90 @@
+import { describeEffect, type TagFinding } from '../findings';
+import { formatClockTime, formatDurationInWords } from '../format';
+import type { Locale } from '../locale';
+import { getTone, type Tone } from '../metrics';
+import type { DayTypeComparison } from './dayTypes';
+import { describeChange } from './phrases';
+import { describeOnsetRegularity, type Regularity } from './regularity';
+import type { Report } from './report';
+
+const MIN_LOST_MINUTES = 20;
+const MAX_EARLIER_MINUTES = 30;
+const MIN_WEEKEND_SHIFT_MINUTES = 60;
+const MIN_REGULAR_SHARE = 0.5;
+
+/** One thing to do in the next period, and the figure that suggests it. */
+export interface Focus {
+  action: string;
+  reason: string;
+}
+
+export interface FocusInput {
+  report: Report;
+  /** Strong ones first. */
+  findings: readonly TagFinding[];
+  dayTypes: DayTypeComparison | null;
+  regularity: Regularity;
+  locale: Locale;
+}
+
+export function suggestFocus(input: FocusInput): Focus {
+  return (
+    suggestTagFocus(input, 'negative') ??
+    suggestDurationFocus(input) ??
+    suggestWeekendFocus(input) ??
+    suggestSteadierOnset(input) ??
+    suggestTagFocus(input, 'positive') ?? {
+      action: 'Keep to your regular bedtime',
+      reason: `${describeOnsetRegularity(input.regularity, input.locale)}.`,
+    }
+  );
+}
+
+function suggestTagFocus({ findings }: FocusInput, tone: Tone): Focus | null {
+  const finding = findings.find(
+    ({ strength, metric, difference }) =>
+      strength === 'strong' && getTone(metric, difference) === tone,
+  );
+  if (!finding) return null;
+  const { tagLabel, taggedNightCount } = finding;
+  return {
+    action: `Try ${tone === 'negative' ? 'fewer' : 'more'} “${tagLabel}” nights, if you can`,
+    reason: `The ${taggedNightCount} nights with this tag went with ${describeEffect(finding)}.`,
+  };
+}
+
+function suggestDurationFocus({ report }: FocusInput): Focus | null {
+  const field = report.fieldPair.durationField;
+  const change = report.changes[field] ?? 0;
+  if (change > -MIN_LOST_MINUTES) return null;
+  const minutes = Math.min(Math.round(-change / 5) * 5, MAX_EARLIER_MINUTES);
+  return {
+    action: `Go to bed ${formatDurationInWords(minutes)} earlier`,
+    reason: `You ${describeChange(field, change)} than the ${report.period.kind} before.`,
+  };
+}
+
+function suggestWeekendFocus({ dayTypes }: FocusInput): Focus | null {
+  const row = dayTypes?.rows.find(({ field }) => field === dayTypes.fieldPair.onsetField);
+  if (!row || Math.abs(row.difference) < MIN_WEEKEND_SHIFT_MINUTES) return null;
+  return {
+    action: 'Bring weekend and weekday bedtimes closer',
+    reason: `On weekends you ${describeChange(row.field, row.difference)}.`,
+  };
+}
+
+function suggestSteadierOnset({ report, regularity, locale }: FocusInput): Focus | null {
+  const { onsetField, onset, nightCount } = regularity;
+  if (report.metrics[onsetField].isScattered) {
+    return {
+      action: 'Keep one bedtime where your days allow',
+      reason: `Your bedtimes varied by hours across ${nightCount} nights.`,
+    };
+  }
+  if (onset.regularNightCount >= nightCount * MIN_REGULAR_SHARE) return null;
+  const state = onsetField === 'onsetMinutesFromMidnight' ? 'asleep' : 'in bed';
+  return {
+    action: `Aim to be ${state} around ${formatClockTime(onset.median, locale)}`,
+    reason: `${describeOnsetRegularity(regularity, locale)}.`,
+  };
+}

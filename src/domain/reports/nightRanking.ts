@@ -1,0 +1,45 @@
+import { maxBy, minBy } from 'es-toolkit/array';
+import type { TaggedNight } from '../findings';
+import { formatList, formatSentence } from '../format';
+import { getTone, METRICS } from '../metrics';
+import { SCORE_WEIGHTS, type Score, type ScorePart } from '../score';
+import { describeChange } from './phrases';
+
+const MAX_REASON_COUNT = 2;
+
+export interface RankedNight {
+  night: TaggedNight;
+  score: Score;
+}
+
+export interface NightExtremes {
+  best: RankedNight;
+  hardest: RankedNight;
+}
+
+/** Returns the nights with the highest and the lowest score, or null when all score alike. */
+export function findNightExtremes(nights: readonly RankedNight[]): NightExtremes | null {
+  const best = maxBy(nights, ({ score }) => score.total);
+  const hardest = minBy(nights, ({ score }) => score.total);
+  return best && hardest && best.score.total > hardest.score.total ? { best, hardest } : null;
+}
+
+/** Names the unusual parts that cost `score` the most points. Returns null when it has none. */
+export function explainLowScore({ parts }: Score): string | null {
+  const reasons = parts
+    .filter(isUnusualLoss)
+    .sort((a, b) => getLostPoints(b) - getLostPoints(a))
+    .slice(0, MAX_REASON_COUNT)
+    .map(({ comparison }) => describeChange(comparison.field, comparison.displayedDifference));
+  return reasons.length === 0 ? null : formatSentence(`you ${formatList(reasons)} than usual`);
+}
+
+/** A usual number of awakenings costs points too, and an early start costs as much as a late one. */
+function isUnusualLoss({ name, comparison: { field, displayedDifference } }: ScorePart): boolean {
+  if (Math.abs(displayedDifference) < METRICS[field].minChange) return false;
+  return name === 'consistency' || getTone(field, displayedDifference) === 'negative';
+}
+
+function getLostPoints({ name, points }: ScorePart): number {
+  return SCORE_WEIGHTS[name] - points;
+}

@@ -1,0 +1,70 @@
+import { formatClockTime } from '../format';
+import type { Locale } from '../locale';
+import { getDifference, getMetricValue, type OnsetField } from '../metrics';
+import type { NightSummary } from '../nights/types';
+import { getMedian, listValues } from '../statistics';
+import { getMinuteOfDay } from '../time';
+import { ONSET_VERBS } from './phrases';
+
+/** A time is regular when it lies within this many minutes of the period's median. */
+export const REGULAR_RANGE_MIN = 30;
+
+export interface TimeSpread {
+  median: number;
+  /** Each night's minutes from `median`. */
+  offsets: number[];
+  regularNightCount: number;
+}
+
+export interface Regularity {
+  onsetField: OnsetField;
+  nightCount: number;
+  onset: TimeSpread;
+  wake: TimeSpread;
+}
+
+/** Measures sleep onset and final wake, or for bedtime the two ends of the time in bed. */
+export function measureRegularity(
+  nights: readonly NightSummary[],
+  onsetField: OnsetField,
+): Regularity {
+  const measuredNights = nights.filter((night) => getMetricValue(night, onsetField) !== null);
+  const wakeTimes = measuredNights.map(({ finalWake, inBedEnd, wakeUtcOffsetMin }) => {
+    const wake = onsetField === 'onsetMinutesFromMidnight' ? finalWake : null;
+    return getMinuteOfDay(wake ?? inBedEnd, wakeUtcOffsetMin);
+  });
+  return {
+    onsetField,
+    nightCount: measuredNights.length,
+    onset: measureSpread(onsetField, listValues(measuredNights, onsetField)),
+    wake: measureSpread(onsetField, wakeTimes),
+  };
+}
+
+/** "You fell asleep within 30 minutes of 23:10 on 22 of 29 nights". */
+export function describeOnsetRegularity(regularity: Regularity, locale: Locale): string {
+  const { onsetField, onset, nightCount } = regularity;
+  return `You ${ONSET_VERBS[onsetField]} ${describeSpread(onset, locale)} of ${nightCount} nights`;
+}
+
+export function describeRegularity(regularity: Regularity, locale: Locale): string {
+  const verb = getWakeLabel(regularity).toLowerCase();
+  return `${describeOnsetRegularity(regularity, locale)}, and ${verb} ${describeSpread(regularity.wake, locale)}.`;
+}
+
+export function getWakeLabel({ onsetField }: Regularity): string {
+  return onsetField === 'onsetMinutesFromMidnight' ? 'Woke up' : 'Got up';
+}
+
+function measureSpread(field: OnsetField, times: readonly number[]): TimeSpread {
+  const median = getMedian(field, times) ?? 0;
+  const offsets = times.map((time) => getDifference(field, time, median));
+  const regularNightCount = offsets.filter(
+    (offset) => Math.abs(offset) <= REGULAR_RANGE_MIN,
+  ).length;
+  return { median, offsets, regularNightCount };
+}
+
+function describeSpread({ median, regularNightCount }: TimeSpread, locale: Locale): string {
+  return `within ${REGULAR_RANGE_MIN} minutes of ${formatClockTime(median, locale)} on ${regularNightCount}`;
+}

@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
+import { capitalize } from '@/domain/format';
+import { getPeriodId, PERIOD_KINDS, type PeriodKind } from '@/domain/periods';
+import { SCREEN_PADDING, ScreenFrame } from '@/layouts/Screen.layout';
+import { listReportPeriods } from '@/services/report.service';
+import { findLatestReport } from '@/services/reportList.service';
+import { useJournalQuery } from '@/stores/session/useJournalQuery';
+import { HabitList } from './HabitList';
+import { LatestReportCard } from './LatestReportCard';
+import { NextReportNotice } from './NextReportNotice';
+import { ReportRow } from './ReportRow';
+
+const PAGE_SIZE = 12;
+const ROW_BATCH_SIZE = 4;
+type Filter = PeriodKind | 'all';
+const FILTER_OPTIONS = ['all' as const, ...PERIOD_KINDS].map((value) => ({
+  value,
+  label: capitalize(value),
+}));
+
+/** The latest report, the user's habits, then a row for each report. */
+export function ReportList(): ReactElement {
+  const [filter, setFilter] = useState<Filter>('all');
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const kinds = filter === 'all' ? PERIOD_KINDS : [filter];
+  const latest = useJournalQuery(findLatestReport);
+  const allPeriods = useJournalQuery(listReportPeriods, kinds, limit);
+  const hiddenId = latest && filter === 'all' ? getPeriodId(latest.period) : null;
+  const periods = allPeriods.filter((period) => getPeriodId(period) !== hiddenId);
+
+  function selectFilter(nextFilter: Filter): void {
+    setFilter(nextFilter);
+    setLimit(PAGE_SIZE);
+  }
+
+  return (
+    <ScreenFrame isTab title="Reports">
+      <FlatList
+        data={periods}
+        keyExtractor={getPeriodId}
+        renderItem={({ item, index }) => (
+          <ReportRow {...item} isFirst={index === 0} isLast={index === periods.length - 1} />
+        )}
+        initialNumToRender={ROW_BATCH_SIZE}
+        maxToRenderPerBatch={ROW_BATCH_SIZE}
+        windowSize={5}
+        onEndReached={() => setLimit(allPeriods.length + PAGE_SIZE)}
+        ListHeaderComponent={
+          <View className="gap-4 pb-4">
+            {latest && <LatestReportCard report={latest} />}
+            <HabitList />
+            <SegmentedControl
+              accessibilityLabel="Period"
+              options={FILTER_OPTIONS}
+              value={filter}
+              onChange={selectFilter}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <NextReportNotice kind={filter === 'all' ? null : filter} hasReport={hiddenId !== null} />
+        }
+        contentContainerStyle={{ padding: SCREEN_PADDING }}
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,55 @@
+import { cn } from 'heroui-native/utils';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { MiniBarChart } from '@/components/charts/MiniBarChart';
+import { AppText } from '@/components/ui/AppText';
+import { ListRow } from '@/components/ui/List';
+import { formatCount } from '@/domain/format';
+import type { CalendarPeriod } from '@/domain/periods';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { getReportPreview } from '@/services/reportList.service';
+import { useDates, useLocale } from '@/stores/session/SessionContext';
+import { useJournalQuery } from '@/stores/session/useJournalQuery';
+import { formatShortPeriod } from '../../describeReport';
+
+const CHART_WIDTH = 68;
+const CHART_HEIGHT = 24;
+/** With less window width for each unit of font scale, the text needs the chart's space. */
+const MIN_SCALED_WIDTH = 190;
+
+interface ReportRowProps extends CalendarPeriod {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** One row of a virtualised group. The first and the last row round the group's corners. */
+export function ReportRow({ kind, start, end, isFirst, isLast }: ReportRowProps): ReactElement {
+  const period = { kind, start, end };
+  const navigation = useRootNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const { nightCount, description, bars } = useJournalQuery(getReportPreview, period);
+  const title = formatShortPeriod(period, useDates().today, useLocale());
+  const countText = formatCount(nightCount, 'night');
+  const hasChart = nightCount > 0 && width / fontScale >= MIN_SCALED_WIDTH;
+
+  return (
+    <View className={cn('bg-surface', isFirst && 'rounded-t-3xl', isLast && 'rounded-b-3xl')}>
+      {!isFirst && <View className="mx-4 h-px bg-separator" />}
+      <ListRow
+        hasChevron
+        title={title}
+        description={description}
+        accessibilityLabel={`${title}, ${description}, ${countText}`}
+        onPress={() => navigation.navigate('Report', { period })}
+        suffix={
+          <View className="-mr-1 items-center gap-0.5">
+            {hasChart && <MiniBarChart values={bars} width={CHART_WIDTH} height={CHART_HEIGHT} />}
+            <AppText variant="axis" color="muted">
+              {countText}
+            </AppText>
+          </View>
+        }
+      />
+    </View>
+  );
+}

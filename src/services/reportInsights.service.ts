@@ -1,0 +1,126 @@
+import type { SustainedChange } from '@/domain/change/sustainedChange';
+import { compareTag, sortFindings, sortTagResults } from '@/domain/findings';
+import type { TaggedNight, TagResult } from '@/domain/findings';
+import { getNextPeriod, getPeriod, type CalendarPeriod } from '@/domain/periods';
+import { describeBestNights, type BestNights } from '@/domain/reports/bestNights';
+import { compareDayTypes, type DayTypeComparison } from '@/domain/reports/dayTypes';
+import { suggestFocus, type Focus } from '@/domain/reports/focus';
+import { findMonthExtremes, listMonthFigures, type MonthExtremes } from '@/domain/reports/months';
+import { findNightExtremes } from '@/domain/reports/nightRanking';
+import type { NightExtremes, RankedNight } from '@/domain/reports/nightRanking';
+import { summarizeRatings, type RatedNight, type RatingSummary } from '@/domain/reports/ratings';
+import { measureRegularity, type Regularity } from '@/domain/reports/regularity';
+import { scoreNight } from '@/domain/score';
+import { shiftDate, type DateKey } from '@/domain/time';
+import { processInBatches, yieldToUi } from '@/lib/scheduling';
+import { findChange } from './change.service';
+import { getBaselineSource, type Journal } from './journal/journal';
+import type { JournalView } from './journal/view';
+import { getReport } from './report.service';
+import { listTags } from './tag.service';
+
+const NIGHT_BATCH_SIZE = 40;
+const TAG_BATCH_SIZE = 3;
+
+/** The parts of a ready report that take too long to compute in one task. */
+export interface ReportInsights {
+  focus: Focus;
+  dayTypes: DayTypeComparison | null;
+  regularity: Regularity;
+  ratings: RatingSummary;
+  nightExtremes: NightExtremes | null;
+  bestNights: BestNights | null;
+  /** Null, and no changes, for a week or a month. */
+  monthExtremes: MonthExtremes | null;
+  changes: SustainedChange[];
+  /** The tags that the period's nights use, by their leading finding. */
+  tagResults: TagResult[];
+}
+
+/** Computes the insights in batches, and yields to the UI after each. */
+export async function loadReportInsights(
+  view: JournalView,
+  period: CalendarPeriod,
+): Promise<ReportInsights> {
+  const { journal, locale } = view;
+  await yieldToUi();
+  const report = getReport(view, period);
+  const { durationField, onsetField } = report.fieldPair;
+  const hasMonths = period.kind === 'quarter' || period.kind === 'year';
+  await yieldToUi();
+  const { nights, rankedNights } = await readNights(journal, period);
+  const tagResults = await compareUsedTags(journal, nights);
+  const changes = hasMonths ? await listChanges(view, period) : [];
+  const tags = tagResults.map(({ tag }) => tag);
+  const bestNights = describeBestNights(rankedNights, tags, report.fieldPair, locale);
+  await yieldToUi();
+
+  const findings = sortFindings(tagResults.flatMap((result) => result.findings));
+  const dayTypes = compareDayTypes(nights, period.kind, report.fieldPair);
+  const regularity = measureRegularity(nights, onsetField);
+  const months = hasMonths ? listMonthFigures(nights, durationField) : [];
+  return {
+    focus: suggestFocus({ report, findings, dayTypes, regularity, locale }),
+    dayTypes,
+    regularity,
+    ratings: summarizeRatings(nights, durationField),
+    nightExtremes: findNightExtremes(rankedNights),
+    bestNights,
+    monthExtremes: findMonthExtremes(months, durationField),
+    changes,
+    tagResults,
+  };
+}
+
+/** Returns the counted nights with their notes, and those of them that have a score. */
+async function readNights(
+  journal: Journal,
+  period: CalendarPeriod,
+): Promise<{ nights: (TaggedNight & RatedNight)[]; rankedNights: RankedNight[] }> {
+  const baselineSource = getBaselineSource(journal);
+  const nights: (TaggedNight & RatedNight)[] = [];
+  const rankedNights: RankedNight[] = [];
+  await processInBatches(journal.nights.listCountedNights(period), NIGHT_BATCH_SIZE, (batch) => {
+    for (const countedNight of batch) {
+      const note = journal.tables.notes.getRow(countedNight.id);
+      const night = { ...countedNight, tagIds: note?.tagIds ?? [], rating: note?.rating ?? null };
+      const score = scoreNight(night, baselineSource);
+      nights.push(night);
+      if (score) rankedNights.push({ night, score });
+    }
+  });
+  return { nights, rankedNights };
+}
+
+async function compareUsedTags(
+  journal: Journal,
+  nights: readonly TaggedNight[],
+): Promise<TagResult[]> {
+  const usedTagIds = new Set(nights.flatMap(({ tagIds }) => tagIds));
+  const usedTags = listTags(journal).filter(({ id }) => usedTagIds.has(id));
+  const results: TagResult[] = [];
+  await processInBatches(usedTags, TAG_BATCH_SIZE, (tags) => {
+    results.push(...tags.map((tag) => compareTag(nights, tag)));
+  });
+  return sortTagResults(results);
+}
+
+/** Looks for a sustained change at the end of each month, and returns each change once. */
+async function listChanges(
+  { journal, locale }: JournalView,
+  period: CalendarPeriod,
+): Promise<SustainedChange[]> {
+  const changes: SustainedChange[] = [];
+  const previousEnd = shiftDate(period.start, -1);
+  // A change that starts before the last date that showed one is the same change, seen later.
+  let lastChangeDate: DateKey | null = findChange(journal, previousEnd) && previousEnd;
+  let month = getPeriod('month', period.start, locale);
+  for (; month.end <= period.end; month = getNextPeriod(month, locale)) {
+    await yieldToUi();
+    const change = findChange(journal, month.end);
+    if (!change) continue;
+    if (lastChangeDate === null || change.since > lastChangeDate) changes.push(change);
+    lastChangeDate = month.end;
+  }
+  return changes;
+}

@@ -1,0 +1,82 @@
+import { formatDate } from '@/domain/dateFormat';
+import type { DurationField } from '@/domain/metrics';
+import type { Night } from '@/domain/nights/types';
+import {
+  getPeriod,
+  getPreviousPeriod,
+  PERIOD_KINDS,
+  type CalendarPeriod,
+  type PeriodKind,
+} from '@/domain/periods';
+import { findMonthExtremes, listMonthFigures } from '@/domain/reports/months';
+import { listPeriodBars } from '@/domain/reports/periodBars';
+import { selectFieldPair, summarizeMetric } from '@/domain/reports/periodSummary';
+import { formatLabelledDuration } from '@/domain/reports/phrases';
+import { MIN_REPORT_NIGHTS, type Report } from '@/domain/reports/report';
+import { yieldToUi } from '@/lib/scheduling';
+import type { JournalView } from './journal/view';
+import { getReport, listReportPeriods } from './report.service';
+
+/** How many periods back the latest report may lie. */
+const LATEST_SEARCH_LIMIT = 8;
+const PERIOD_BATCH_SIZE = 25;
+
+/** What a report's row shows. */
+export interface ReportPreview {
+  nightCount: number;
+  description: string;
+  bars: (number | null)[];
+}
+
+export function findLatestReport(view: JournalView): Report | undefined {
+  const period = listReportPeriods(view, PERIOD_KINDS, LATEST_SEARCH_LIMIT).find((candidate) =>
+    hasEnoughNights(view, candidate),
+  );
+  return period && getReport(view, period);
+}
+
+/** The row of a year names its best month, which spares it the read of the year before. */
+export function getReportPreview(view: JournalView, period: CalendarPeriod): ReportPreview {
+  const nights = view.journal.nights.listCountedNights(period);
+  const minNightCount = MIN_REPORT_NIGHTS[period.kind];
+  const report = period.kind === 'year' ? null : getReport(view, period);
+  const field = (report?.fieldPair ?? selectFieldPair([nights], minNightCount)).durationField;
+  const { median, nightCount } = summarizeMetric(nights, field, minNightCount);
+  const bars = listPeriodBars(period, nights, field);
+  if (median === null) return { nightCount, description: 'Not enough nights', bars };
+
+  const headline = report ? report.shortHeadline : describeBestMonth(nights, field);
+  const duration = formatLabelledDuration(field, median);
+  return { nightCount, description: headline ? `${headline} · ${duration}` : duration, bars };
+}
+
+/**
+ * Counts the reports that have enough nights. It reads every night, so it yields to the UI.
+ * `kinds` starts with the shortest, whose batches read the fewest nights.
+ */
+export async function countReadyReports(
+  view: JournalView,
+  kinds: readonly PeriodKind[],
+): Promise<number> {
+  const { journal, today, locale } = view;
+  const firstNightId = journal.nights.findFirstNightId() ?? today;
+  let periodCount = 0;
+  let readyCount = 0;
+  for (const kind of kinds) {
+    let period = getPreviousPeriod(getPeriod(kind, today, locale), locale);
+    for (; period.end >= firstNightId; period = getPreviousPeriod(period, locale)) {
+      if (periodCount++ % PERIOD_BATCH_SIZE === 0) await yieldToUi();
+      if (hasEnoughNights(view, period)) readyCount++;
+    }
+  }
+  return readyCount;
+}
+
+function hasEnoughNights({ journal }: JournalView, period: CalendarPeriod): boolean {
+  return journal.nights.listCountedNights(period).length >= MIN_REPORT_NIGHTS[period.kind];
+}
+
+function describeBestMonth(nights: readonly Night[], field: DurationField): string | null {
+  const extremes = findMonthExtremes(listMonthFigures(nights, field), field);
+  return extremes && `Best in ${formatDate(extremes.best.start, 'MMMM')}`;
+}

@@ -10,7 +10,7 @@ import { findNightExtremes } from '@/domain/reports/nightRanking';
 import type { NightExtremes, RankedNight } from '@/domain/reports/nightRanking';
 import { summarizeRatings, type RatedNight, type RatingSummary } from '@/domain/reports/ratings';
 import { measureRegularity, type Regularity } from '@/domain/reports/regularity';
-import { scoreNight } from '@/domain/score';
+import { scoreNights } from '@/domain/score';
 import { shiftDate, type DateKey } from '@/domain/time';
 import { processInBatches, yieldToUi } from '@/lib/scheduling';
 import { findChange } from './change.service';
@@ -81,10 +81,11 @@ async function readNights(
   const nights: (TaggedNight & RatedNight)[] = [];
   const rankedNights: RankedNight[] = [];
   await processInBatches(journal.nights.listCountedNights(period), NIGHT_BATCH_SIZE, (batch) => {
-    for (const countedNight of batch) {
+    const scores = scoreNights(batch, baselineSource);
+    for (const [index, countedNight] of batch.entries()) {
       const note = journal.tables.notes.getRow(countedNight.id);
       const night = { ...countedNight, tagIds: note?.tagIds ?? [], rating: note?.rating ?? null };
-      const score = scoreNight(night, baselineSource);
+      const score = scores[index];
       nights.push(night);
       if (score) rankedNights.push({ night, score });
     }

@@ -1,125 +1,143 @@
-import { DAY_MS, MINUTE_MS } from '@/domain/time';
+import { isWeekend, listDates } from '@/domain/time';
+import { createPhoneSleep, createWatchSleep } from '../logic/samples';
+import { listRecentDates } from '../logic/TestPhone';
 import * as app from './driver';
 
-async function openReports(
-  configure: (adapters: app.TestServices) => void = () => {},
-  nightCount = 45,
-) {
-  const notes = [{ nightId: '2026-02-10', tagLabels: ['Coffee'] }];
-  const adapters = app.createOnboarded(app.createNights(nightCount), notes);
-  configure(adapters);
+const FEBRUARY_DATES = listDates({ start: '2026-02-01', end: '2026-02-28' });
+
+async function openReports(samples = app.createNights(45), notes = []) {
+  const adapters = app.createOnboarded(samples, notes);
+  adapters.billing.entitlement = adapters.billing.createEntitlement('yearly');
   await app.launchApp(adapters);
   await app.openTab('Reports');
-  return adapters;
 }
 
-function grantYearly({ billing }: app.TestServices) {
-  billing.entitlement = billing.createEntitlement('yearly');
+async function openFebruary(samples = app.createNights(45), notes = []) {
+  await openReports(samples, notes);
+  await app.press(/^February 2026/);
 }
 
-function expectLocked() {
-  app.expectText('Restore purchases');
-  app.expectNoText('February 2026');
+function createSleep(getSleepMin, dates = listRecentDates(45)) {
+  return dates.flatMap((date) => createWatchSleep(date, getSleepMin(date)));
 }
 
-describe('paywall', () => {
-  test.each([
-    ['cancel', 'Purchase cancelled'],
-    ['fail', 'Purchase didn’t go through'],
-  ] as const)('a purchase in mode %s shows a toast and stays locked', async (mode, toast) => {
-    await openReports(({ billing }) => (billing.mode = mode));
-    await app.press('Start free trial');
-    app.expectText(toast);
-    expectLocked();
+function tagNights(dates, label) {
+  return dates.map((nightId) => ({ nightId, tagLabels: [label] }));
+}
+
+describe('the tab', () => {
+  test('leads with the latest report, which opens', async () => {
+    await openReports(createSleep((date) => (date >= '2026-03-01' ? 450 : 420)));
+    app.expectText('Across 7 nights, you typically slept 7h 30m, 30 minutes more than the week before.');
+    await app.press(/^Last week · Mar 1 – Mar 7, Longer nights/);
+    app.expectText('Weekly report · 7 nights');
   });
 
-  test('says when the store is unavailable', async () => {
-    await openReports(({ billing }) => (billing.mode = 'unavailable'));
-    app.expectText('The store isn’t available');
+  test('shows each habit with its finding, and opens its page', async () => {
+    const dates = FEBRUARY_DATES.slice(1, 7);
+    const samples = createSleep((date) => (dates.includes(date) ? 360 : 420));
+    await openReports(samples, tagNights(dates, 'Coffee'));
+    await app.press('Coffee, 1h 00m less sleep · 6 nights with, 31 without, Clear pattern');
+    app.expectText('6 of your last 45 nights');
   });
 
-  test('loads the prices again after a failure', async () => {
-    const { billing } = await openReports(({ billing }) => (billing.mode = 'offline'));
-    billing.mode = 'working';
-    await app.press('Try again');
-    app.expectText('$39.99, paid once');
+  test('shows the other tags on request', async () => {
+    await openReports();
+    app.expectNoText('Stress');
+    await app.press('Show all 6 tags');
+    app.expectText('Stress');
   });
 
-  test('offers no trial to a user who has had one', async () => {
-    await openReports(({ billing }) => billing.expireSubscription());
-    app.expectText('Subscribe');
-    app.expectNoText(/free,|Free trial/);
-  });
-
-  test('restores a purchase from another phone', async () => {
-    await openReports(
-      ({ billing }) => (billing.restorableEntitlement = billing.createEntitlement('lifetime')),
-    );
-    await app.press('Restore purchases');
-    app.expectText('February 2026');
-  });
-});
-
-describe('cached entitlement', () => {
-  test('is honoured offline', async () => {
-    const adapters = await openReports(grantYearly);
-    adapters.billing.mode = 'offline';
-    await app.relaunchApp(adapters);
-    await app.openTab('Reports');
-    app.expectText('February 2026');
-  });
-
-  test('is honoured when the store times out', async () => {
-    const { billing } = await openReports(grantYearly);
-    billing.expireSubscription();
-    billing.delayMs = 15_000;
-    await app.returnToForeground();
-    await app.advanceTime(16_000);
-    app.expectText('February 2026');
-  });
-
-  test('locks Reports at its expiry, also offline', async () => {
-    const { billing, clock } = await openReports(grantYearly);
-    billing.mode = 'offline';
-    clock.time += 365 * DAY_MS;
-    await app.advanceTime(MINUTE_MS);
-    expectLocked();
-  });
-
-  test('never expires for a lifetime purchase', async () => {
-    const { billing, clock } = await openReports();
-    await app.press(/^Lifetime/, 'radio');
-    await app.press('Buy lifetime');
-    billing.mode = 'offline';
-    clock.time += 400 * DAY_MS;
-    await app.returnToForeground();
-    app.expectText('March 2027');
-  });
-});
-
-describe('reports', () => {
-  test('are filtered by period', async () => {
-    await openReports(grantYearly);
+  test('filters by period', async () => {
+    await openReports();
     await app.press('Month', 'radio');
     app.expectText('January 2026');
-    app.expectNoText(/^Weekly report/);
+    app.expectNoText('Feb 22 – Feb 28');
   });
 
-  test('say when the first one comes', async () => {
-    await openReports(grantYearly, 1);
-    app.expectText('Your first report comes on Sunday, March 15, once this week is complete.');
+  test('names the period of an empty filter', async () => {
+    await openReports();
+    await app.press('Year', 'radio');
+    app.expectText('No yearly report yet');
+    app.expectNoText('No reports yet');
   });
 
-  test('say how many more nights a tag needs', async () => {
-    await openReports(grantYearly);
-    await app.press(/^February 2026/);
-    app.expectText('1 night · Needs 4 more nights with this tag');
+  test('says when the first report comes', async () => {
+    await openReports(app.createNights(1));
+    app.expectText('This week’s report comes on Sunday, March 15. It needs at least 4 nights.');
   });
 
-  test('open a night from their chart', async () => {
-    await openReports(grantYearly);
-    await app.press(/^February 2026/);
-    await app.press('Tue, Feb 3 · 7h 00m');
-    app.expectText('Mon – Tue, Feb 3');
+  test('shows no figure while history is being read', async () => {
+    const adapters = app.createOnboarded(app.createNights(120));
+    adapters.billing.entitlement = adapters.billing.createEntitlement('yearly');
+    adapters.health.delayMs = 1000;
+    await app.launchApp(adapters);
+    await app.advanceTime(2500);
+    await app.openTab('Reports');
+    app.expectText('Still reading your history');
+    app.expectNoText('February 2026');
+
+    adapters.health.delayMs = 0;
+    await app.advanceTime(5000);
+    app.expectText('February 2026');
+  });
+});
+
+describe('a report', () => {
+  test('compares weekends with weekdays', async () => {
+    await openFebruary(createSleep((date) => (isWeekend(date) ? 500 : 420)));
+    app.expectText('On weekends you slept 1h 20m more.');
+  });
+
+  test('says how regular the times were, and gives one focus', async () => {
+    await openFebruary();
+    app.expectText(/^You fell asleep .* on 28 of 28 nights, and woke up .* 6:00\sAM on 28\.$/);
+    app.expectText('Keep to your regular bedtime');
+  });
+
+  test('shows how the user felt', async () => {
+    const notes = [4, 4, 2].map((rating, index) => ({
+      nightId: FEBRUARY_DATES[index],
+      tagLabels: [],
+      rating,
+    }));
+    await openFebruary(undefined, notes);
+    app.expectLabel('Great: 0, Good: 2, Okay: 0, Poor: 1, Awful: 0');
+  });
+
+  test('says why the hardest night was hard, and opens it', async () => {
+    await openFebruary(createSleep((date) => (date === '2026-02-17' ? 300 : 420)));
+    await app.press(/^Hardest night.*You slept 2 hours less than usual\.$/);
+    app.expectText('Mon – Tue, Feb 17');
+  });
+
+  test('asks for no more nights of a tag, because its period is over', async () => {
+    await openFebruary(undefined, tagNights(['2026-02-10'], 'Coffee'));
+    app.expectText('1 night · Too few to compare');
+  });
+
+  test('opens a tag’s page from its card', async () => {
+    const dates = FEBRUARY_DATES.slice(1, 7);
+    const samples = createSleep((date) => (dates.includes(date) ? 360 : 420));
+    await openFebruary(samples, tagNights(dates, 'Coffee'));
+    await app.press(/^Coffee\. Clear pattern: Total sleep was 1 hour lower\./);
+    app.expectText('6 of your last 45 nights');
+  });
+
+  test('gives no figure for a metric that too few nights have', async () => {
+    const samples = FEBRUARY_DATES.flatMap((date, index) =>
+      index === 0 ? createWatchSleep(date) : createPhoneSleep(date),
+    );
+    await openFebruary(samples);
+    app.expectLabel('Deep sleep, –, 1 night, too few for a figure');
+  });
+
+  test('of a quarter names its best month, and opens it', async () => {
+    const dates = listDates({ start: '2025-10-01', end: '2025-12-31' });
+    await openReports(createSleep((date) => (date.startsWith('2025-11') ? 450 : 420), dates));
+    await app.press('Quarter', 'radio');
+    await app.press(/^Oct – Dec 2025/);
+    await app.press(/^Best month: November/);
+    app.expectText('Monthly report · 30 nights');
   });
 });

@@ -1,14 +1,13 @@
 import { UK_LOCALE } from '../../../dev/FakeDevice';
 import { createEarlierNights, PHONE_ONLY, repeatMetrics } from '../../../tests/logic/nights';
 import { getPeriod } from '../periods';
-import { summarizeNights } from './periodSummary';
 import { buildReport } from './report';
 
 function createReport(current, previous, kind = 'month') {
   return buildReport(
     getPeriod(kind, '2026-02-10', UK_LOCALE),
-    summarizeNights(createEarlierNights(current)),
-    summarizeNights(createEarlierNights(previous)),
+    createEarlierNights(current),
+    createEarlierNights(previous),
     UK_LOCALE,
   );
 }
@@ -78,4 +77,42 @@ test('a phone-only period is described by bedtime and time in bed', () => {
     'timeInBedMin',
     'bedtimeMinutesFromMidnight',
   ]);
+});
+
+test('one watch night among 30 phone-only nights is neither stated nor compared', () => {
+  const badNight = { totalSleepMin: 200, deepMin: 5, awakenings: 9 };
+  const report = createReport([...repeatMetrics(30, PHONE_ONLY), badNight], repeatMetrics(28));
+  expect(report.headline).toBe('A steady month');
+  expect(report.metrics.deepMin).toMatchObject({ nightCount: 1, median: null });
+  expect(report.deltas.map(({ metric }) => metric)).not.toContain('deepMin');
+});
+
+test('a median of 15 watch nights among 30 names its own count', () => {
+  const nights = [...repeatMetrics(15, { totalSleepMin: 360 }), ...repeatMetrics(15, PHONE_ONLY)];
+  expect(createReport(nights, []).summary).toContain(
+    'Across 15 nights with a watch, you typically fell asleep at 23:00 and slept 6h 00m.',
+  );
+});
+
+test('a first month with a watch compares time in bed and bedtime', () => {
+  const previous = repeatMetrics(14, { ...PHONE_ONLY, onsetMinutesFromMidnight: -90 });
+  expect(createReport(repeatMetrics(14), previous)).toMatchObject({
+    headline: 'Later bedtimes',
+    summary:
+      'Across 14 nights, you typically went to bed at 23:00 and spent 7h 30m in bed. You went to bed 30 minutes later than in January. Time in bed held steady.',
+  });
+});
+
+test('rotating shifts have no typical time, and no change in it', () => {
+  const nights = [...repeatMetrics(8), ...repeatMetrics(8, { onsetMinutesFromMidnight: 480 })];
+  const report = createReport(nights, repeatMetrics(14));
+  expect(report.headline).toBe('Varied times');
+  expect(report.summary).toContain('slept 7h 00m, and fell asleep at widely varying times.');
+});
+
+test('the short summary compares the duration', () => {
+  const report = createReport(repeatMetrics(14, { totalSleepMin: 436 }), repeatMetrics(14));
+  expect(report.shortSummary).toBe(
+    'Across 14 nights, you typically slept 7h 16m, 16 minutes more than in January.',
+  );
 });

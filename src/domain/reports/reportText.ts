@@ -137,9 +137,7 @@ function getHeadlineWords({ field, amount }: Change): string {
 }
 
 function getSteadyNoun(field: MetricField): string {
-  return field === 'onsetMinutesFromMidnight'
-    ? 'the time you fell asleep'
-    : METRICS[field].label.toLowerCase();
+  return field === 'totalSleepMin' ? 'total sleep' : METRICS[field].noun;
 }
 
 function getRelativeSize({ field, amount }: Change): number {

@@ -12,6 +12,7 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { SkyCard } from '@/components/sky/SkyCard';
 import { PLAIN_SKY } from '@/components/sky/skyPalette';
 import { Screen } from '@/layouts/Screen.layout';
+import { LegalLinks } from '@/screens/settings/components/LegalLinks';
 import { usePurchaseRestore } from '@/stores/billing/usePurchaseRestore';
 import { useProducts } from '../../hooks/useProducts';
 import { PlanPicker } from './PlanPicker';
@@ -54,6 +55,7 @@ export function Paywall(): ReactElement {
         <AppText variant="caption" color="muted" className="px-2 text-center">
           Nights, scores, charts and readings stay free.
         </AppText>
+        <LegalLinks />
       </View>
     </Screen>
   );

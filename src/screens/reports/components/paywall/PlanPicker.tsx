@@ -20,7 +20,7 @@ interface PlanText {
   terms: string;
 }
 
-/** The store's products, the purchase button and the selected product's terms. */
+/** The billing products, the purchase button and the selected product's terms. */
 export function PlanPicker({ products }: { products: Product[] }): ReactElement {
   const session = useSession();
   const playHaptic = usePlayHaptic();

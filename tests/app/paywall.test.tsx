@@ -108,4 +108,3 @@ describe('cached entitlement', () => {
     app.expectText('March 2027');
   });
 });
-

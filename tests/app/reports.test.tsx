@@ -28,7 +28,9 @@ function tagNights(dates, label) {
 describe('the tab', () => {
   test('leads with the latest report, which opens', async () => {
     await openReports(createSleep((date) => (date >= '2026-03-01' ? 450 : 420)));
-    app.expectText('Across 7 nights, you typically slept 7h 30m, 30 minutes more than the week before.');
+    app.expectText(
+      'Across 7 nights, you typically slept 7h 30m, 30 minutes more than the week before.',
+    );
     await app.press(/^Last week · Mar 1 – Mar 7, Longer nights/);
     app.expectText('Weekly report · 7 nights');
   });

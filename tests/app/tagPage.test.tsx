@@ -9,7 +9,11 @@ const WATCH_SAMPLES = DATES.flatMap((date) =>
   createWatchSleep(date, COFFEE_DATES.includes(date) ? 360 : 420),
 );
 
-async function openCoffeePage({ taggedDates = COFFEE_DATES, samples = WATCH_SAMPLES, isPro = false }) {
+async function openCoffeePage({
+  taggedDates = COFFEE_DATES,
+  samples = WATCH_SAMPLES,
+  isPro = false,
+}) {
   const notes = taggedDates.map((nightId) => ({ nightId, tagLabels: ['Coffee'] }));
   const adapters = app.createOnboarded(samples, notes);
   if (isPro) adapters.billing.entitlement = adapters.billing.createEntitlement('lifetime');
@@ -81,6 +85,8 @@ describe('a paying user', () => {
     );
     await openCoffeePage({ isPro: true, samples });
     app.expectText('No clear difference in time in bed');
-    app.expectLabel('Deep sleep, Measured on 4 nights with, 24 without. Needs 5 of each., Not compared');
+    app.expectLabel(
+      'Deep sleep, Measured on 4 nights with, 24 without. Needs 5 of each., Not compared',
+    );
   });
 });

@@ -20,6 +20,7 @@ import { DisclaimerScreen, PrivacyScreen, TermsScreen } from '@/screens/settings
 import { HealthAccessScreen } from '@/screens/settings/HealthAccess.screen';
 import { ManageTagsScreen } from '@/screens/settings/ManageTags.screen';
 import { RemindersScreen } from '@/screens/settings/Reminders.screen';
+import { TagScreen } from '@/screens/tag/Tag.screen';
 import { useSessionState } from '@/stores/session/SessionContext';
 import { pauseWhileHidden } from './PausedWhileHidden';
 import type { RootParams } from './routes';
@@ -53,6 +54,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="History" component={HistoryScreen} />
             {isPro && <Stack.Screen name="Report" component={ReportScreen} />}
             <Stack.Screen name="HealthAccess" component={HealthAccessScreen} />
+            <Stack.Screen name="Tag" component={TagScreen} />
             <Stack.Screen name="ManageTags" component={ManageTagsScreen} />
             <Stack.Screen name="Experiment" component={ExperimentScreen} />
             <Stack.Screen name="Experiments" component={ExperimentsScreen} />

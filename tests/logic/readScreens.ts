@@ -2,7 +2,7 @@ import { METRIC_FIELDS } from '@/domain/metrics';
 import { getPeriod, PERIOD_KINDS } from '@/domain/periods';
 import { getNightDetail } from '@/services/night.service';
 import { getTodayOverview } from '@/services/today.service';
-import { getReportDetail, listReportPeriods } from '@/services/report.service';
+import { getReportWithFindings, listReportPeriods } from '@/services/report.service';
 import { getTrend } from '@/services/trend.service';
 import type { TestPhone } from './TestPhone';
 
@@ -15,7 +15,7 @@ export function readScreens(phone: TestPhone) {
     nights: phone.listNightIds().map((id) => getNightDetail(view, id)),
     trends: METRIC_FIELDS.map((field) => getTrend(view, field, month)),
     reports: listReportPeriods(view, PERIOD_KINDS, 30).map((period) =>
-      getReportDetail(view, period),
+      getReportWithFindings(view, period),
     ),
   };
 }

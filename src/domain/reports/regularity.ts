@@ -1,9 +1,9 @@
 import { formatClockTime } from '../format';
 import type { Locale } from '../locale';
-import { getDifference, getMetricValue, type OnsetField } from '../metrics';
+import { getDifference, type OnsetField } from '../metrics';
 import type { NightSummary } from '../nights/types';
 import { getMedian, listValues } from '../statistics';
-import { getMinuteOfDay } from '../time';
+import { listWakeMinutes, WAKE_LABELS } from '../wakeTime';
 import { ONSET_VERBS } from './phrases';
 
 /** A time is regular when it lies within this many minutes of the period's median. */
@@ -28,16 +28,12 @@ export function measureRegularity(
   nights: readonly NightSummary[],
   onsetField: OnsetField,
 ): Regularity {
-  const measuredNights = nights.filter((night) => getMetricValue(night, onsetField) !== null);
-  const wakeTimes = measuredNights.map(({ finalWake, inBedEnd, wakeUtcOffsetMin }) => {
-    const wake = onsetField === 'onsetMinutesFromMidnight' ? finalWake : null;
-    return getMinuteOfDay(wake ?? inBedEnd, wakeUtcOffsetMin);
-  });
+  const onsets = listValues(nights, onsetField);
   return {
     onsetField,
-    nightCount: measuredNights.length,
-    onset: measureSpread(onsetField, listValues(measuredNights, onsetField)),
-    wake: measureSpread(onsetField, wakeTimes),
+    nightCount: onsets.length,
+    onset: measureSpread(onsetField, onsets),
+    wake: measureSpread(onsetField, listWakeMinutes(nights, onsetField)),
   };
 }
 
@@ -48,12 +44,8 @@ export function describeOnsetRegularity(regularity: Regularity, locale: Locale):
 }
 
 export function describeRegularity(regularity: Regularity, locale: Locale): string {
-  const verb = getWakeLabel(regularity).toLowerCase();
+  const verb = WAKE_LABELS[regularity.onsetField].toLowerCase();
   return `${describeOnsetRegularity(regularity, locale)}, and ${verb} ${describeSpread(regularity.wake, locale)}.`;
-}
-
-export function getWakeLabel({ onsetField }: Regularity): string {
-  return onsetField === 'onsetMinutesFromMidnight' ? 'Woke up' : 'Got up';
 }
 
 function measureSpread(field: OnsetField, times: readonly number[]): TimeSpread {

@@ -4,8 +4,9 @@ import { AppText, Heading } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { formatClockTime } from '@/domain/format';
 import { METRICS } from '@/domain/metrics';
-import { describeRegularity, getWakeLabel, REGULAR_RANGE_MIN } from '@/domain/reports/regularity';
+import { describeRegularity, REGULAR_RANGE_MIN } from '@/domain/reports/regularity';
 import type { Regularity, TimeSpread } from '@/domain/reports/regularity';
+import { WAKE_LABELS } from '@/domain/wakeTime';
 import { useLocale } from '@/stores/session/SessionContext';
 
 export function RegularityCard({ regularity }: { regularity: Regularity }): ReactElement {
@@ -25,7 +26,7 @@ export function RegularityCard({ regularity }: { regularity: Regularity }): Reac
         accessibilityLabel={`Spread of your times. ${description}`}
         rows={[
           createRow(METRICS[regularity.onsetField].label, regularity.onset),
-          createRow(getWakeLabel(regularity), regularity.wake),
+          createRow(WAKE_LABELS[regularity.onsetField], regularity.wake),
         ]}
         band={{ min: -REGULAR_RANGE_MIN, max: REGULAR_RANGE_MIN }}
       />

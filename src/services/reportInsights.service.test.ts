@@ -6,7 +6,7 @@ import { createPhoneSleep, createWatchSleep } from '../../tests/logic/samples';
 import { TestPhone } from '../../tests/logic/TestPhone';
 import { setNightExcluded } from './nightEdit.service';
 import { saveNote } from './note.service';
-import { loadReportInsights } from './reportInsights.service';
+import { getReportInsights } from './reportInsights.service';
 
 const FEBRUARY = { kind: 'month', start: '2026-02-01', end: '2026-02-28' };
 const YEAR = { kind: 'year', start: '2025-01-01', end: '2025-12-31' };
@@ -29,7 +29,7 @@ async function createPhone(createSamples, range = TWO_MONTHS) {
 }
 
 async function loadFebruary(createSamples) {
-  return loadReportInsights((await createPhone(createSamples)).view, FEBRUARY);
+  return getReportInsights((await createPhone(createSamples)).view, FEBRUARY);
 }
 
 async function createCoffeePhone() {
@@ -84,14 +84,14 @@ test('ratings compare the nights before good mornings with the other rated ones'
   for (const date of listDates({ start: '2026-02-01', end: '2026-02-15' })) {
     saveNote(phone.journal, date, { rating: COFFEE_DATES.includes(date) ? 2 : 4 }, phone.now);
   }
-  expect(describeRatings((await loadReportInsights(phone.view, FEBRUARY)).ratings)).toBe(
+  expect(describeRatings((await getReportInsights(phone.view, FEBRUARY)).ratings)).toBe(
     'You typically slept 7h 00m before 10 Good or Great mornings, and 5h 40m before 5 that you rated lower.',
   );
 });
 
 describe('the best nights', () => {
   test('name a tag that they lacked', async () => {
-    const { bestNights } = await loadReportInsights((await createCoffeePhone()).view, FEBRUARY);
+    const { bestNights } = await getReportInsights((await createCoffeePhone()).view, FEBRUARY);
     expect(bestNights.traits).toContainEqual(
       expect.stringMatching(/^None was tagged Coffee, against 10 of the other \d+\.$/),
     );
@@ -116,14 +116,14 @@ describe('the hardest night', () => {
     const lengths = { '2026-02-12': 200, '2026-02-13': 300 };
     const phone = await createPhone((date) => createSleep(date, lengths[date]));
     setNightExcluded(phone.journal, '2026-02-12', true, phone.now);
-    const { nightExtremes } = await loadReportInsights(phone.view, FEBRUARY);
+    const { nightExtremes } = await getReportInsights(phone.view, FEBRUARY);
     expect(nightExtremes.hardest.night.id).toBe('2026-02-13');
   });
 });
 
 describe('the focus', () => {
   test('is a tag with a clear adverse pattern', async () => {
-    const { focus } = await loadReportInsights((await createCoffeePhone()).view, FEBRUARY);
+    const { focus } = await getReportInsights((await createCoffeePhone()).view, FEBRUARY);
     expect(focus.action).toBe('Try fewer “Coffee” nights, if you can');
   });
 
@@ -153,7 +153,7 @@ describe('a year with 90 minutes less sleep from 5 May', () => {
       (date) => createSleep(date, (date < '2025-05-05' ? 450 : 360) + (toDayNumber(date) % 5)),
       YEAR,
     );
-    insights = await loadReportInsights(phone.view, YEAR);
+    insights = await getReportInsights(phone.view, YEAR);
   });
 
   test('names the change once', () => {

@@ -38,7 +38,7 @@ export interface ReportInsights {
 }
 
 /** Computes the insights in batches, and yields to the UI after each. */
-export async function loadReportInsights(
+export async function getReportInsights(
   view: JournalView,
   period: CalendarPeriod,
 ): Promise<ReportInsights> {

@@ -2,7 +2,7 @@ import { PERIOD_KINDS } from '@/domain/periods';
 import { listDates } from '@/domain/time';
 import { createPhoneSleep, createWatchSleep } from '../../tests/logic/samples';
 import { TestPhone } from '../../tests/logic/TestPhone';
-import { countReadyReports, findLatestReport, getReportPreview } from './reportList.service';
+import { getReadyReportCount, findLatestReport, getReportPreview } from './reportList.service';
 
 const FEBRUARY = { kind: 'month', start: '2026-02-01', end: '2026-02-28' };
 const YEAR = { kind: 'year', start: '2025-01-01', end: '2025-12-31' };
@@ -21,7 +21,7 @@ test('the latest report is the newest one with enough nights', async () => {
 
 test('only reports with enough nights are counted', async () => {
   const { view } = await TestPhone.createWithNights(listDates(FEBRUARY));
-  expect(await countReadyReports(view, PERIOD_KINDS)).toBe(5);
+  expect(await getReadyReportCount(view, PERIOD_KINDS)).toBe(5);
 });
 
 test('a row has a bar for each date, with a gap for a missing night', async () => {

@@ -54,7 +54,7 @@ export function getReportPreview(view: JournalView, period: CalendarPeriod): Rep
  * Counts the reports that have enough nights. It reads every night, so it yields to the UI.
  * `kinds` starts with the shortest, whose batches read the fewest nights.
  */
-export async function countReadyReports(
+export async function getReadyReportCount(
   view: JournalView,
   kinds: readonly PeriodKind[],
 ): Promise<number> {

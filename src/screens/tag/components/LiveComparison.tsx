@@ -6,8 +6,12 @@ import { StrengthBadge } from '@/components/findings/StrengthBadge';
 import { AppText, Heading } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ListSection } from '@/components/ui/List';
-import { describeCaveat, describeNightCounts, describeShortEffect } from '@/domain/findings';
-import { FINDING_FIELDS } from '@/domain/findings';
+import {
+  describeCaveat,
+  describeNightCounts,
+  describeShortEffect,
+  FINDING_FIELDS,
+} from '@/domain/findings';
 import { capitalize } from '@/domain/format';
 import { MIN_FINDING_NIGHTS, type GroupComparison } from '@/domain/groupComparison';
 import type { Locale } from '@/domain/locale';

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
@@ -27,8 +28,8 @@ export function ReportList(): ReactElement {
   const kinds = filter === 'all' ? PERIOD_KINDS : [filter];
   const latest = useJournalQuery(findLatestReport);
   const allPeriods = useJournalQuery(listReportPeriods, kinds, limit);
-  const hiddenId = latest && filter === 'all' ? getPeriodId(latest.period) : null;
-  const periods = allPeriods.filter((period) => getPeriodId(period) !== hiddenId);
+  const isFirstRowRepeated = filter === 'all' && !!latest && isEqual(latest.period, allPeriods[0]);
+  const periods = isFirstRowRepeated ? allPeriods.slice(1) : allPeriods;
 
   function selectFilter(nextFilter: Filter): void {
     setFilter(nextFilter);
@@ -60,7 +61,10 @@ export function ReportList(): ReactElement {
           </View>
         }
         ListEmptyComponent={
-          <NextReportNotice kind={filter === 'all' ? null : filter} hasReport={hiddenId !== null} />
+          <NextReportNotice
+            kind={filter === 'all' ? null : filter}
+            hasReport={isFirstRowRepeated}
+          />
         }
         contentContainerStyle={{ padding: SCREEN_PADDING }}
       />

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { formatCount } from '@/domain/format';
 import { PERIOD_KINDS } from '@/domain/periods';
-import { countReadyReports, findLatestReport } from '@/services/reportList.service';
+import { getReadyReportCount, findLatestReport } from '@/services/reportList.service';
 import { useDates, useLocale } from '@/stores/session/SessionContext';
 import { useAsyncJournalQuery } from '@/stores/session/useAsyncJournalQuery';
 import { useJournalQuery } from '@/stores/session/useJournalQuery';
@@ -26,7 +26,7 @@ function OwnTeaser(): ReactElement {
   const locale = useLocale();
   const { today } = useDates();
   const latest = useJournalQuery(findLatestReport);
-  const reportCount = useAsyncJournalQuery(countReadyReports, PERIOD_KINDS);
+  const reportCount = useAsyncJournalQuery(getReadyReportCount, PERIOD_KINDS);
   const countText = reportCount
     ? `${formatCount(reportCount, 'report')} from your nights ${reportCount === 1 ? 'is' : 'are'} waiting`
     : null;

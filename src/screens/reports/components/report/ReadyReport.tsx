@@ -5,7 +5,7 @@ import { AppText, Heading } from '@/components/ui/AppText';
 import { Deferred } from '@/components/ui/Deferred';
 import { LoadingState } from '@/components/ui/LoadingState';
 import type { ReportDetail } from '@/services/report.service';
-import { loadReportInsights } from '@/services/reportInsights.service';
+import { getReportInsights } from '@/services/reportInsights.service';
 import { useAsyncJournalQuery } from '@/stores/session/useAsyncJournalQuery';
 import { BestNightsCard } from './BestNightsCard';
 import { ChangesSection } from './ChangesSection';
@@ -21,7 +21,7 @@ import { TagSection } from './TagSection';
 
 /** The summary and the chart at once, and the rest when its computation ends. */
 export function ReadyReport({ report }: { report: ReportDetail }): ReactElement {
-  const insights = useAsyncJournalQuery(loadReportInsights, report.period);
+  const insights = useAsyncJournalQuery(getReportInsights, report.period);
   return (
     <>
       <SkyCard sky={PLAIN_SKY} className="gap-2 p-5">

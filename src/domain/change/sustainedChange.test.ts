@@ -101,6 +101,16 @@ test.each([
   ).toBe(expected);
 });
 
+test('less sleep mentions a doctor when a later onset is the stronger change', () => {
+  const later = { onsetMinutesFromMidnight: 30 };
+  const change = findChangeIn(
+    repeatMetrics(60),
+    repeatMetrics(10, later),
+    repeatMetrics(30, { ...later, totalSleepMin: 330 }),
+  );
+  expect(change).toMatchObject({ metric: 'onsetMinutesFromMidnight', shouldMentionDoctor: true });
+});
+
 test('at most 5% of unchanging records show a change', () => {
   const random = createRandom(11);
   const changes = range(400).filter(() => findChangeIn(createNoisyMetrics(112, random)));

@@ -67,7 +67,13 @@ export function findSustainedChange(
   lastNightId: DateKey,
 ): SustainedChange | null {
   const changes = RULES.flatMap((rule) => findMetricChange(nights, lastNightId, rule) ?? []);
-  return maxBy(changes, ({ zScore }) => Math.abs(zScore)) ?? null;
+  const strongest = maxBy(changes, ({ zScore }) => Math.abs(zScore));
+  if (strongest?.tone !== 'negative') return strongest ?? null;
+  // Later nights are often shorter too, and the advice must not depend on which of the two leads.
+  return {
+    ...strongest,
+    shouldMentionDoctor: changes.some((change) => change.shouldMentionDoctor),
+  };
 }
 
 function findMetricChange(

@@ -58,7 +58,7 @@ export function ChangeChartCard({ change }: { change: SustainedChange }): ReactE
         </View>
       </View>
       <AppText variant="caption" color="muted" className="mt-2">
-        Each dot is a night, and each line the middle of its nights.
+        Each dot is a night. The lines are medians.
       </AppText>
     </Card>
   );

@@ -2,7 +2,7 @@ import { fill, openNight, openNote, openSettings, openTags, press, small } from 
 import type { ScreenState } from './steps';
 
 const running = { ...small, experiment: 'running' } as const;
-const finished = { scenario: 'mixedUser', experiment: 'finished' } as const;
+const finished = { scenario: 'nightWorker', experiment: 'finished' } as const;
 const openExperiments = [openSettings, press(/^Experiments/)];
 
 export const NOTES_STATES: Record<string, ScreenState> = {

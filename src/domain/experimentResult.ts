@@ -1,4 +1,4 @@
-import { MIN_BASELINE_NIGHTS, type BaselineSource } from './baseline';
+import type { BaselineSource } from './baseline';
 import type { Experiment } from './experiment';
 import { describeCaveat, describeShortEffect } from './findings';
 import { capitalize, formatCount } from './format';
@@ -6,7 +6,8 @@ import { compareGroups, type GroupComparison } from './groupComparison';
 import { getMetricValue, IN_BED_FIELDS, METRICS, type MetricField } from './metrics';
 import type { NightSummary } from './nights/types';
 
-export const MIN_YES_NIGHTS = 7;
+/** The nights that a result needs in each of its two groups. */
+export const MIN_GROUP_NIGHTS = 7;
 export const EARLIER_NIGHT_COUNT = 28;
 
 export type ExperimentResult =
@@ -33,7 +34,7 @@ export function getExperimentResult(
   yesNights: readonly NightSummary[],
   baselineSource: BaselineSource,
 ): ExperimentResult {
-  if (yesCount < MIN_YES_NIGHTS) return { kind: 'tooFewAnswers', nightCount: yesCount };
+  if (yesCount < MIN_GROUP_NIGHTS) return { kind: 'tooFewAnswers', nightCount: yesCount };
   const compareOn = (field: MetricField): ExperimentResult =>
     compareNights(
       yesNights.filter((night) => getMetricValue(night, field) !== null),
@@ -61,12 +62,10 @@ export function describeResult(result: ExperimentResult): string {
   }
   const nights = formatCount(result.nightCount, 'night');
   if (result.kind === 'tooFewAnswers') {
-    return `You answered yes for ${nights}. A result needs ${MIN_YES_NIGHTS}.`;
+    return `You answered yes for ${nights}. A result needs ${MIN_GROUP_NIGHTS}.`;
   }
-  const { noun } = METRICS[result.metric];
-  return result.kind === 'tooFewRecordedNights'
-    ? `Your ${noun} could be compared for ${nights} when you did it. A result needs ${MIN_YES_NIGHTS}.`
-    : `Your ${noun} could be compared for ${nights} before you started. A result needs ${MIN_BASELINE_NIGHTS}.`;
+  const group = result.kind === 'tooFewRecordedNights' ? 'when you did it' : 'before you started';
+  return `${METRICS[result.metric].label} was recorded on ${nights} ${group}. A result needs ${MIN_GROUP_NIGHTS}.`;
 }
 
 function compareNights(
@@ -74,11 +73,11 @@ function compareNights(
   earlierNights: NightSummary[],
   metric: MetricField,
 ): ExperimentResult {
-  if (yesNights.length < MIN_YES_NIGHTS) {
+  if (yesNights.length < MIN_GROUP_NIGHTS) {
     return { kind: 'tooFewRecordedNights', nightCount: yesNights.length, metric };
   }
   const comparison = compareGroups(yesNights, earlierNights, metric);
-  return comparison && earlierNights.length >= MIN_BASELINE_NIGHTS
+  return comparison && earlierNights.length >= MIN_GROUP_NIGHTS
     ? { kind: 'compared', comparison, yesNights, earlierNights }
     : { kind: 'tooFewEarlierNights', nightCount: earlierNights.length, metric };
 }

@@ -1,6 +1,7 @@
-import { median } from 'simple-statistics';
 import type { NightSummary } from './nights/types';
-import { getMinuteOfDay, type DateKey } from './time';
+import { getMedian } from './statistics';
+import { toMinuteOfDay, type DateKey } from './time';
+import { listWakeMinutes } from './wakeTime';
 
 const NOON_MINUTE = 12 * 60;
 const SWITCH_MINUTE = 14 * 60;
@@ -21,8 +22,9 @@ export interface NoteNight {
 
 /** Returns the median minute of the day at which the user got up, or null without `nights`. */
 export function getUsualWakeMinute(nights: readonly NightSummary[]): number | null {
-  const minutes = nights.map((night) => getMinuteOfDay(night.inBedEnd, night.wakeUtcOffsetMin));
-  return minutes.length > 0 ? median(minutes) : null;
+  const field = 'bedtimeMinutesFromMidnight';
+  const median = getMedian(field, listWakeMinutes(nights, field));
+  return median === null ? null : toMinuteOfDay(median);
 }
 
 /** Last night until 14:00, or until 2 hours after a later usual wake time, and tonight after. */

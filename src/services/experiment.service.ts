@@ -14,6 +14,7 @@ import { isCounted } from '@/domain/nights/types';
 import type { Tag } from '@/domain/notes';
 import { listDates, shiftDate, type DateKey } from '@/domain/time';
 import { getBaselineSource, type Journal } from './journal/journal';
+import { readNote } from './journal/noteRows';
 import { getUpdateTime } from './journal/updateTime';
 import type { JournalView } from './journal/view';
 
@@ -149,7 +150,7 @@ function findFirstRow({ tables }: Journal, ids: readonly string[]): Experiment |
 
 function listNights({ tables }: Journal, experiment: Experiment, end: DateKey): ExperimentNight[] {
   return listDates({ start: experiment.startNightId, end }).map((nightId) =>
-    getExperimentNight(experiment, nightId, tables.notes.getRow(nightId)?.tagIds ?? []),
+    getExperimentNight(experiment, nightId, readNote(tables, nightId)?.tagIds ?? []),
   );
 }
 

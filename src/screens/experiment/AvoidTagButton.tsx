@@ -5,8 +5,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ListSection } from '@/components/ui/List';
 import { ConfirmDialog } from '@/components/ui/overlays/ConfirmDialog';
-import { MIN_BASELINE_NIGHTS } from '@/domain/baseline';
 import { EXPERIMENT_NIGHT_COUNT } from '@/domain/experiment';
+import { MIN_GROUP_NIGHTS } from '@/domain/experimentResult';
 import type { MetricField } from '@/domain/metrics';
 import type { Tag } from '@/domain/notes';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
@@ -35,7 +35,7 @@ export function AvoidTagButton({
   const navigation = useRootNavigation();
   const running = useJournalQuery(findRunningExperiment);
   const hasPastExperiment = useJournalQuery(listExperimentIds).some((id) => id !== running?.id);
-  const hasBaseline = useJournalQuery(getEarlierNightCount) >= MIN_BASELINE_NIGHTS;
+  const hasBaseline = useJournalQuery(getEarlierNightCount) >= MIN_GROUP_NIGHTS;
   const [isConfirming, setIsConfirming] = useState(false);
 
   function startAvoiding(): void {
@@ -64,7 +64,7 @@ export function AvoidTagButton({
       )}
       {!hasBaseline && (
         <AppText variant="caption" color="muted" className="text-center">
-          {`An experiment needs ${MIN_BASELINE_NIGHTS} earlier nights to compare with.`}
+          {`An experiment needs ${MIN_GROUP_NIGHTS} earlier nights to compare with.`}
         </AppText>
       )}
       {hasPastExperiment && (

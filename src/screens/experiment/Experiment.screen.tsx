@@ -9,7 +9,7 @@ import { IconTile } from '@/components/ui/Icon';
 import { ListSection } from '@/components/ui/List';
 import { ConfirmDialog } from '@/components/ui/overlays/ConfirmDialog';
 import { formatNightDates } from '@/domain/dateFormat';
-import { EARLIER_NIGHT_COUNT, MIN_YES_NIGHTS } from '@/domain/experimentResult';
+import { EARLIER_NIGHT_COUNT, MIN_GROUP_NIGHTS } from '@/domain/experimentResult';
 import { capitalize } from '@/domain/format';
 import { METRICS } from '@/domain/metrics';
 import { Screen } from '@/layouts/Screen.layout';
@@ -63,7 +63,7 @@ export function ExperimentScreen({
             title="Stop this experiment?"
             message={
               hasHadNight
-                ? `Your answers stay. You get a result if you did it on at least ${MIN_YES_NIGHTS} nights.`
+                ? `Your answers stay. You get a result if you did it on at least ${MIN_GROUP_NIGHTS} nights.`
                 : 'It hasn’t had a night yet, so it will be removed.'
             }
             confirmLabel="Stop it"
@@ -100,7 +100,7 @@ function Overview({ experiment }: { experiment: ExperimentReview }): ReactElemen
   const { label, metric, nights, avoidedTag, result } = experiment;
   const { nightId } = useNoteNight();
   const answers = describeAnswers(nights);
-  const method = `At the end, your ${METRICS[metric].noun} on the nights you answered yes is compared with up to ${EARLIER_NIGHT_COUNT} nights before you started. That takes at least ${MIN_YES_NIGHTS} such nights.`;
+  const method = `Answer yes for at least ${MIN_GROUP_NIGHTS} nights. At the end, you’ll see your ${METRICS[metric].noun} on those nights beside the ${EARLIER_NIGHT_COUNT} before you started.`;
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">

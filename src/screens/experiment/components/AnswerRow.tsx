@@ -17,11 +17,11 @@ interface AnswerRowProps {
 export function AnswerRow({ experiment, night, question }: AnswerRowProps): ReactElement {
   const session = useSession();
   return (
-    <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-2">
+    <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-2">
       <AppText>{question}</AppText>
-      {night.hasAvoidedTag ? (
+      {night.hasAvoidedTag && experiment.avoidedTag ? (
         <AppText variant="detail" color="muted" className="shrink">
-          {`No · tagged ${experiment.avoidedTag?.label ?? 'with it'}`}
+          {`No · tagged ${experiment.avoidedTag.label}`}
         </AppText>
       ) : (
         <View role="radiogroup" accessibilityLabel={question} className="flex-row gap-2">

@@ -18,7 +18,6 @@ import { attachTagIds, getNote, type NoteWithTags } from './note.service';
 /** A night with everything that derives from it. */
 export interface NightReview {
   night: Night;
-  timeline: Timeline;
   score: Score | null;
   /** The median of the earlier scores that have the same parts. */
   usualScore: number | null;
@@ -31,6 +30,7 @@ export interface NightReview {
 }
 
 export interface NightDetail extends NightReview {
+  timeline: Timeline;
   heartSamples: HeartSample[];
   hasManualEntry: boolean;
   previousNightId: DateKey | undefined;
@@ -67,7 +67,6 @@ export function reviewNight({ journal, locale }: JournalView, night: Night): Nig
   });
   return {
     night,
-    timeline: journal.nights.getTimeline(night.id),
     score,
     usualScore: score && getUsualScore(night.id, score, baselineSource),
     reading,
@@ -82,6 +81,10 @@ export function getNightReview(view: JournalView, nightId: DateKey): NightReview
   return night && reviewNight(view, night);
 }
 
+export function getNightTimeline({ journal }: JournalView, nightId: DateKey): Timeline {
+  return journal.nights.getTimeline(nightId);
+}
+
 export function getNightDetail(view: JournalView, nightId: DateKey): NightDetail | undefined {
   const review = getNightReview(view, nightId);
   if (!review) return undefined;
@@ -89,6 +92,7 @@ export function getNightDetail(view: JournalView, nightId: DateKey): NightDetail
   const nextNightId = nights.findNightAfter(nightId)?.id;
   return {
     ...review,
+    timeline: nights.getTimeline(nightId),
     heartSamples: nights.getSleepHeartSamples(nightId),
     hasManualEntry: hasManualNight(view.journal, nightId),
     previousNightId: nights.findNightBefore(nightId)?.id,

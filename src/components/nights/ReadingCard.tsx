@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TagIcon from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { describeNightCounts, STRENGTH_LABELS } from '@/domain/findings';
 import type { TagSentence } from '@/domain/reading/tagSentence';
 import type { TextRun } from '@/domain/reading/textRuns';
@@ -63,9 +63,9 @@ function RunText({ runs, variant }: { runs: TextRun[]; variant: 'body' | 'detail
     <AppText variant={variant}>
       {runs.map(({ text, isBold }, index) =>
         isBold ? (
-          <AppText key={index} variant={variant} className="font-bold">
-            {text}
-          </AppText>
+          <Text key={index} className="font-bold">
+            {keepFiguresTogether(text)}
+          </Text>
         ) : (
           keepFiguresTogether(text)
         ),

@@ -12,7 +12,7 @@ const VIEW_BOX_WIDTH = 1000;
 const TRIMMED_OPACITY = 0.75;
 
 interface StageRibbonProps {
-  /** Sorted, without overlap and not empty. */
+  /** Sorted and without overlap. */
   segments: readonly Segment[];
   /** The time that the ribbon spans. Defaults to the bounds of `segments`. */
   bounds?: Interval;

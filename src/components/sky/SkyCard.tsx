@@ -5,20 +5,19 @@ import Svg, { Defs, LinearGradient, RadialGradient, Rect, Stop } from 'react-nat
 import { useSessionState } from '@/stores/session/SessionContext';
 import { getSky, type Sky } from './skyPalette';
 
-/** Each star's x and y in percent, and its radius. They keep clear of the title and the centre. */
+/** Each star's x and y in percent, and its radius. They keep to the margins, clear of text. */
 const STARS = [
-  [5, 31, 1.1],
-  [11, 47, 0.8],
-  [17, 36, 0.7],
-  [22, 58, 1],
-  [4, 62, 0.7],
-  [9, 24, 0.6],
-  [79, 27, 0.8],
-  [85, 41, 1.2],
-  [92, 30, 0.7],
-  [95, 52, 0.9],
-  [81, 56, 0.6],
-  [89, 63, 0.8],
+  [2, 31, 1.1],
+  [1.4, 47, 0.8],
+  [2.6, 63, 0.7],
+  [6, 19, 0.6],
+  [38, 3, 0.8],
+  [71, 2, 0.7],
+  [84, 19, 0.8],
+  [92, 23, 1.2],
+  [97.8, 32, 0.7],
+  [96.6, 44, 0.9],
+  [98, 63, 0.8],
 ] as const;
 
 export const SKY_PANEL_CLASSES = 'rounded-2xl border border-white/15 bg-black/25';

@@ -46,7 +46,7 @@ export const NIGHT_TIPS: Record<TipTopic, Variants<TipTemplate>> = {
     createTimedTip('Finish your last meal', 'by', 3 * 60),
   ],
   general: [
-    { action: 'Write down tomorrow’s to-dos before bed' },
+    { action: 'Write down tomorrow’s tasks before bed' },
     createTimedTip('Take a warm shower or bath', 'around', 90),
     { action: 'Stretch for five minutes before bed' },
     { action: 'Take ten slow breaths once the light is out' },

@@ -1,5 +1,6 @@
 import sortedIndex from 'es-toolkit/compat/sortedIndex';
 import { uniq } from 'es-toolkit/array';
+import { BASELINE_DAY_COUNT } from '@/domain/baseline';
 import { getMetricValue, type MetricField } from '@/domain/metrics';
 import type { HeartSample } from '@/domain/nights/heart';
 import { EMPTY_TIMELINE } from '@/domain/nights/recordings';
@@ -10,8 +11,6 @@ import { upgradeNight } from '@/domain/nights/upgradeNight';
 import { shiftDate, type DateKey, type DateRange } from '@/domain/time';
 import type { Tables } from '@/lib/storage/createTables';
 import { SINGLETON_ROW_ID } from '@/lib/storage/Table';
-
-const MAX_LOOKBACK_DAYS = 365;
 
 /** All that is stored of one recorded night. */
 export interface NightRecord {
@@ -113,7 +112,7 @@ export class NightRepository {
   /** Returns at most `limit` counted nights with `field` in the 365 days before `id`, newest first. */
   listCountedNightsBefore(id: DateKey, field: MetricField, limit: number): Night[] {
     const ids = this.listNightIds();
-    const oldestId = shiftDate(id, -MAX_LOOKBACK_DAYS);
+    const oldestId = shiftDate(id, -BASELINE_DAY_COUNT);
     const nights: Night[] = [];
     for (let index = sortedIndex(ids, id) - 1; nights.length < limit; index--) {
       const earlierId = ids[index];

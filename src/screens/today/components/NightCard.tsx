@@ -2,17 +2,15 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { describeScore, ScoreRing } from '@/components/nights/ScoreRing';
-import { StageRibbon } from '@/components/nights/StageRibbon';
 import { SkyCard } from '@/components/sky/SkyCard';
 import { AppText, Heading } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { formatNightTime } from '@/domain/dateFormat';
 import { useOpenNight } from '@/navigation/useOpenNight';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { NightReview } from '@/services/night.service';
-import { useLocale } from '@/stores/session/SessionContext';
 import { describeDuration, listCardNotes } from '../nightCardText';
+import { NightStages } from './NightStages';
 import { TipPanel } from './TipPanel';
 
 const NARROW_WINDOW_WIDTH = 360;
@@ -74,34 +72,12 @@ export function NightCard({ review }: { review: NightReview }): ReactElement {
           ))}
         </View>
       </View>
-      {night.source === 'watch' && <Stages review={review} />}
+      {night.source === 'watch' && (
+        <View style={styles.passesTouches}>
+          <NightStages night={night} />
+        </View>
+      )}
       <TipPanel tip={reading.tip} />
     </SkyCard>
-  );
-}
-
-function Stages({ review: { night, timeline } }: { review: NightReview }): ReactElement {
-  const locale = useLocale();
-  const start = night.sleepOnset ?? night.inBedStart;
-  const end = night.finalWake ?? night.inBedEnd;
-  const [startText, endText] = [start, end].map((time) => formatNightTime(time, night, locale));
-  return (
-    <View
-      accessible
-      role="img"
-      accessibilityLabel={`Asleep from ${startText} to ${endText}`}
-      style={styles.passesTouches}
-      className="mt-0.5 gap-1"
-    >
-      <StageRibbon isOnSky segments={timeline.segments} bounds={{ start, end }} />
-      <View className="flex-row justify-between">
-        <AppText variant="caption" color="white">
-          {startText}
-        </AppText>
-        <AppText variant="caption" color="white">
-          {endText}
-        </AppText>
-      </View>
-    </View>
   );
 }

@@ -1,0 +1,16 @@
+import { expect } from '@playwright/test';
+import { findControl, openApp, test } from './fixtures';
+
+test("Today's first screen holds the whole reading of a tagged night", async ({ page }) => {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
+  await openApp(page, { scenario: 'decline' });
+  await expect(findControl(page, /^On nights tagged/)).toBeInViewport({ ratio: 1 });
+});
+
+test("a tap on the duration of Today's card opens the night", async ({ page }) => {
+  await openApp(page, { scenario: 'twentyNights' });
+  // The text lets taps through to the button beneath it, so Playwright's hit test is skipped.
+  await page.getByText(/^asleep · usually/).click({ force: true });
+  await expect(page.getByRole('heading', { name: 'Sat – Sun, Jan 24' })).toBeVisible();
+});

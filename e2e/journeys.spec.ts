@@ -55,11 +55,12 @@ test('a user goes from Today through a note, the night and its score to a night 
   await pressControl(page, 'Back');
   await pressControl(page, 'Back');
   await pressControl(page, 'Trends', 'tab');
+  await pressControl(page, 'Month', 'radio');
   await pressControl(page, /^Tue, Jan 12/);
   await expect(findHeading(page, 'Mon – Tue, Jan 12')).toBeVisible();
 });
 
-test("a tap on a year's line opens the night under it", async ({ page }) => {
+test("a tap on a year's line selects the week under it, whose nights open", async ({ page }) => {
   await openApp(page);
   await pressControl(page, 'Trends', 'tab');
   await pressControl(page, 'Year', 'radio');
@@ -67,7 +68,9 @@ test("a tap on a year's line opens the night under it", async ({ page }) => {
   const chart = page.getByRole('img', { name: /^Total sleep chart/ });
   const { width } = (await chart.boundingBox())!;
   await chart.click({ position: { x: (width * 195.5) / 365, y: 90 } });
-  await expect(findHeading(page, /Jul 1[456]$/)).toBeVisible();
+  await expect(findHeading(page, 'Jul 12 – Jul 18, 2026')).toBeVisible();
+  await pressControl(page, /^Wednesday, July 15/);
+  await expect(findHeading(page, /^Tue – Wed, Jul 15/)).toBeVisible();
 });
 
 test('a swipe closes a sheet without changes', async ({ page }) => {

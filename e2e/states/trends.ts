@@ -1,29 +1,28 @@
-import { press, slideOverChart, openHistory, openTrends, type ScreenState } from './steps';
+import { fill, press, slideOverChart, openHistory, openTrends, small } from './steps';
+import { waitForText, type ScreenState } from './steps';
+
+const select = (label: string) => press(label, 'radio');
 
 export const TRENDS_STATES: Record<string, ScreenState> = {
   history: { steps: [openHistory, press('Previous month')] },
   'history-forming': { options: { scenario: 'threeNights', locale: 'uk' }, steps: [openHistory] },
+  'history-partial': { options: { scenario: 'partialNight' }, steps: [openHistory] },
   'history-empty': { options: { scenario: 'none' }, steps: [openHistory] },
-  'trends-month': { steps: [openTrends, press('Previous month')] },
-  'trends-week': {
-    steps: [
-      openTrends,
-      press('Week', 'radio'),
-      press('Previous week'),
-      press('Fell asleep', 'radio'),
-    ],
+  'history-month-sheet': { options: small, steps: [openHistory, press(/choose a month$/)] },
+  'trends-week': { options: { scenario: 'partialNight' }, steps: [openTrends] },
+  'trends-month': {
+    options: { scenario: 'mixedUser' },
+    steps: [openTrends, select('Month'), press('Previous month'), slideOverChart],
   },
-  'trends-quarter': {
-    steps: [openTrends, press('Quarter', 'radio'), press('Previous quarter'), slideOverChart],
+  'trends-schedule': {
+    options: { scenario: 'nightWorker' },
+    steps: [openTrends, select('Month'), select('Fell asleep')],
   },
-  'trends-year': {
+  'trends-without-watch': { options: { scenario: 'phoneOnlyUser' }, steps: [openTrends] },
+  'trends-year': { steps: [openTrends, select('Year'), slideOverChart] },
+  'trends-custom': {
     options: { scenario: 'tenYears' },
-    steps: [openTrends, press('Year', 'radio'), press('Previous year')],
+    steps: [openTrends, select('Custom'), fill('From', '2017-01-01'), waitForText(/^Median of 3,/)],
   },
-  'trends-custom': { steps: [openTrends, press('Custom', 'radio'), press('Awakenings', 'radio')] },
   'trends-empty': { options: { scenario: 'none' }, steps: [openTrends] },
-  'trends-not-measured': {
-    options: { scenario: 'phoneOnlyUser' },
-    steps: [openTrends, press('Deep sleep', 'radio')],
-  },
 };

@@ -17,12 +17,6 @@ export interface CalendarPeriod extends DateRange {
   kind: PeriodKind;
 }
 
-export interface CustomPeriod extends DateRange {
-  kind: 'custom';
-}
-
-export type Period = CalendarPeriod | CustomPeriod;
-
 type GetBoundary = (date: Date, options: { weekStartsOn: Weekday; in?: undefined }) => Date;
 
 const BOUNDARIES: Record<PeriodKind, [GetBoundary, GetBoundary]> = {
@@ -52,14 +46,15 @@ export function getNextPeriod(period: CalendarPeriod, locale: Locale): CalendarP
   return getPeriod(period.kind, shiftDate(period.end, 1), locale);
 }
 
-/** Returns the previous calendar period, or for a custom one as many dates just before it. */
-export function getComparisonPeriod(period: Period, locale: Locale): Period {
-  if (period.kind !== 'custom') return getPreviousPeriod(period, locale);
-  return {
-    kind: 'custom',
-    start: shiftDate(period.start, -countDates(period)),
-    end: shiftDate(period.start, -1),
-  };
+/** Returns the calendar periods of `kind` that overlap `dates`, oldest first. */
+export function listPeriods(kind: PeriodKind, dates: DateRange, locale: Locale): CalendarPeriod[] {
+  const periods: CalendarPeriod[] = [];
+  let period = getPeriod(kind, dates.start, locale);
+  while (period.start <= dates.end) {
+    periods.push(period);
+    period = getNextPeriod(period, locale);
+  }
+  return periods;
 }
 
 /**
@@ -91,7 +86,7 @@ export function getPeriodId({ kind, start }: CalendarPeriod): string {
 }
 
 /** "Dec 21 – Dec 27, 2026", "December 2026", "Oct – Dec 2026", "2026". */
-export function formatPeriod(period: Period, locale: Locale): string {
+export function formatPeriod(period: CalendarPeriod, locale: Locale): string {
   switch (period.kind) {
     case 'month':
       return formatDate(period.start, 'MMMM yyyy');
@@ -105,14 +100,12 @@ export function formatPeriod(period: Period, locale: Locale): string {
 }
 
 /** Names a comparison period, to follow "than": "in November", "the week before". */
-export function describeComparisonPeriod({ kind, start }: Period): string {
+export function describeComparisonPeriod({ kind, start }: CalendarPeriod): string {
   switch (kind) {
     case 'month':
       return `in ${formatDate(start, 'MMMM')}`;
     case 'year':
       return `in ${formatDate(start, 'yyyy')}`;
-    case 'custom':
-      return 'the period before';
     default:
       return `the ${kind} before`;
   }

@@ -1,59 +1,120 @@
-import { maxBy, minBy } from 'es-toolkit/array';
+import { maxBy, minBy, partition, uniq } from 'es-toolkit/array';
 import { getDifference, getMetricValue, type MetricField } from './metrics';
 import { isCounted, type Night } from './nights/types';
-import type { Period } from './periods';
-import { getMedian, listValues } from './statistics';
-import { toDayNumber, type DateKey } from './time';
+import { getMedian, getQuartiles, type Quartiles } from './statistics';
+import { isWeekend, type DateRange } from './time';
+import type { NightSource } from './trendFields';
+import type { TrendPeriod } from './trendPeriods';
+import { getClockSpan, getMedianSpan, SPAN_START_FIELDS, type ClockSpan } from './trendSchedule';
 
+/** A night that has the metric. */
 export interface TrendPoint {
-  nightId: DateKey;
-  /** The number of dates from the period's start. */
-  dayIndex: number;
-  /** A clock time is shifted by whole days to lie within 720 minutes of the median. */
+  night: Night;
   value: number;
-  isExcluded: boolean;
+  /** Null unless the metric has a clock axis. */
+  span: ClockSpan | null;
+}
+
+/** One week of a trend. It depends on no other week, so a long range is computed in batches. */
+export interface TrendWeek extends DateRange {
+  /** The source of each night, with or without the metric. */
+  sources: NightSource[];
+  points: TrendPoint[];
+  /** Of the counted points, or null when there is none. */
+  quartiles: Quartiles | null;
+}
+
+/** The medians of a non-empty group of counted points. */
+export interface TrendSummary {
+  nightCount: number;
+  median: number;
+  medianSpan: ClockSpan | null;
 }
 
 export interface Trend {
   field: MetricField;
-  period: Period;
-  /** One point for each night that has the metric, oldest first. */
+  period: TrendPeriod;
+  weeks: TrendWeek[];
+  /** Oldest first, with partial and left-out nights. */
   points: TrendPoint[];
   /** The number of nights in the period, with or without the metric. */
   nightCount: number;
-  /** The number of nights behind `median`. */
-  medianNightCount: number;
-  median: number | null;
-  highest: TrendPoint | undefined;
-  lowest: TrendPoint | undefined;
+  /** The distinct sources of those nights. */
+  sources: NightSource[];
+  summary: TrendSummary | null;
+  /** Null when the counted points do not differ. */
+  extremes: { highest: TrendPoint; lowest: TrendPoint } | null;
 }
 
-export function buildTrend(nights: readonly Night[], field: MetricField, period: Period): Trend {
-  const countedValues = listValues(nights.filter(isCounted), field);
-  const median = getMedian(field, countedValues);
-  const center = median ?? 0;
-  const firstDayNumber = toDayNumber(period.start);
+export interface DayTypeSummaries {
+  weekdays: TrendSummary | null;
+  weekends: TrendSummary | null;
+}
 
+export function buildTrendWeek(
+  nights: readonly Night[],
+  field: MetricField,
+  dates: DateRange,
+): TrendWeek {
   const points = nights.flatMap((night) => {
-    const { id, isExcluded } = night;
     const value = getMetricValue(night, field);
-    if (value === null) return [];
-    return {
-      nightId: id,
-      dayIndex: toDayNumber(id) - firstDayNumber,
-      value: center + getDifference(field, value, center),
-      isExcluded,
-    };
+    return value === null ? [] : { night, value, span: getClockSpan(night, field) };
   });
-  const countedPoints = points.filter(({ isExcluded }) => !isExcluded);
+  const values = listCountedPoints(points).map(({ value }) => value);
+  return {
+    ...dates,
+    sources: nights.map(({ source }) => source),
+    points,
+    quartiles: values.length > 0 ? getQuartiles(field, values) : null,
+  };
+}
+
+export function buildTrend(weeks: TrendWeek[], field: MetricField, period: TrendPeriod): Trend {
+  const points = weeks.flatMap((week) => week.points);
+  const sources = weeks.flatMap((week) => week.sources);
+  const countedPoints = listCountedPoints(points);
+  const summary = summarizePoints(countedPoints, field);
   return {
     field,
     period,
+    weeks,
     points,
-    nightCount: nights.length,
-    medianNightCount: countedValues.length,
-    median,
-    highest: maxBy(countedPoints, ({ value }) => value),
-    lowest: minBy(countedPoints, ({ value }) => value),
+    nightCount: sources.length,
+    sources: uniq(sources),
+    summary,
+    extremes: summary && findExtremes(countedPoints, field, summary.median),
   };
+}
+
+/** Groups the nights by the date of waking. Returns null for a metric without a clock axis. */
+export function summarizeDayTypes({ points, field }: Trend): DayTypeSummaries | null {
+  if (!SPAN_START_FIELDS[field]) return null;
+  const [weekends, weekdays] = partition(listCountedPoints(points), ({ night }) =>
+    isWeekend(night.id),
+  );
+  return { weekdays: summarizePoints(weekdays, field), weekends: summarizePoints(weekends, field) };
+}
+
+function listCountedPoints(points: readonly TrendPoint[]): TrendPoint[] {
+  return points.filter(({ night }) => isCounted(night));
+}
+
+function summarizePoints(points: readonly TrendPoint[], field: MetricField): TrendSummary | null {
+  const values = points.map(({ value }) => value);
+  const median = getMedian(field, values);
+  if (median === null) return null;
+  const spans = points.map(({ span }) => span).filter((span) => span !== null);
+  return { nightCount: points.length, median, medianSpan: getMedianSpan(spans) };
+}
+
+/** Ranks `points` by their difference from `median`, because clock times are circular. */
+function findExtremes(
+  points: readonly TrendPoint[],
+  field: MetricField,
+  median: number,
+): Trend['extremes'] {
+  const getRank = ({ value }: TrendPoint): number => getDifference(field, value, median);
+  const highest = maxBy(points, getRank);
+  const lowest = minBy(points, getRank);
+  return highest && lowest && highest !== lowest ? { highest, lowest } : null;
 }

@@ -1,32 +1,94 @@
+import { chunk } from 'es-toolkit/array';
 import { getDisplayedDifference, type MetricField } from '@/domain/metrics';
-import { getComparisonPeriod, type Period } from '@/domain/periods';
+import { hasTagsOrText } from '@/domain/notes';
 import { getMedian, listValues } from '@/domain/statistics';
-import { getEarlierDate } from '@/domain/time';
-import { buildTrend, type Trend } from '@/domain/trend';
+import { countDates, getEarlierDate, type DateKey, type DateRange } from '@/domain/time';
+import { buildTrend, buildTrendWeek, summarizeDayTypes } from '@/domain/trend';
+import type { DayTypeSummaries, Trend, TrendWeek } from '@/domain/trend';
+import type { NightSource } from '@/domain/trendFields';
+import { getComparisonPeriod, listWeeks, type TrendPeriod } from '@/domain/trendPeriods';
+import { yieldToUi } from '@/lib/scheduling';
 import type { JournalView } from './journal/view';
+import { getNote } from './note.service';
+
+const RECENT_NIGHT_COUNT = 28;
+const MAX_UNBATCHED_DATE_COUNT = 366;
+const WEEKS_PER_BATCH = 26;
+
+export interface TrendChange {
+  /** The displayed difference of the two medians. */
+  difference: number;
+  periodName: string;
+}
 
 export interface TrendOverview extends Trend {
-  comparisonPeriod: Period;
-  /** The median's displayed change from `comparisonPeriod`, or null when either has none. */
-  change: number | null;
+  dayTypes: DayTypeSummaries | null;
+  /** Null unless both this period and the one before have enough nights with the metric. */
+  change: TrendChange | null;
 }
 
-export function getTrend(view: JournalView, field: MetricField, period: Period): TrendOverview {
-  const { journal, today, locale } = view;
-  const range = { start: period.start, end: getEarlierDate(period.end, today) };
-  const trend = buildTrend(journal.nights.listNights(range), field, period);
-  const comparisonPeriod = getComparisonPeriod(period, locale);
-  const previousNights = journal.nights.listCountedNights(comparisonPeriod);
-  const previousMedian = getMedian(field, listValues(previousNights, field));
-  const change =
-    trend.median === null || previousMedian === null
-      ? null
-      : getDisplayedDifference(field, trend.median, previousMedian);
-  return { ...trend, comparisonPeriod, change };
+/** True when `period` is too long for `getTrend`, and needs `loadTrend`. */
+export function isBatchedPeriod(period: DateRange): boolean {
+  return countDates(period) > MAX_UNBATCHED_DATE_COUNT;
 }
 
-/** Returns total sleep, or time in bed for a user who has no night from a watch. */
-export function getDefaultTrendField({ journal, tonightId }: JournalView): MetricField {
-  const watchNights = journal.nights.listCountedNightsBefore(tonightId, 'totalSleepMin', 1);
-  return watchNights.length > 0 ? 'totalSleepMin' : 'timeInBedMin';
+export function getTrend(
+  view: JournalView,
+  field: MetricField,
+  period: TrendPeriod,
+): TrendOverview {
+  const weeks = listWeeks(period, view.locale).map((dates) => readWeek(view, field, dates));
+  return getOverview(view, buildTrend(weeks, field, period));
+}
+
+/** As `getTrend`, but yields to the UI between batches. Returns null once `signal` is aborted. */
+export async function loadTrend(
+  view: JournalView,
+  field: MetricField,
+  period: TrendPeriod,
+  signal: AbortSignal,
+): Promise<TrendOverview | null> {
+  const weeks: TrendWeek[] = [];
+  for (const batch of chunk(listWeeks(period, view.locale), WEEKS_PER_BATCH)) {
+    await yieldToUi();
+    if (signal.aborted) return null;
+    weeks.push(...batch.map((dates) => readWeek(view, field, dates)));
+  }
+  await yieldToUi();
+  const trend = buildTrend(weeks, field, period);
+  await yieldToUi();
+  return signal.aborted ? null : getOverview(view, trend);
+}
+
+/** Returns the sources of the latest counted nights, newest first. */
+export function listRecentSources({ journal, tonightId }: JournalView): NightSource[] {
+  return journal.nights
+    .listCountedNightsBefore(tonightId, 'timeInBedMin', RECENT_NIGHT_COUNT)
+    .map(({ source }) => source);
+}
+
+/** Returns those of `nightIds` whose note has tags or text. */
+export function listNotedNightIds({ journal }: JournalView, nightIds: DateKey[]): DateKey[] {
+  return nightIds.filter((nightId) => hasTagsOrText(getNote(journal, nightId)));
+}
+
+function readWeek(view: JournalView, field: MetricField, dates: DateRange): TrendWeek {
+  const pastDates = { start: dates.start, end: getEarlierDate(dates.end, view.today) };
+  return buildTrendWeek(view.journal.nights.listNights(pastDates), field, dates);
+}
+
+function getOverview(view: JournalView, trend: Trend): TrendOverview {
+  return { ...trend, dayTypes: summarizeDayTypes(trend), change: findChange(view, trend) };
+}
+
+function findChange(view: JournalView, { field, period, summary }: Trend): TrendChange | null {
+  const previous = getComparisonPeriod(period, view.locale);
+  if (!previous || !summary || summary.nightCount < previous.minNightCount) return null;
+  const previousValues = listValues(view.journal.nights.listCountedNights(previous), field);
+  const previousMedian = getMedian(field, previousValues);
+  if (previousMedian === null || previousValues.length < previous.minNightCount) return null;
+  return {
+    difference: getDisplayedDifference(field, summary.median, previousMedian),
+    periodName: previous.name,
+  };
 }

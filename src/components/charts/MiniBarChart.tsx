@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useColor } from '../ui/useColor';
 import { createRectanglesPath } from './paths';
@@ -26,8 +27,10 @@ export function MiniBarChart({ values, width = 84, height = 32 }: MiniBarChartPr
   });
 
   return (
-    <Svg aria-hidden width={width} height={height}>
-      <Path d={createRectanglesPath(bars, BAR_RADIUS)} fill={useColor('accent')} />
-    </Svg>
+    <View aria-hidden>
+      <Svg width={width} height={height}>
+        <Path d={createRectanglesPath(bars, BAR_RADIUS)} fill={useColor('accent')} />
+      </Svg>
+    </View>
   );
 }

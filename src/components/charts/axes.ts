@@ -1,15 +1,12 @@
 import { range } from 'es-toolkit/math';
-import { formatDate, formatMonthDay } from '@/domain/dateFormat';
 import { formatDuration, formatShortClockTime } from '@/domain/format';
 import type { Locale } from '@/domain/locale';
 import { METRICS, type MetricField, type MetricUnit } from '@/domain/metrics';
-import type { Period } from '@/domain/periods';
-import { countDates, shiftDate } from '@/domain/time';
 
-const MAX_INTERVAL_COUNT = 4;
+const MAX_INTERVAL_COUNT = 5;
 const STEPS: Record<MetricUnit, number[]> = {
   duration: [15, 30, 60, 120, 180, 240, 360, 720],
-  clock: [30, 60, 120, 180, 240, 360, 720],
+  clock: [30, 60, 120, 180, 240, 300, 360, 480, 720],
   count: [1, 2, 5, 10, 20, 50],
   bpm: [2, 5, 10, 20, 50, 100],
 };
@@ -17,6 +14,9 @@ const STEPS: Record<MetricUnit, number[]> = {
 export interface ValueAxis {
   min: number;
   max: number;
+  /** True when `min` is at the top, as on a clock axis, where time runs downwards. */
+  isInverted: boolean;
+  /** Evenly spaced, from `min` to `max`. */
   ticks: { value: number; label: string }[];
 }
 
@@ -37,56 +37,31 @@ export function getValueAxis(
   const isAmount = unit === 'duration' || unit === 'count';
   const lowest = hasBars && isAmount ? 0 : Math.min(...values);
   const highest = Math.max(...values);
-  // The margin keeps the lowest bar visible where the axis has no natural zero.
-  const getMin = (step: number): number =>
-    Math.floor(lowest / step - (hasBars && !isAmount ? 0.25 : 0)) * step;
-  const getMax = (step: number): number =>
-    Math.max(Math.ceil(highest / step) * step, getMin(step) + step);
+
+  function getMin(step: number): number {
+    // A clock axis can start at any full hour.
+    const multiple = unit === 'clock' ? Math.min(step, 60) : step;
+    return Math.floor(lowest / multiple) * multiple;
+  }
+  const countIntervals = (step: number): number =>
+    Math.max(Math.ceil((highest - getMin(step)) / step), 1);
 
   const step =
-    STEPS[unit].find((size) => getMax(size) - getMin(size) <= size * MAX_INTERVAL_COUNT) ??
+    STEPS[unit].find((size) => countIntervals(size) <= MAX_INTERVAL_COUNT) ??
     Math.ceil(highest / MAX_INTERVAL_COUNT);
-  const [min, max] = [getMin(step), getMax(step)];
+  const min = getMin(step);
+  const max = min + countIntervals(step) * step;
   const ticks = range(min, max + step, step).map((value) => ({
     value,
     label: formatTick(unit, value, locale),
   }));
-  return { min, max, ticks };
+  return { min, max, isInverted: unit === 'clock', ticks };
 }
 
 /** Returns the distance of `value` from the top of a plot of `height`. */
-export function getY(value: number, { min, max }: ValueAxis, height: number): number {
-  return height * (1 - (value - min) / (max - min));
-}
-
-export function getDateLabels(period: Period, locale: Locale): AxisLabel[] {
-  const dayCount = countDates(period);
-  const createLabel = (dayIndex: number, format: (date: string) => string): AxisLabel => ({
-    fraction: (dayIndex + 0.5) / dayCount,
-    label: format(shiftDate(period.start, dayIndex)),
-  });
-  const createLabels = (dayIndexes: number[], pattern: string): AxisLabel[] =>
-    dayIndexes.map((dayIndex) => createLabel(dayIndex, (date) => formatDate(date, pattern)));
-
-  switch (period.kind) {
-    case 'week':
-      return createLabels(range(7), 'EEE');
-    case 'month':
-      return createLabels(range(0, dayCount, 7), 'd');
-    case 'quarter':
-      return createLabels([15, 45, 76], 'MMM');
-    case 'year':
-      return createLabels(
-        range(12).map((month) => Math.round(15 + month * 30.4)),
-        'MMMMM',
-      );
-    case 'custom': {
-      const format = (date: string): string =>
-        dayCount > 366 ? formatDate(date, 'MMM yyyy') : formatMonthDay(date, locale);
-      const dayIndexes = [1 / 6, 1 / 2, 5 / 6].map((fraction) => Math.floor(dayCount * fraction));
-      return [...new Set(dayIndexes)].map((dayIndex) => createLabel(dayIndex, format));
-    }
-  }
+export function getY(value: number, { min, max, isInverted }: ValueAxis, height: number): number {
+  const fraction = (value - min) / (max - min);
+  return height * (isInverted ? fraction : 1 - fraction);
 }
 
 function formatTick(unit: MetricUnit, value: number, locale: Locale): string {

@@ -1,3 +1,8 @@
+export interface Position {
+  x: number;
+  y: number;
+}
+
 export interface Rectangle {
   left: number;
   top: number;
@@ -22,6 +27,11 @@ export function createRectanglesPath(rectangles: readonly Rectangle[], maxRadius
       ].join('');
     })
     .join('');
+}
+
+/** Returns SVG path data through `positions`. The short last step lets a round cap draw one alone. */
+export function createPolylinePath(positions: readonly Position[]): string {
+  return `M${positions.map(({ x, y }) => `${round(x)} ${round(y)}`).join('L')}h0.01`;
 }
 
 function round(coordinate: number): number {

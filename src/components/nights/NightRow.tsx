@@ -1,42 +1,47 @@
 import type { LucideIcon } from 'lucide-react-native';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
 import { formatNightDates } from '@/domain/dateFormat';
-import { listTagLabels } from '@/domain/notes';
+import { hasTagsOrText, listTagLabels, RATING_LABELS } from '@/domain/notes';
 import type { DateKey } from '@/domain/time';
 import type { ScoredNight } from '@/services/night.service';
+import type { NoteWithTags } from '@/services/note.service';
 import { useLocale } from '@/stores/session/SessionContext';
 import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/List';
+import { getNightStatus } from './nightStatus';
 import { formatNightDuration } from './nightText';
 
 const MAX_LISTED_TAGS = 3;
 
-interface NightRowProps extends ScoredNight {
-  /** Replaces the night's dates, which then move to the second line. */
+interface NightRowProps extends Pick<ScoredNight, 'night' | 'score'> {
+  note?: NoteWithTags;
+  /** Replaces the night's dates, which then move to the second line in place of the note. */
   title?: string;
   icon?: LucideIcon;
   onOpenNight: (nightId: DateKey) => void;
 }
 
 /** A list row that opens a night. */
-export function NightRow({
-  night,
-  score,
-  tags,
-  title,
-  icon,
-  onOpenNight,
-}: NightRowProps): ReactElement {
+export function NightRow(props: NightRowProps): ReactElement {
+  const { night, score, note, title, icon, onOpenNight } = props;
   const dates = formatNightDates(night.id, useLocale());
-  const labels = listTagLabels(tags, MAX_LISTED_TAGS);
+  const hasNote = hasTagsOrText(note);
   const description = [
     title && dates,
     formatNightDuration(night),
-    night.isExcluded && 'Left out',
-    !title && labels.join(', '),
+    getNightStatus(night),
+    !title && note && describeRatingAndTags(note),
   ]
     .filter(Boolean)
     .join(' · ');
+  const spokenParts = [
+    title ?? dates,
+    description,
+    hasNote && 'has a note',
+    score !== null && `score ${score}`,
+  ];
 
   return (
     <ListRow
@@ -44,9 +49,25 @@ export function NightRow({
       icon={icon}
       title={title ?? dates}
       description={description}
-      accessibilityLabel={`${title ?? dates}, ${description}${score === null ? '' : `, score ${score}`}`}
+      accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
       onPress={() => onOpenNight(night.id)}
-      suffix={score !== null && <AppText variant="strong">{score}</AppText>}
+      suffix={
+        <>
+          {hasNote && <Icon icon={StickyNote} color="muted" size={16} />}
+          {score !== null && <AppText variant="strong">{score}</AppText>}
+        </>
+      }
     />
   );
+}
+
+/** "Felt good · Coffee, Stress". Empty for a note that has only text. */
+export function describeRatingAndTags({ rating, tags }: NoteWithTags): string {
+  const ratingLabel = rating === null ? undefined : RATING_LABELS[rating - 1];
+  return [
+    ratingLabel && `Felt ${ratingLabel.toLowerCase()}`,
+    listTagLabels(tags, MAX_LISTED_TAGS).join(', '),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

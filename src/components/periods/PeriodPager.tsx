@@ -1,48 +1,35 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 import { formatPeriod, getNextPeriod, getPreviousPeriod } from '@/domain/periods';
 import type { CalendarPeriod } from '@/domain/periods';
+import type { DateKey } from '@/domain/time';
 import { useFirstNightId } from '@/stores/nights/useFirstNightId';
-import { useLocale, usePlayHaptic, useDates } from '@/stores/session/SessionContext';
-import { Heading } from '../ui/AppText';
-import { IconButton } from '../ui/IconButton';
+import { useLocale, useDates } from '@/stores/session/SessionContext';
+import { Pager, PagerTitle } from './Pager';
 
 interface PeriodPagerProps {
   period: CalendarPeriod;
   onChange: (period: CalendarPeriod) => void;
+  /** The earliest date to reach. Defaults to the first night. */
+  firstDate?: DateKey;
+  /** Replaces the period's name. */
+  children?: ReactNode;
 }
 
-/** Steps through the periods from the first night to today. */
-export function PeriodPager({ period, onChange }: PeriodPagerProps): ReactElement {
+/** Steps through the calendar periods up to today. */
+export function PeriodPager(props: PeriodPagerProps): ReactElement {
+  const { period, onChange, children } = props;
   const locale = useLocale();
-  const playHaptic = usePlayHaptic();
   const { today } = useDates();
-  const firstNightId = useFirstNightId() ?? today;
-
-  function selectPeriod(nextPeriod: CalendarPeriod): void {
-    playHaptic('selection');
-    onChange(nextPeriod);
-  }
-
+  const firstNightId = useFirstNightId();
+  const firstDate = props.firstDate ?? firstNightId ?? today;
   return (
-    <View className="-mx-2 -mt-2 flex-row items-center">
-      <IconButton
-        icon={ChevronLeft}
-        accessibilityLabel={`Previous ${period.kind}`}
-        isDisabled={period.start <= firstNightId}
-        onPress={() => selectPeriod(getPreviousPeriod(period, locale))}
-      />
-      <Heading aria-live="polite" className="flex-1 text-center text-[17px]">
-        {formatPeriod(period, locale)}
-      </Heading>
-      <IconButton
-        icon={ChevronRight}
-        accessibilityLabel={`Next ${period.kind}`}
-        isDisabled={period.end >= today}
-        onPress={() => selectPeriod(getNextPeriod(period, locale))}
-      />
-    </View>
+    <Pager
+      unit={period.kind}
+      previous={period.start > firstDate ? getPreviousPeriod(period, locale) : null}
+      next={period.end < today ? getNextPeriod(period, locale) : null}
+      onChange={onChange}
+    >
+      {children ?? <PagerTitle>{formatPeriod(period, locale)}</PagerTitle>}
+    </Pager>
   );
 }

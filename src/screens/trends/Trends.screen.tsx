@@ -1,63 +1,43 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { ChipSelect } from '@/components/ui/forms/ChipSelect';
 import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
-import { HistoryButton } from '@/navigation/HistoryButton';
-import { PeriodPager } from '@/components/periods/PeriodPager';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { capitalize } from '@/domain/format';
-import { METRIC_FIELDS, METRICS, type MetricField } from '@/domain/metrics';
-import { getPeriod, PERIOD_KINDS, type CustomPeriod, type Period } from '@/domain/periods';
-import { getEarlierDate, shiftDate, type DateKey } from '@/domain/time';
+import { METRICS, type MetricField } from '@/domain/metrics';
+import { PERIOD_KINDS } from '@/domain/periods';
+import { getDefaultField, listTrendFields } from '@/domain/trendFields';
 import { Screen } from '@/layouts/Screen.layout';
+import { HistoryButton } from '@/navigation/HistoryButton';
+import { listRecentSources } from '@/services/trend.service';
 import { useJournalQuery } from '@/stores/session/useJournalQuery';
-import { getDefaultTrendField, getTrend } from '@/services/trend.service';
-import { useLocale, useDates } from '@/stores/session/SessionContext';
 import { CustomRangeFields } from './components/CustomRangeFields';
-import { Extremes } from './components/Extremes';
 import { TrendBody } from './components/TrendBody';
+import { TrendPager } from './components/TrendPager';
+import { TrendTiles } from './components/TrendTiles';
+import { WeekCard } from './components/WeekCard';
+import { useTrend } from '@/stores/trends/useTrend';
+import { useTrendRange } from './hooks/useTrendRange';
 
-const DEFAULT_CUSTOM_DAY_COUNT = 14;
-const METRIC_OPTIONS = METRIC_FIELDS.map((value) => ({ value, label: METRICS[value].label }));
 const RANGE_OPTIONS = [...PERIOD_KINDS, 'custom' as const].map((value) => ({
   value,
   label: capitalize(value),
 }));
 
 export function TrendsScreen(): ReactElement {
-  const locale = useLocale();
-  const { lastNightId } = useDates();
-  const defaultField = useJournalQuery(getDefaultTrendField);
+  const { kind, period, weekEnd, selectKind, selectPeriod, selectWeek } = useTrendRange();
+  const recentSources = useJournalQuery(listRecentSources);
   const [chosenField, setChosenField] = useState<MetricField | null>(null);
-  const [kind, setKind] = useState<Period['kind']>('month');
-  /** A date in the period that the user paged to, or null to follow last night. */
-  const [pagedDate, setPagedDate] = useState<DateKey | null>(null);
-  const [customPeriod, setCustomPeriod] = useState<CustomPeriod>({
-    kind: 'custom',
-    start: shiftDate(lastNightId, 1 - DEFAULT_CUSTOM_DAY_COUNT),
-    end: lastNightId,
-  });
-
-  const field = chosenField ?? defaultField;
-  const period = useMemo(
-    () => (kind === 'custom' ? customPeriod : getPeriod(kind, pagedDate ?? lastNightId, locale)),
-    [kind, customPeriod, pagedDate, lastNightId, locale],
-  );
-  const trend = useJournalQuery(getTrend, field, period);
-
-  function selectKind(nextKind: Period['kind']): void {
-    setKind(nextKind);
-    setPagedDate(null);
-  }
+  const field = chosenField ?? getDefaultField(recentSources);
+  const trend = useTrend(field, period);
+  const fields = listTrendFields([...recentSources, ...(trend?.sources ?? [])], field);
+  const selectedWeek = trend?.weeks.find(({ end }) => end === weekEnd);
 
   return (
-    <Screen
-      isTab
-      title="Trends"
-      headerActions={<HistoryButton date={getEarlierDate(period.end, lastNightId)} />}
-    >
+    <Screen isTab title="Trends" headerActions={<HistoryButton date={weekEnd ?? period.end} />}>
       <ChipSelect
         accessibilityLabel="Metric"
-        options={METRIC_OPTIONS}
+        options={fields.map((value) => ({ value, label: METRICS[value].label }))}
         value={field}
         onChange={setChosenField}
       />
@@ -69,13 +49,20 @@ export function TrendsScreen(): ReactElement {
       />
       <Card>
         {period.kind === 'custom' ? (
-          <CustomRangeFields period={period} onChange={setCustomPeriod} />
+          <CustomRangeFields period={period} onChange={selectPeriod} />
         ) : (
-          <PeriodPager period={period} onChange={({ start }) => setPagedDate(start)} />
+          <TrendPager period={period} onChange={selectPeriod} />
         )}
-        <TrendBody trend={trend} />
+        {trend ? (
+          <TrendBody trend={trend} selectedWeek={selectedWeek} onSelectWeek={selectWeek} />
+        ) : (
+          <LoadingState message="Reading your nights…" />
+        )}
       </Card>
-      {trend.highest !== trend.lowest && <Extremes trend={trend} />}
+      {trend && selectedWeek && (
+        <WeekCard trend={trend} week={selectedWeek} onSelectWeek={selectWeek} />
+      )}
+      {trend && <TrendTiles trend={trend} />}
     </Screen>
   );
 }

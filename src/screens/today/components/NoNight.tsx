@@ -52,7 +52,7 @@ export function NoNight({ overview, accessProblem }: NoNightProps): ReactElement
           <NightRow
             night={latest.night}
             score={latest.score?.total ?? null}
-            tags={latest.note?.tags ?? []}
+            note={latest.note}
             onOpenNight={openNight}
           />
         </ListSection>

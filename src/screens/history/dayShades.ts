@@ -1,0 +1,50 @@
+import type { AppTextProps } from '@/components/ui/AppText';
+import type { CalendarDay } from '@/services/night.service';
+
+export interface DayShade {
+  label: string;
+  className: string;
+  textColor: AppTextProps['color'];
+}
+
+/** Most scores lie above 70, so the steps divide that part of the scale. */
+const SCORE_SHADES: (DayShade & { minScore: number })[] = [
+  { minScore: 90, label: '90+', className: 'bg-accent', textColor: 'accent-foreground' },
+  { minScore: 80, label: '80s', className: 'bg-accent/55', textColor: 'foreground' },
+  { minScore: 70, label: '70s', className: 'bg-accent/28', textColor: 'foreground' },
+  { minScore: 0, label: '<70', className: 'bg-accent/8', textColor: 'foreground' },
+];
+const UNSCORED: DayShade = {
+  label: 'No score yet',
+  className: 'bg-default',
+  textColor: 'foreground',
+};
+const PARTIAL: DayShade = {
+  label: 'Partial',
+  className: 'border border-dashed border-muted',
+  textColor: 'muted',
+};
+const EXCLUDED: DayShade = {
+  label: 'Left out',
+  className: 'border border-muted',
+  textColor: 'muted',
+};
+const NO_NIGHT: DayShade = { label: 'No night', className: '', textColor: 'muted' };
+
+export function getDayShade({ scoredNight }: CalendarDay): DayShade {
+  if (!scoredNight) return NO_NIGHT;
+  const { night, score } = scoredNight;
+  if (night.isPartial) return PARTIAL;
+  if (night.isExcluded) return EXCLUDED;
+  return SCORE_SHADES.find(({ minScore }) => score !== null && score >= minScore) ?? UNSCORED;
+}
+
+/** Returns the whole scale of scores when one of `days` has a score, and the other shades in use. */
+export function listLegendShades(days: readonly CalendarDay[]): DayShade[] {
+  const usedShades = days.map(getDayShade);
+  const hasScore = SCORE_SHADES.some((shade) => usedShades.includes(shade));
+  return [
+    ...(hasScore ? [...SCORE_SHADES].reverse() : []),
+    ...[UNSCORED, PARTIAL, EXCLUDED].filter((shade) => usedShades.includes(shade)),
+  ];
+}

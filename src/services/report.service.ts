@@ -2,17 +2,12 @@ import { findTagFindings, type TagFinding } from '@/domain/findings';
 import { getPreviousPeriod, listCompletedPeriods } from '@/domain/periods';
 import type { CalendarPeriod, PeriodKind } from '@/domain/periods';
 import { buildReport, type Report } from '@/domain/reports/report';
-import { buildTrend, type Trend } from '@/domain/trend';
 import type { JournalView } from './journal/view';
 import { attachTagIds } from './note.service';
 import { listTags } from './tag.service';
 
 export interface ReportWithFindings extends Report {
   tagFindings: TagFinding[];
-}
-
-export interface ReportDetail extends Report {
-  trend: Trend;
 }
 
 /** Returns the latest `limit` periods that have a report, newest first. */
@@ -43,11 +38,4 @@ export function getReportWithFindings(
   }
   const nights = attachTagIds(journal, journal.nights.listCountedNights(period));
   return { ...report, tagFindings: findTagFindings(nights, listTags(journal)) };
-}
-
-export function getReportDetail(view: JournalView, period: CalendarPeriod): ReportDetail {
-  const report = getReport(view, period);
-  const field = report.fieldPair.durationField;
-  const trend = buildTrend(view.journal.nights.listNights(period), field, period);
-  return { ...report, trend: { ...trend, median: report.metrics[field].median } };
 }

@@ -2,10 +2,11 @@ import { listDates, shiftDate } from '@/domain/time';
 import { getRecentPeriod } from '@/domain/trendPeriods';
 import { createPhoneSleep, createWatchSleep } from '../../tests/logic/samples';
 import { listRecentDates, TestPhone, TODAY } from '../../tests/logic/TestPhone';
-import { getTrend, loadTrend } from './trend.service';
+import { findBatchedTrend, getTrend } from './trend.service';
 
 const FEBRUARY = { kind: 'month', start: '2026-02-01', end: '2026-02-28' } as const;
 const SEVEN_YEARS = { kind: 'custom', start: '2019-03-10', end: TODAY } as const;
+const LONG_REQUEST = { field: 'timeInBedMin', period: SEVEN_YEARS } as const;
 
 function createNights(start, count, createSleep) {
   return listDates({ start, end: shiftDate(start, count - 1) }).flatMap(createSleep);
@@ -54,7 +55,7 @@ test('a year reads no night before it', async () => {
 
 test('a trend that is loaded in batches equals one that is read at once', async () => {
   const { view } = await TestPhone.createWithNights(['2025-06-01', ...listRecentDates(9)]);
-  expect(await loadTrend(view, 'timeInBedMin', SEVEN_YEARS, new AbortController().signal)).toEqual(
+  expect(await findBatchedTrend(view, LONG_REQUEST, new AbortController().signal)).toEqual(
     getTrend(view, 'timeInBedMin', SEVEN_YEARS),
   );
 });
@@ -63,7 +64,7 @@ test('an aborted load reads no further nights', async () => {
   const phone = await TestPhone.createWithNights([TODAY]);
   const listNights = jest.spyOn(phone.journal.nights, 'listNights');
   const controller = new AbortController();
-  const result = loadTrend(phone.view, 'timeInBedMin', SEVEN_YEARS, controller.signal);
+  const result = findBatchedTrend(phone.view, LONG_REQUEST, controller.signal);
   controller.abort();
   expect(await result).toBeNull();
   expect(listNights).not.toHaveBeenCalled();

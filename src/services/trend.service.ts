@@ -27,9 +27,9 @@ export interface TrendOverview extends Trend {
   change: TrendChange | null;
 }
 
-/** True when `period` is too long for `getTrend`, and needs `loadTrend`. */
-export function isBatchedPeriod(period: DateRange): boolean {
-  return countDates(period) > MAX_UNBATCHED_DATE_COUNT;
+export interface TrendRequest {
+  field: MetricField;
+  period: TrendPeriod;
 }
 
 export function getTrend(
@@ -41,13 +41,21 @@ export function getTrend(
   return getOverview(view, buildTrend(weeks, field, period));
 }
 
-/** As `getTrend`, but yields to the UI between batches. Returns null once `signal` is aborted. */
-export async function loadTrend(
+/** Returns null for a period that is too long to read in one task. */
+export function findUnbatchedTrend(
   view: JournalView,
-  field: MetricField,
-  period: TrendPeriod,
+  { field, period }: TrendRequest,
+): TrendOverview | null {
+  return isBatchedPeriod(period) ? null : getTrend(view, field, period);
+}
+
+/** Yields to the UI between batches. Returns null for a short period, and once `signal` aborts. */
+export async function findBatchedTrend(
+  view: JournalView,
+  { field, period }: TrendRequest,
   signal: AbortSignal,
 ): Promise<TrendOverview | null> {
+  if (!isBatchedPeriod(period)) return null;
   const weeks: TrendWeek[] = [];
   for (const batch of chunk(listWeeks(period, view.locale), WEEKS_PER_BATCH)) {
     await yieldToUi();
@@ -70,6 +78,10 @@ export function listRecentSources({ journal, tonightId }: JournalView): NightSou
 /** Returns those of `nightIds` whose note has tags or text. */
 export function listNotedNightIds({ journal }: JournalView, nightIds: DateKey[]): DateKey[] {
   return nightIds.filter((nightId) => hasTagsOrText(getNote(journal, nightId)));
+}
+
+function isBatchedPeriod(period: DateRange): boolean {
+  return countDates(period) > MAX_UNBATCHED_DATE_COUNT;
 }
 
 function readWeek(view: JournalView, field: MetricField, dates: DateRange): TrendWeek {

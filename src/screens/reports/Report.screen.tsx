@@ -8,10 +8,10 @@ import { formatPeriod, type CalendarPeriod } from '@/domain/periods';
 import { Screen } from '@/layouts/Screen.layout';
 import { HistoryButton } from '@/navigation/HistoryButton';
 import type { RootScreenProps } from '@/navigation/routes';
-import { getReportDetail } from '@/services/report.service';
+import { PeriodChart } from '@/screens/trends/components/PeriodChart';
+import { getReport } from '@/services/report.service';
 import { useLocale } from '@/stores/session/SessionContext';
 import { useJournalQuery } from '@/stores/session/useJournalQuery';
-import { DurationCard } from './components/report/DurationCard';
 import { ReadyReport } from './components/report/ReadyReport';
 import { describeReport } from './describeReport';
 
@@ -28,7 +28,7 @@ export function ReportScreen({ route }: RootScreenProps<'Report'>): ReactElement
 }
 
 function FinalReport({ title, period }: { title: string; period: CalendarPeriod }): ReactElement {
-  const report = useJournalQuery(getReportDetail, period);
+  const report = useJournalQuery(getReport, period);
   return (
     <Screen
       title={title}
@@ -42,7 +42,7 @@ function FinalReport({ title, period }: { title: string; period: CalendarPeriod 
           <Card className="py-0">
             <EmptyState icon={Hourglass} title={report.headline} message={report.shortSummary} />
           </Card>
-          <DurationCard trend={report.trend} />
+          <PeriodChart isMedianHidden field={report.fieldPair.durationField} period={period} />
         </>
       )}
     </Screen>

@@ -16,7 +16,7 @@ import { TrendBody } from './components/TrendBody';
 import { TrendPager } from './components/TrendPager';
 import { TrendTiles } from './components/TrendTiles';
 import { WeekCard } from './components/WeekCard';
-import { useTrend } from '@/stores/trends/useTrend';
+import { useTrend } from './hooks/useTrend';
 import { useTrendRange } from './hooks/useTrendRange';
 
 const RANGE_OPTIONS = [...PERIOD_KINDS, 'custom' as const].map((value) => ({

@@ -6,7 +6,7 @@ import type { Trend, TrendWeek } from '@/domain/trend';
 /** Clock times are shifted by whole days to lie within 720 minutes of the trend's median. */
 export function getBandPoint(week: TrendWeek, { field, period, summary }: Trend): BandPoint {
   const fraction = getDateFraction(week, period);
-  if (!week.quartiles || !summary) return { fraction, quartiles: null };
+  if (!week.quartiles || !summary) return { fraction, quartiles: week.quartiles };
   const { lowerQuartile, median, upperQuartile } = week.quartiles;
   const shift = summary.median + getDifference(field, median, summary.median) - median;
   return {

@@ -13,11 +13,18 @@ import { WeekCard } from './WeekCard';
 interface PeriodChartProps {
   field: MetricField;
   period: CalendarPeriod;
+  /** For a period with too few nights to state a median. */
+  isMedianHidden?: boolean;
 }
 
 /** The chart of one metric as a card for another screen. Renders nothing when no night has it. */
-export function PeriodChart({ field, period }: PeriodChartProps): ReactElement | null {
-  const trend = useJournalQuery(getTrend, field, period);
+export function PeriodChart({
+  field,
+  period,
+  isMedianHidden,
+}: PeriodChartProps): ReactElement | null {
+  const overview = useJournalQuery(getTrend, field, period);
+  const trend = isMedianHidden ? { ...overview, summary: null } : overview;
   const [weekEnd, setWeekEnd] = useState<DateKey | null>(null);
   if (trend.points.length === 0) return null;
 

@@ -19,13 +19,14 @@ export function TrendChart({
   // The estimate is exact on a phone, which saves a second render of the chart.
   const estimatedWidth = useWindowDimensions().width - 2 * (SCREEN_PADDING + CARD_PADDING);
   const [width, measureWidth] = useWidth(estimatedWidth);
+  const hasWeeklyMedian = trend.weeks.some(({ quartiles }) => quartiles !== null);
   const omittedText = describeOmittedNights(trend);
   return (
     <View className="gap-2" onLayout={measureWidth}>
       {hasNightColumns(trend) ? (
         <NightChart trend={trend} width={width} />
       ) : (
-        trend.summary && <WeekChart trend={trend} width={width} {...selection} />
+        hasWeeklyMedian && <WeekChart trend={trend} width={width} {...selection} />
       )}
       {omittedText && (
         <AppText variant="footnote" color="muted" className="text-center">

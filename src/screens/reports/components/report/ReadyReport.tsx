@@ -4,13 +4,13 @@ import { PLAIN_SKY } from '@/components/sky/skyPalette';
 import { AppText, Heading } from '@/components/ui/AppText';
 import { Deferred } from '@/components/ui/Deferred';
 import { LoadingState } from '@/components/ui/LoadingState';
-import type { ReportDetail } from '@/services/report.service';
+import type { Report } from '@/domain/reports/report';
+import { PeriodChart } from '@/screens/trends/components/PeriodChart';
 import { getReportInsights } from '@/services/reportInsights.service';
 import { useAsyncJournalQuery } from '@/stores/session/useAsyncJournalQuery';
 import { BestNightsCard } from './BestNightsCard';
 import { ChangesSection } from './ChangesSection';
 import { DayTypeCard } from './DayTypeCard';
-import { DurationCard } from './DurationCard';
 import { FocusCard } from './FocusCard';
 import { MonthsSection } from './MonthsSection';
 import { NightExtremesSection } from './NightExtremesSection';
@@ -20,7 +20,7 @@ import { ReportMetrics } from './ReportMetrics';
 import { TagSection } from './TagSection';
 
 /** The summary and the chart at once, and the rest when its computation ends. */
-export function ReadyReport({ report }: { report: ReportDetail }): ReactElement {
+export function ReadyReport({ report }: { report: Report }): ReactElement {
   const insights = useAsyncJournalQuery(getReportInsights, report.period);
   return (
     <>
@@ -30,7 +30,7 @@ export function ReadyReport({ report }: { report: ReportDetail }): ReactElement 
         </Heading>
         <AppText color="white">{report.summary}</AppText>
       </SkyCard>
-      <DurationCard trend={report.trend} />
+      <PeriodChart field={report.fieldPair.durationField} period={report.period} />
       {insights ? (
         <Deferred>
           <FocusCard focus={insights.focus} kind={report.period.kind} />

@@ -1,4 +1,4 @@
-import { openReports, openTags, paid, press, small, waitForText } from './steps';
+import { next, onboarding, openReports, openTags, paid, press, small, waitForText } from './steps';
 import type { ScreenState, Step } from './steps';
 
 const paidSmall = { ...paid, ...small };
@@ -26,8 +26,15 @@ export const REPORTS_STATES: Record<string, ScreenState> = {
   'reports-empty': { options: { ...paid, scenario: 'watchNight' }, steps: [openReports] },
   'reports-empty-filter': { options: paidSmall, steps: [openReports, press('Year', 'radio')] },
   'reports-backfill': {
-    options: { ...paid, health: 'delay' },
-    steps: [openReports, waitForText('Still reading your history')],
+    options: { ...paid, ...onboarding, health: 'delay' },
+    steps: [
+      next,
+      next,
+      next,
+      press('Allow access'),
+      openReports,
+      waitForText('Still reading your history'),
+    ],
   },
   'report-week': { options: paidSmall, steps: openReport(/^Last week/) },
   'report-month': { options: paid, steps: openReport(/^December 2026/, 'Month') },

@@ -102,6 +102,13 @@ describe('the best nights', () => {
   });
 });
 
+test('the best night of a watch user is not a phone-only one', async () => {
+  const { nightExtremes } = await loadFebruary((date) =>
+    isWeekend(date) ? createPhoneSleep(date) : createSleep(date, 420, toDayNumber(date) % 20),
+  );
+  expect(nightExtremes.best.night.source).toBe('watch');
+});
+
 describe('the hardest night', () => {
   test('is explained by its largest loss first', async () => {
     const { nightExtremes } = await loadFebruary((date) =>
@@ -143,6 +150,18 @@ describe('the focus', () => {
     ],
   ])('can be "%s"', async (expectedAction, createSamples) => {
     expect((await loadFebruary(createSamples)).focus.action).toBe(expectedAction);
+  });
+});
+
+test('the focus of a quarter is a decline that still holds at its end', async () => {
+  const { view } = await createPhone((date) => createSleep(date, date < '2025-11-25' ? 450 : 360), {
+    start: '2025-08-01',
+    end: '2025-12-31',
+  });
+  const quarter = { kind: 'quarter', start: '2025-10-01', end: '2025-12-31' };
+  expect((await getReportInsights(view, quarter)).focus).toEqual({
+    action: 'Work back towards 7h 30m a night',
+    reason: 'From about 25 Nov, you slept 1h 30m less than before.',
   });
 });
 

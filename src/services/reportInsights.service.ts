@@ -20,7 +20,14 @@ import { getReport } from './report.service';
 import { listTags } from './tag.service';
 
 const NIGHT_BATCH_SIZE = 40;
-const TAG_BATCH_SIZE = 3;
+const TAG_BATCH_SIZE = 2;
+const NO_CHANGES: PeriodChanges = { changes: [], ongoingChange: null };
+
+interface PeriodChanges {
+  changes: SustainedChange[];
+  /** The last of `changes`, when it still holds at the end of the period. */
+  ongoingChange: SustainedChange | null;
+}
 
 /** The parts of a ready report that take too long to compute in one task. */
 export interface ReportInsights {
@@ -50,7 +57,7 @@ export async function getReportInsights(
   await yieldToUi();
   const { nights, rankedNights } = await readNights(journal, period);
   const tagResults = await compareUsedTags(journal, nights);
-  const changes = hasMonths ? await listChanges(view, period) : [];
+  const { changes, ongoingChange } = hasMonths ? await findChanges(view, period) : NO_CHANGES;
   const tags = tagResults.map(({ tag }) => tag);
   const bestNights = describeBestNights(rankedNights, tags, report.fieldPair, locale);
   await yieldToUi();
@@ -60,11 +67,11 @@ export async function getReportInsights(
   const regularity = measureRegularity(nights, onsetField);
   const months = hasMonths ? listMonthFigures(nights, durationField) : [];
   return {
-    focus: suggestFocus({ report, findings, dayTypes, regularity, locale }),
+    focus: suggestFocus({ report, ongoingChange, findings, dayTypes, regularity, locale }),
     dayTypes,
     regularity,
     ratings: summarizeRatings(nights, durationField),
-    nightExtremes: findNightExtremes(rankedNights),
+    nightExtremes: findNightExtremes(rankedNights, durationField),
     bestNights,
     monthExtremes: findMonthExtremes(months, durationField),
     changes,
@@ -107,10 +114,10 @@ async function compareUsedTags(
 }
 
 /** Looks for a sustained change at the end of each month, and returns each change once. */
-async function listChanges(
+async function findChanges(
   { journal, locale }: JournalView,
   period: CalendarPeriod,
-): Promise<SustainedChange[]> {
+): Promise<PeriodChanges> {
   const changes: SustainedChange[] = [];
   const previousEnd = shiftDate(period.start, -1);
   // A change that starts before the last date that showed one is the same change, seen later.
@@ -123,5 +130,6 @@ async function listChanges(
     if (lastChangeDate === null || change.since > lastChangeDate) changes.push(change);
     lastChangeDate = month.end;
   }
-  return changes;
+  const ongoingChange = lastChangeDate === period.end ? (changes.at(-1) ?? null) : null;
+  return { changes, ongoingChange };
 }

@@ -85,6 +85,22 @@ describe('the tab', () => {
   });
 });
 
+test('a history read that failed can be tried again from Reports', async () => {
+  const adapters = app.createOnboarded(app.createNights(120));
+  adapters.billing.entitlement = adapters.billing.createEntitlement('yearly');
+  adapters.health.delayMs = 1000;
+  await app.launchApp(adapters);
+  await app.advanceTime(2500);
+  adapters.health.delayMs = 30_000;
+  await app.advanceTime(25_000);
+  await app.openTab('Reports');
+
+  adapters.health.delayMs = 0;
+  await app.press('Try again');
+  await app.advanceTime(1000);
+  app.expectText('February 2026');
+});
+
 describe('a report', () => {
   test('compares weekends with weekdays', async () => {
     await openFebruary(createSleep((date) => (isWeekend(date) ? 500 : 420)));

@@ -2,10 +2,9 @@ import { partition } from 'es-toolkit/array';
 import { formatClockTime, formatDuration } from '../format';
 import { MIN_FINDING_NIGHTS } from '../groupComparison';
 import type { Locale } from '../locale';
-import { getMetricValue } from '../metrics';
 import type { Tag } from '../notes';
 import { isDifferenceSignificant, listValues, toLinearValues } from '../statistics';
-import type { RankedNight } from './nightRanking';
+import { listComparableNights, type RankedNight } from './nightRanking';
 import type { FieldPair } from './periodSummary';
 import { ONSET_VERBS } from './phrases';
 
@@ -16,8 +15,8 @@ const MAX_TAG_TRAITS = 3;
 const MAX_SHARED_RANGE_MIN = 120;
 
 export interface BestNights {
-  nightCount: number;
-  minScore: number;
+  /** Which nights these are: "The 7 nights that scored 92 or more". */
+  basis: string;
   /** One sentence for each thing that the nights shared. */
   traits: string[];
 }
@@ -29,10 +28,7 @@ export function describeBestNights(
   fieldPair: FieldPair,
   locale: Locale,
 ): BestNights | null {
-  // A phone-only night has fewer score parts, so it does not compete with watch nights.
-  const candidates = nights.filter(
-    ({ night }) => getMetricValue(night, fieldPair.durationField) !== null,
-  );
+  const candidates = listComparableNights(nights, fieldPair.durationField);
   const bestCount = Math.floor(candidates.length * BEST_SHARE);
   const minScore = candidates.map(getTotal).sort((a, b) => b - a)[bestCount - 1];
   if (minScore === undefined || bestCount < MIN_FINDING_NIGHTS) return null;
@@ -40,9 +36,9 @@ export function describeBestNights(
   if (best.length > others.length) return null;
 
   const tagTraits = tags.flatMap((tag) => describeTagTrait(tag, best, others) ?? []);
+  const nightsName = candidates.length < nights.length ? 'nights with a watch' : 'nights';
   return {
-    nightCount: best.length,
-    minScore,
+    basis: `The ${best.length} ${nightsName} that scored ${minScore}${minScore < 100 ? ' or more' : ''}`,
     traits: [...describeTimes(best, fieldPair, locale), ...tagTraits.slice(0, MAX_TAG_TRAITS)],
   };
 }

@@ -1,7 +1,9 @@
+import type { SustainedChange } from '../change/sustainedChange';
+import { formatMonthDay } from '../dateFormat';
 import { describeEffect, type TagFinding } from '../findings';
 import { formatClockTime, formatDurationInWords } from '../format';
 import type { Locale } from '../locale';
-import { getTone, type Tone } from '../metrics';
+import { formatMetric, getDisplayedDifference, getTone, METRICS, type Tone } from '../metrics';
 import type { DayTypeComparison } from './dayTypes';
 import { describeChange } from './phrases';
 import { describeOnsetRegularity, type Regularity } from './regularity';
@@ -20,6 +22,8 @@ export interface Focus {
 
 export interface FocusInput {
   report: Report;
+  /** A sustained change that still holds at the end of the period. */
+  ongoingChange: SustainedChange | null;
   /** Strong ones first. */
   findings: readonly TagFinding[];
   dayTypes: DayTypeComparison | null;
@@ -29,6 +33,7 @@ export interface FocusInput {
 
 export function suggestFocus(input: FocusInput): Focus {
   return (
+    suggestChangeFocus(input) ??
     suggestTagFocus(input, 'negative') ??
     suggestDurationFocus(input) ??
     suggestWeekendFocus(input) ??
@@ -38,6 +43,19 @@ export function suggestFocus(input: FocusInput): Focus {
       reason: `${describeOnsetRegularity(input.regularity, input.locale)}.`,
     }
   );
+}
+
+/** Deep sleep and awakenings are not in the user's hands, so their changes give no action. */
+function suggestChangeFocus({ ongoingChange, locale }: FocusInput): Focus | null {
+  if (ongoingChange?.tone !== 'negative') return null;
+  const { metric, since, earlierMedian, recentMedian } = ongoingChange;
+  if (metric === 'deepMin' || metric === 'awakenings') return null;
+  const earlier = formatMetric(metric, earlierMedian, locale);
+  const amount = getDisplayedDifference(metric, recentMedian, earlierMedian);
+  return {
+    action: `Work back towards ${earlier}${METRICS[metric].unit === 'clock' ? '' : ' a night'}`,
+    reason: `From about ${formatMonthDay(since, locale)}, you ${describeChange(metric, amount)} than before.`,
+  };
 }
 
 function suggestTagFocus({ findings }: FocusInput, tone: Tone): Focus | null {

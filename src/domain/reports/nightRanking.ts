@@ -1,7 +1,7 @@
 import { maxBy, minBy } from 'es-toolkit/array';
 import type { TaggedNight } from '../findings';
 import { formatList, formatSentence } from '../format';
-import { getTone, METRICS } from '../metrics';
+import { getMetricValue, getTone, METRICS, type DurationField } from '../metrics';
 import { SCORE_WEIGHTS, type Score, type ScorePart } from '../score';
 import { describeChange } from './phrases';
 
@@ -17,9 +17,20 @@ export interface NightExtremes {
   hardest: RankedNight;
 }
 
+/** A phone-only night loses no points to awakenings, so it does not compete with watch nights. */
+export function listComparableNights(
+  nights: readonly RankedNight[],
+  durationField: DurationField,
+): RankedNight[] {
+  return nights.filter(({ night }) => getMetricValue(night, durationField) !== null);
+}
+
 /** Returns the nights with the highest and the lowest score, or null when all score alike. */
-export function findNightExtremes(nights: readonly RankedNight[]): NightExtremes | null {
-  const best = maxBy(nights, ({ score }) => score.total);
+export function findNightExtremes(
+  nights: readonly RankedNight[],
+  durationField: DurationField,
+): NightExtremes | null {
+  const best = maxBy(listComparableNights(nights, durationField), ({ score }) => score.total);
   const hardest = minBy(nights, ({ score }) => score.total);
   return best && hardest && best.score.total > hardest.score.total ? { best, hardest } : null;
 }

@@ -47,10 +47,11 @@ export function buildReport(
   const minNightCount = MIN_REPORT_NIGHTS[period.kind];
   const current = summarizeNights(nights, minNightCount);
   const previous = summarizeNights(previousNights, minNightCount);
-  const isCompared = previous.nightCount >= minNightCount;
+  const isReady = current.nightCount >= minNightCount;
+  const isCompared = isReady && previous.nightCount >= minNightCount;
   const fieldPair = selectFieldPair(
     isCompared ? [nights, previousNights] : [nights],
-    minNightCount,
+    Math.min(minNightCount, nights.length),
   );
   const deltas = listDeltas(current, previous);
   const changes = Object.fromEntries(
@@ -63,7 +64,6 @@ export function buildReport(
         getDisplayedDifference(metric, median, previousMedian),
       ]),
   );
-  const isReady = current.nightCount >= minNightCount;
   const text = isReady
     ? writeReportText({ period, summary: current, fieldPair, changes, locale })
     : writeInsufficientText(period, current.nightCount, minNightCount);

@@ -19,7 +19,9 @@ export function TagCalendar({ tag }: { tag: Tag }): ReactElement {
   const locale = useLocale();
   const { today, tonightId } = useDates();
   const [month, setMonth] = useState(() => getPeriod('month', today, locale));
-  const days = keyBy(useJournalQuery(listTagDays, tag.id, month), ({ date }) => date);
+  const days = useJournalQuery(listTagDays, tag.id, month);
+  const daysByDate = keyBy(days, ({ date }) => date);
+  const hasUncountedDay = days.some(({ date, isCounted }) => !isCounted && date < tonightId);
 
   return (
     <Card>
@@ -27,12 +29,12 @@ export function TagCalendar({ tag }: { tag: Tag }): ReactElement {
       <MonthGrid
         month={month}
         renderDay={(date) => {
-          const day = days[date];
+          const day = daysByDate[date];
           return day && <DayToggle {...day} tagId={tag.id} isFuture={date > tonightId} />;
         }}
       />
       <AppText variant="caption" color="muted" className="text-center">
-        {`Tap a night to add or remove ${tag.label}. Each night has the date you woke up. Outlined ones have no sleep that counts.`}
+        {`Tap a night to add or remove ${tag.label}.\nDates are the mornings you woke up.${hasUncountedDay ? '\nOutlined ones have no sleep to compare.' : ''}`}
       </AppText>
     </Card>
   );
@@ -50,7 +52,7 @@ function DayToggle(props: TagDay & { tagId: string; isFuture: boolean }): ReactE
     <Pressable
       role="checkbox"
       aria-checked={isTagged}
-      accessibilityLabel={isCounted || isFuture ? dates : `${dates}, no sleep that counts`}
+      accessibilityLabel={isCounted || isFuture ? dates : `${dates}, no sleep to compare`}
       disabled={isFuture}
       onPress={() => {
         if (toggleNightTag(session, date, tagId)) playHaptic('selection');

@@ -13,7 +13,8 @@ import { useJournalQuery } from '@/stores/session/useJournalQuery';
 import { formatShortPeriod } from '../../describeReport';
 
 const CHART_WIDTH = 68;
-const CHART_HEIGHT = 24;
+const CHART_HEIGHT = 26;
+const SHORTEST_BAR_MIN = 60;
 /** With less window width for each unit of font scale, the text needs the chart's space. */
 const MIN_SCALED_WIDTH = 190;
 
@@ -43,7 +44,13 @@ export function ReportRow({ kind, start, end, isFirst, isLast }: ReportRowProps)
         onPress={() => navigation.navigate('Report', { period })}
         suffix={
           <View className="-mr-1 items-center gap-0.5">
-            {hasChart && <MiniBarChart values={bars} width={CHART_WIDTH} height={CHART_HEIGHT} />}
+            {hasChart && (
+              <MiniBarChart
+                values={raiseBaseline(bars)}
+                width={CHART_WIDTH}
+                height={CHART_HEIGHT}
+              />
+            )}
             <AppText variant="axis" color="muted">
               {countText}
             </AppText>
@@ -52,4 +59,10 @@ export function ReportRow({ kind, start, end, isFirst, isLast }: ReportRowProps)
       />
     </View>
   );
+}
+
+/** Starts the bars an hour below the shortest. From zero, every row of this size would look alike. */
+function raiseBaseline(bars: readonly (number | null)[]): (number | null)[] {
+  const baseline = Math.min(...bars.filter((bar) => bar !== null)) - SHORTEST_BAR_MIN;
+  return bars.map((bar) => (bar === null ? null : bar - Math.max(baseline, 0)));
 }

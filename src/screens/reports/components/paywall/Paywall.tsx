@@ -31,7 +31,7 @@ export function Paywall(): ReactElement {
       <SkyCard sky={PLAIN_SKY} className="gap-3">
         <View className="gap-2 px-1 pt-1">
           <Heading variant="headline" color="white">
-            See what goes with good sleep
+            Get to know your sleep
           </Heading>
           {BENEFITS.map((benefit) => (
             <View key={benefit} className="flex-row items-center gap-2.5">

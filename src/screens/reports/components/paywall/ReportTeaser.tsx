@@ -32,9 +32,7 @@ function OwnTeaser(): ReactElement {
     : null;
 
   if (!latest) {
-    return (
-      <SampleTeaser footnote={countText ?? 'Yours comes after a week with at least 4 nights'} />
-    );
+    return <SampleTeaser footnote={countText ?? 'Yours comes after a week of nights'} />;
   }
   return (
     <Teaser

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import type { BestNights } from '@/domain/reports/bestNights';
 
 export function BestNightsCard({ bestNights }: { bestNights: BestNights }): ReactElement {
-  const { nightCount, minScore, traits } = bestNights;
+  const { basis, traits } = bestNights;
   return (
     <Card>
       <Heading>What your best nights shared</Heading>
@@ -22,7 +22,7 @@ export function BestNightsCard({ bestNights }: { bestNights: BestNights }): Reac
         </View>
       ))}
       <AppText variant="caption" color="muted">
-        {`The ${nightCount} nights that scored ${minScore}${minScore < 100 ? ' or more' : ''}`}
+        {basis}
       </AppText>
     </Card>
   );

@@ -19,7 +19,7 @@ export function RegularityCard({ regularity }: { regularity: Regularity }): Reac
   }
 
   return (
-    <Card>
+    <Card className="gap-2.5">
       <Heading>How regular you were</Heading>
       <AppText variant="callout">{description}</AppText>
       <DotPlot
@@ -31,7 +31,7 @@ export function RegularityCard({ regularity }: { regularity: Regularity }): Reac
         band={{ min: -REGULAR_RANGE_MIN, max: REGULAR_RANGE_MIN }}
       />
       <AppText variant="caption" color="muted">
-        {`Each dot is a night. The band is ${REGULAR_RANGE_MIN} minutes either way.`}
+        {`Each dot is a night. The band is ±${REGULAR_RANGE_MIN} minutes.`}
       </AppText>
     </Card>
   );

@@ -78,7 +78,11 @@ export function NightDetailScreen({
         />
       )}
       <Deferred>
-        <ReadingCard title="Reading" review={detail} />
+        <ReadingCard
+          title="Reading"
+          review={detail}
+          onOpenTag={(tagId) => navigation.navigate('Tag', { tagId })}
+        />
         <RatingCard nightId={nightId} />
         <NoteCard title="Your note" note={note} onEdit={() => setIsEditingNote(true)} />
         <NightMetrics review={detail} />

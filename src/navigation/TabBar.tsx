@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, FIXED_SHAPE_FONT_SCALE } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
+import { PlainPressable } from '@/components/ui/PlainPressable';
 import type { TabParams } from './routes';
 
 const TABS: { name: keyof TabParams; icon: LucideIcon }[] = [
@@ -29,7 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         const isSelected = state.routes[state.index]?.name === name;
         const color = isSelected ? 'foreground' : 'muted';
         return (
-          <Touchable
+          <PlainPressable
             key={name}
             role="tab"
             accessibilityLabel={name}
@@ -46,7 +46,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             >
               {name}
             </AppText>
-          </Touchable>
+          </PlainPressable>
         );
       })}
     </View>

@@ -12,7 +12,6 @@ import { findActiveChange } from './change.service';
 import { findExperimentOnNight } from './experiment.service';
 import { getBaselineSource, type Journal } from './journal/journal';
 import type { JournalView } from './journal/view';
-import { hasManualNight } from './nightEdit.service';
 import { attachTagIds, getNote, type NoteWithTags } from './note.service';
 
 /** A night with everything that derives from it. */
@@ -32,7 +31,6 @@ export interface NightReview {
 export interface NightDetail extends NightReview {
   timeline: Timeline;
   heartSamples: HeartSample[];
-  hasManualEntry: boolean;
   previousNightId: DateKey | undefined;
   nextNightId: DateKey | undefined;
 }
@@ -94,7 +92,6 @@ export function getNightDetail(view: JournalView, nightId: DateKey): NightDetail
     ...review,
     timeline: nights.getTimeline(nightId),
     heartSamples: nights.getSleepHeartSamples(nightId),
-    hasManualEntry: hasManualNight(view.journal, nightId),
     previousNightId: nights.findNightBefore(nightId)?.id,
     nextNightId: nextNightId && nextNightId <= view.today ? nextNightId : undefined,
   };

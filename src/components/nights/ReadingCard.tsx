@@ -15,7 +15,7 @@ import { Touchable } from '../ui/Touchable';
 interface ReadingCardProps {
   review: NightReview;
   title?: string;
-  onOpenTag?: (tagId: string) => void;
+  onOpenTag: (tagId: string) => void;
 }
 
 /** A night's paragraph, and beneath it the sentence on its tags. */
@@ -41,7 +41,7 @@ function TagRow({ sentence, onOpenTag }: TagRowProps): ReactElement {
     <Touchable
       accessibilityLabel={basis ? `${text} ${basis}` : text}
       accessibilityHint="Opens the tag"
-      onPress={() => onOpenTag?.(tagId)}
+      onPress={() => onOpenTag(tagId)}
       className="flex-row items-center gap-3 border-t border-separator pt-3"
     >
       <IconTile icon={TagIcon} />

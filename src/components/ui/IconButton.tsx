@@ -2,7 +2,7 @@ import { cn } from 'heroui-native/utils';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { PlainPressable } from './PlainPressable';
 
 interface IconButtonProps {
   icon: LucideIcon;
@@ -19,8 +19,8 @@ export function IconButton({ icon, isFilled, ...props }: IconButtonProps): React
     props.isDisabled && 'opacity-30',
   );
   return (
-    <Touchable className={className} {...props}>
+    <PlainPressable className={className} {...props}>
       <Icon icon={icon} color={isFilled ? 'foreground' : 'muted'} />
-    </Touchable>
+    </PlainPressable>
   );
 }

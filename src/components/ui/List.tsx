@@ -5,7 +5,7 @@ import { Children, Fragment, isValidElement, type ReactElement, type ReactNode }
 import { View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { PlainPressable } from './PlainPressable';
 
 interface ListSectionProps {
   label?: string;
@@ -82,12 +82,12 @@ export function ListRow(props: ListRowProps): ReactElement {
 
   const spokenText = description ? `${title}, ${description}` : title;
   return (
-    <Touchable
+    <PlainPressable
       accessibilityLabel={props.accessibilityLabel ?? spokenText}
       onPress={onPress}
       className={ROW_CLASSES}
     >
       {content}
-    </Touchable>
+    </PlainPressable>
   );
 }

@@ -2,7 +2,7 @@ import { PressableFeedback } from 'heroui-native/pressable-feedback';
 import type { ReactElement, ReactNode } from 'react';
 import type { AccessibilityProps } from 'react-native';
 
-interface TouchableProps extends AccessibilityProps {
+export interface TouchableProps extends AccessibilityProps {
   accessibilityLabel: string;
   onPress: () => void;
   isDisabled?: boolean;
@@ -10,7 +10,7 @@ interface TouchableProps extends AccessibilityProps {
   children: ReactNode;
 }
 
-/** HeroUI's pressable, which shrinks while it is pressed, with a required label. */
+/** HeroUI's pressable, for a card or a large button, which shrinks while it is pressed. */
 export function Touchable({ role = 'button', ...props }: TouchableProps): ReactElement {
   return <PressableFeedback role={role} {...props} />;
 }

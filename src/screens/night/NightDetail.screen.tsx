@@ -11,6 +11,7 @@ import { formatNightDates, isSameYear } from '@/domain/dateFormat';
 import type { DateKey } from '@/domain/time';
 import { Screen } from '@/layouts/Screen.layout';
 import type { RootScreenProps } from '@/navigation/routes';
+import { PartialNightCard } from '@/screens/fix-night/PartialNightCard';
 import { RatingCard } from '@/screens/note/RatingCard';
 import { TagSheet } from '@/screens/note/Tag.sheet';
 import { useJournalQuery } from '@/stores/session/useJournalQuery';
@@ -68,6 +69,7 @@ export function NightDetailScreen({
         isEditingNote && <TagSheet nightId={nightId} onClose={() => setIsEditingNote(false)} />
       }
     >
+      <PartialNightCard night={night} />
       <NightSummaryCard detail={detail} />
       {timeline.segments.length > 0 && (
         <TimelineCard
@@ -87,7 +89,7 @@ export function NightDetailScreen({
         <NoteCard title="Your note" note={note} onEdit={() => setIsEditingNote(true)} />
         <NightMetrics review={detail} />
         {timeline.naps.length > 1 && <NapList night={night} naps={timeline.naps} />}
-        <NightOptions night={night} hasManualEntry={detail.hasManualEntry} />
+        <NightOptions night={night} />
       </Deferred>
     </Screen>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Deferred } from '@/components/ui/Deferred';
 import { formatNightDates } from '@/domain/dateFormat';
 import { SCORE_PART_NAMES } from '@/domain/score';
 import { getScoreFigures } from '@/domain/scoreFigures';
@@ -52,7 +53,15 @@ export function ScoreDetailScreen({ route }: RootScreenProps<'ScoreDetail'>): Re
           night={night}
         />
       ))}
-      {score && figures && <ScoreSum score={score} figures={figures} />}
+      {score && figures && (
+        <Deferred>
+          <ScoreSum score={score} figures={figures} />
+          <AppText variant="caption" color="muted" className="px-4 text-center">
+            The score compares this night with your own usual, not with an ideal. It uses exact
+            times, so your own sums can differ by a few tenths.
+          </AppText>
+        </Deferred>
+      )}
     </Screen>
   );
 }

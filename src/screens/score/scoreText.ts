@@ -4,10 +4,15 @@ import { formatCount, formatDurationInWords, formatList } from '@/domain/format'
 import type { Locale } from '@/domain/locale';
 import { formatMetric, getDirectionWord, getMetricValue } from '@/domain/metrics';
 import type { Night } from '@/domain/nights/types';
-import { SCORE_WEIGHTS, type ScorePart, type ScorePartName } from '@/domain/score';
+import {
+  CONSISTENCY_RANGE_MIN,
+  getAwakeningLimit,
+  SCORE_WEIGHTS,
+  type ScorePart,
+  type ScorePartName,
+} from '@/domain/score';
 import type { NightReview } from '@/services/night.service';
 
-const CONSISTENCY_RANGE_MIN = 90;
 const MINUTES_PER_POINT = CONSISTENCY_RANGE_MIN / SCORE_WEIGHTS.consistency;
 
 const GENERAL_RULES: Record<ScorePartName, string> = {
@@ -27,13 +32,12 @@ export function formatPoints(points: number): string {
 
 /** Says which parts the score includes, or why there is none. */
 export function describeStatus(review: NightReview, isLastNight: boolean): ScoreStatus {
-  const { night, score, baselineProgress } = review;
+  const { night, score, usualScore, baselineProgress } = review;
   if (score) {
     return {
-      title: `Includes ${formatList(score.parts.map(({ name }) => name))}`,
-      detail: night.isExcluded
-        ? 'This night is left out, so it doesn’t count towards your usual.'
-        : 'The score compares this night with your own usual, not with an ideal.',
+      title:
+        usualScore === null ? 'Compared with your own usual' : `Your usual score is ${usualScore}`,
+      detail: `Includes ${formatList(score.parts.map(({ name }) => name))}`,
     };
   }
   if (night.isPartial) {
@@ -72,10 +76,7 @@ export function describeMissingPart(name: ScorePartName, night: Night): ScoreSta
   if (name === 'interruptions' && getMetricValue(night, 'awakenings') === null) {
     const cause =
       night.source === 'phoneOnly' ? 'awakenings need a watch' : 'awakenings weren’t recorded';
-    return {
-      title: 'Not measured',
-      detail: `${worth}, but ${cause}, so this part is skipped and costs you nothing.`,
-    };
+    return { title: 'Not measured', detail: `${worth}, but ${cause}, so this part is skipped.` };
   }
   return {
     title: night.isPartial ? 'Not scored' : 'No usual yet',
@@ -110,7 +111,7 @@ function explainConsistency(comparison: Comparison, locale: Locale): string {
 
 function explainInterruptions({ value, baseline }: Comparison): string {
   if (value === 0) return 'You had no awakenings, which earns every point.';
-  const limit = 2 * baseline.median + 1;
+  const limit = getAwakeningLimit(baseline.median);
   const cost = formatCount(round(SCORE_WEIGHTS.interruptions / limit, 2), 'point');
   const reason = `the points run out at ${limit}: twice your usual ${baseline.median}, plus one`;
   const fact = `You had ${formatCount(value, 'awakening')}`;

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { usePlayHaptic } from '@/stores/session/SessionContext';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
+import { PlainPressable } from '../PlainPressable';
 
 export const CHIP_CLASSES =
   'min-h-11 max-w-full flex-row items-center gap-1.5 rounded-3xl px-4 py-2';
@@ -23,7 +23,7 @@ export function ChoiceChip({ label, role, isSelected, onPress }: ChoiceChipProps
   // The check takes its space from the padding, so that a tap never moves the other chips.
   const spacing = hasCheck ? 'gap-1 px-[9px]' : 'px-[18px]';
   return (
-    <Touchable
+    <PlainPressable
       role={role}
       accessibilityLabel={label}
       aria-checked={isSelected}
@@ -37,6 +37,6 @@ export function ChoiceChip({ label, role, isSelected, onPress }: ChoiceChipProps
       <AppText variant="detail" color={color} className="shrink font-medium">
         {label}
       </AppText>
-    </Touchable>
+    </PlainPressable>
   );
 }

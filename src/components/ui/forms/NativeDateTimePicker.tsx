@@ -6,7 +6,7 @@ import { getLocalDate, getMinuteOfDay, MINUTE_MS } from '@/domain/time';
 import { useLocale } from '@/stores/session/SessionContext';
 import { AppText } from '../AppText';
 import type { DateTimePickerProps } from '../controls';
-import { Touchable } from '../Touchable';
+import { PlainPressable } from '../PlainPressable';
 import { useColor } from '../useColor';
 import { formatPickerValue } from './formatPickerValue';
 
@@ -43,7 +43,7 @@ export function NativeDateTimePicker(props: DateTimePickerProps): ReactElement {
 
   const valueText = formatPickerValue(props, locale);
   return (
-    <Touchable
+    <PlainPressable
       accessibilityLabel={`${props.accessibilityLabel}, ${valueText}`}
       onPress={() =>
         DateTimePickerAndroid.open({
@@ -55,7 +55,7 @@ export function NativeDateTimePicker(props: DateTimePickerProps): ReactElement {
       className="min-h-11 justify-center rounded-xl bg-default px-4"
     >
       <AppText variant="label">{valueText}</AppText>
-    </Touchable>
+    </PlainPressable>
   );
 }
 

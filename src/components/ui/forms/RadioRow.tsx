@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { usePlayHaptic } from '@/stores/session/SessionContext';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
+import { PlainPressable } from '../PlainPressable';
 
 interface RadioRowProps {
   title: string;
@@ -20,7 +20,7 @@ export function RadioRow(props: RadioRowProps): ReactElement {
   const { title, description, isSelected, onSelect, className } = props;
   const playHaptic = usePlayHaptic();
   return (
-    <Touchable
+    <PlainPressable
       role="radio"
       aria-checked={isSelected}
       accessibilityLabel={description ? `${title}, ${description}` : title}
@@ -43,6 +43,6 @@ export function RadioRow(props: RadioRowProps): ReactElement {
           </AppText>
         )}
       </View>
-    </Touchable>
+    </PlainPressable>
   );
 }

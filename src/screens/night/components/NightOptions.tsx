@@ -17,13 +17,7 @@ import { useSession } from '@/stores/session/SessionContext';
 import { useJournalQuery } from '@/stores/session/useJournalQuery';
 
 /** Fixing the night, leaving it out, and deleting the times that the user entered. */
-export function NightOptions({
-  night,
-  hasManualEntry,
-}: {
-  night: Night;
-  hasManualEntry: boolean;
-}): ReactElement | null {
+export function NightOptions({ night }: { night: Night }): ReactElement | null {
   const session = useSession();
   const navigation = useRootNavigation();
   const choices = useJournalQuery(findNightChoices, night.id);
@@ -54,7 +48,7 @@ export function NightOptions({
             />
           }
         />
-        {hasManualEntry && (
+        {choices.manual && (
           <ListRow
             isDestructive
             icon={Trash}

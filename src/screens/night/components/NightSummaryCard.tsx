@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -10,7 +11,7 @@ import { formatNightTime } from '@/domain/dateFormat';
 import { formatCount, formatDuration } from '@/domain/format';
 import { getCoveredMinutes } from '@/domain/intervals';
 import type { Locale } from '@/domain/locale';
-import { getNightBreakdown, type NightBreakdown } from '@/domain/nightBreakdown';
+import { getNightBreakdown } from '@/domain/nightBreakdown';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { describeNightScore, NightScoreRing } from '@/screens/score/components/NightScoreRing';
 import type { NightDetail } from '@/services/night.service';
@@ -19,19 +20,19 @@ import { useLocale } from '@/stores/session/SessionContext';
 export function NightSummaryCard({ detail }: { detail: NightDetail }): ReactElement {
   const navigation = useRootNavigation();
   const locale = useLocale();
-  const { night, timeline } = detail;
+  const { night } = detail;
   const duration = formatNightDuration(night);
   const napText = describeNaps(detail, locale);
   const status = describeStatus(detail);
   const caption = status ?? detail.reading.headline;
-  const figures = listFigures(getNightBreakdown(night, timeline));
+  const figures = listFigures(detail, locale);
 
   return (
     <Card className="gap-0 p-0">
       <Touchable
-        accessibilityLabel={[describeNightScore(detail), duration, napText, caption]
-          .filter(Boolean)
-          .join(', ')}
+        accessibilityLabel={compact([describeNightScore(detail), duration, napText, caption]).join(
+          ', ',
+        )}
         accessibilityHint="Shows how the score is made"
         onPress={() => navigation.navigate('ScoreDetail', { nightId: night.id })}
         className="flex-row items-center gap-4 p-4"
@@ -80,14 +81,18 @@ function describeNaps({ night, timeline: { naps } }: NightDetail, locale: Locale
     : `and ${duration} in ${formatCount(naps.length, 'nap')}`;
 }
 
-/** Returns the label and value of each figure that the night has. */
-function listFigures(breakdown: NightBreakdown): [string, string][] {
-  const { latencyMin, awakeMin, efficiencyPercent } = breakdown;
-  const figures: [string, string][] = [];
-  if (latencyMin !== null) figures.push(['To fall asleep', formatDuration(latencyMin)]);
-  if (awakeMin !== null) figures.push(['Awake', formatDuration(awakeMin)]);
-  if (efficiencyPercent !== null) {
-    figures.push(['Asleep in bed', `${Math.round(efficiencyPercent)}%`]);
-  }
-  return figures;
+/** Returns labels and values. Without recorded time in bed, the times of sleep take its place. */
+function listFigures({ night, timeline }: NightDetail, locale: Locale): [string, string][] {
+  const { sleepOnset, finalWake } = night;
+  if (sleepOnset === null || finalWake === null) return [];
+  const { latencyMin, awakeMin, efficiencyPercent } = getNightBreakdown(night, timeline);
+  return compact<[string, string] | false>([
+    latencyMin === null
+      ? ['Fell asleep', formatNightTime(sleepOnset, night, locale)]
+      : ['To fall asleep', formatDuration(latencyMin)],
+    awakeMin !== null && ['Awake', formatDuration(awakeMin)],
+    efficiencyPercent === null
+      ? ['Woke up', formatNightTime(finalWake, night, locale)]
+      : ['Asleep in bed', `${Math.round(efficiencyPercent)}%`],
+  ]);
 }

@@ -75,7 +75,9 @@ async function assembleRecords(tables: ParsedTables): Promise<NightRecord[]> {
     if (recorded === null) recordsById.delete(row.id);
     if (!recorded) return;
     const record = createRecord(recorded.night);
-    record.timeline.segments = recorded.segments.map((segment) => omit(segment, ['nightId']));
+    record.timeline.segments = recorded.segments.map((row) =>
+      omit(row, ['id', 'nightId', 'sourceName']),
+    );
     record.heart = recordsById.get(row.id)?.heart ?? [];
     recordsById.set(row.id, record);
   });

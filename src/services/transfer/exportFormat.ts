@@ -26,11 +26,16 @@ const baseNightSchema = z
 const segmentSchema = z
   .object({ nightId: nightReference, ...segments.element.shape })
   .check(isOrdered);
+/** The file gives each segment an `id` and a `sourceName`, which a restore does not need. */
+const namedSegmentSchema = segmentSchema.safeExtend({
+  id: z.string().optional(),
+  sourceName: z.string().optional(),
+});
 const exclusionSchema = z.object({ nightId: dateKeySchema, ...exclusionShape });
 
 /** The night as a device recorded it, where `nights` holds the user's version instead. */
 const recordedSchema = z
-  .object({ night: baseNightSchema, segments: z.array(segmentSchema) })
+  .object({ night: baseNightSchema, segments: z.array(namedSegmentSchema) })
   .nullable();
 
 /** The tables that a restore reads. It recomputes `reports`. */

@@ -3,6 +3,7 @@ import { isSameSource } from '@/domain/nights/recordings';
 import {
   RULES_VERSION,
   type Night,
+  type NightSummary,
   type RecordedNight,
   type Timeline,
 } from '@/domain/nights/types';
@@ -43,6 +44,18 @@ export function createNightRow(journal: Journal, night: Night): ParsedRow<'night
   };
 }
 
+function createSegmentRows(
+  { id, sourceName }: NightSummary,
+  { segments }: Timeline,
+): ParsedRow<'segments'>[] {
+  return segments.map((segment, index) => ({
+    id: `${id}-${index}`,
+    nightId: id,
+    ...segment,
+    sourceName,
+  }));
+}
+
 function differsFromRecorded(night: Night, recorded: RecordedNight): boolean {
   return (
     night.isCorrected || night.isPartial !== recorded.isPartial || !isSameSource(night, recorded)
@@ -51,18 +64,11 @@ function differsFromRecorded(night: Night, recorded: RecordedNight): boolean {
 
 // Segments and heart samples are 95% of the rows, and `encode` would validate each of them again.
 
-/** The file's segments also carry an `id` and a `sourceName`, which a restore does not need. */
-export function encodeSegmentRows(
-  { id, sourceName }: Night,
-  { segments }: Timeline,
-): FileRow<'segments'>[] {
-  return segments.map((segment, index) => ({
-    id: `${id}-${index}`,
-    nightId: id,
-    ...segment,
-    start: formatInstant(segment.start),
-    end: formatInstant(segment.end),
-    sourceName,
+export function encodeSegmentRows(night: NightSummary, timeline: Timeline): FileRow<'segments'>[] {
+  return createSegmentRows(night, timeline).map((row) => ({
+    ...row,
+    start: formatInstant(row.start),
+    end: formatInstant(row.end),
   }));
 }
 
@@ -78,7 +84,7 @@ export function createRecordedRows({ nights }: Journal, nightId: DateKey): Recor
   const timeline = nights.getRecordedTimeline(nightId);
   return {
     night: { ...night, ...timeline, isManual: false },
-    segments: timeline.segments.map((segment) => ({ nightId, ...segment })),
+    segments: createSegmentRows(night, timeline),
   };
 }
 

@@ -1,4 +1,4 @@
-import type { ExportFile, FileAccess, PickedFile } from '@/lib/files/types';
+import type { ExportFile, FileAccess, PickedFile, ShareableFile } from '@/lib/files/types';
 import { StorageWriteError } from '@/lib/storage/StorageWriteError';
 
 /** Keeps export files in memory. */
@@ -14,6 +14,7 @@ export class FakeFileAccess implements FileAccess {
 
   createExportFile(fileName: string): ExportFile {
     const pieces: string[] = [];
+    this.exportFiles.delete(fileName);
     this.exportFiles.set(fileName, pieces);
     return {
       appendText: (text) => {
@@ -21,12 +22,23 @@ export class FakeFileAccess implements FileAccess {
         pieces.push(text);
       },
       close: () => {},
+      discard: () => void this.exportFiles.delete(fileName),
       share: async () => {
         this.sharedFileNames.push(fileName);
         this.onShare(fileName, pieces);
       },
     };
   }
+
+  /** The file holds `html`, because only a phone or a browser can print it. */
+  async createPdfFile(fileName: string, html: string): Promise<ShareableFile> {
+    const file = this.createExportFile(fileName);
+    file.appendText(html);
+    return file;
+  }
+
+  /** Files in memory never expire. */
+  deleteExpiredFiles(): void {}
 
   deleteTemporaryFiles(): void {
     this.exportFiles.clear();
@@ -37,12 +49,10 @@ export class FakeFileAccess implements FileAccess {
     return bytes && createPickedFile(bytes);
   }
 
-  /** Returns the text of the only export file. */
+  /** Returns the text of the latest export file. */
   getExportText(): string {
-    const [pieces, ...others] = this.exportFiles.values();
-    if (!pieces || others.length > 0) {
-      throw new Error(`Expected 1 export file, found ${this.exportFiles.size}`);
-    }
+    const pieces = [...this.exportFiles.values()].pop();
+    if (!pieces) throw new Error('Expected an export file, found none');
     return pieces.join('');
   }
 }

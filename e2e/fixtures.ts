@@ -63,5 +63,6 @@ export async function pickFile(page: Page, controlName: string, text: string) {
 export async function exportJournal(page: Page): Promise<string> {
   const download = page.waitForEvent('download');
   await pressControl(page, /^Export JSON/);
+  await pressControl(page, 'Yes, I saved it');
   return readFile(await (await download).path(), 'utf8');
 }

@@ -16,6 +16,10 @@ class Entry {
     this.uri = pathToFileURL(this.filePath).href;
   }
 
+  get name(): string {
+    return path.basename(this.filePath);
+  }
+
   get exists(): boolean {
     return fs.existsSync(this.filePath);
   }
@@ -25,16 +29,32 @@ class Entry {
   }
 }
 
-export class Directory extends Entry {}
+export class Directory extends Entry {
+  create({ intermediates = false } = {}): void {
+    if (this.exists) throw new Error(`${this.uri} already exists`);
+    fs.mkdirSync(this.filePath, { recursive: intermediates });
+  }
+
+  list(): Entry[] {
+    return fs.readdirSync(this.filePath).map((name) => new Entry(this, name));
+  }
+}
 
 export class File extends Entry {
   get size(): number {
     return fs.statSync(this.filePath).size;
   }
 
-  create({ intermediates = false, overwrite = false } = {}): void {
-    if (intermediates) fs.mkdirSync(path.dirname(this.filePath), { recursive: true });
-    fs.writeFileSync(this.filePath, '', { flag: overwrite ? 'w' : 'wx' });
+  get extension(): string {
+    return path.extname(this.filePath);
+  }
+
+  create(): void {
+    fs.writeFileSync(this.filePath, '', { flag: 'wx' });
+  }
+
+  async move(destination: File): Promise<void> {
+    fs.renameSync(this.filePath, destination.filePath);
   }
 
   async text(): Promise<string> {

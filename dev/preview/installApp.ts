@@ -17,7 +17,7 @@ import { SCENARIOS } from '../fixtures/scenarios';
 import { openSupportedJournal } from '../openSupportedJournal';
 import { syncHealthStore } from '../syncHealthStore';
 import type { SamplesFile } from '../replay/samplesFile';
-import { chooseFileBytes, downloadFile } from './browserFiles';
+import { chooseFileBytes, shareFile } from './browserFiles';
 import type { PreviewOptions } from './options';
 import { SkippableClock } from './SkippableClock';
 import { Sleeper } from './Sleeper';
@@ -49,7 +49,7 @@ export async function installApp(
   health.healthStoreKind = options.store;
   files.chooseBytes = chooseFileBytes;
   adapters.logger.onError = consoleLogger.logError;
-  files.onShare = downloadFile;
+  files.onShare = shareFile;
 
   const journal = openSupportedJournal(storage);
   const wasEverAllowed = options.health === 'revoke' || !HEALTH_REFUSALS[options.health];

@@ -1,4 +1,14 @@
-import { press, fill, openSettings, openReminders, small, type ScreenState } from './steps';
+import {
+  press,
+  fill,
+  openSettings,
+  openReminders,
+  small,
+  waitForText,
+  type ScreenState,
+} from './steps';
+
+const openDiary = [openSettings, press(/^Sleep diary/)];
 
 export const SETTINGS_STATES: Record<string, ScreenState> = {
   settings: { steps: [openSettings] },
@@ -12,5 +22,17 @@ export const SETTINGS_STATES: Record<string, ScreenState> = {
   },
   'settings-disclaimer': { options: small, steps: [openSettings, press(/^Not medical advice/)] },
   'settings-privacy': { options: small, steps: [openSettings, press(/^Privacy/)] },
+  'settings-terms': { options: small, steps: [openSettings, press('Terms of use')] },
+  'settings-trial': { options: { ...small, plan: 'trial' }, steps: [openSettings] },
+  'settings-export-saved': {
+    options: small,
+    steps: [openSettings, press(/^Export JSON/), waitForText('Did you save the export?')],
+  },
+  diary: { options: { scenario: 'naps' }, steps: openDiary },
+  'diary-custom': {
+    options: { scenario: 'nightWorker' },
+    steps: [...openDiary, press('28 nights', 'radio'), press('Custom', 'radio')],
+  },
+  'diary-empty': { options: { scenario: 'none' }, steps: openDiary },
   'settings-erase': { options: small, steps: [openSettings, press('Erase all data')] },
 };

@@ -16,7 +16,9 @@ export const settingsSchema = z.object({
   onboarded: z.boolean(),
   baselineWindow: z.int().min(MIN_BASELINE_NIGHTS).default(DEFAULT_BASELINE_WINDOW),
   theme: z.enum(['system', 'light', 'dark']).default('system'),
-  lastExportAt: storedInstant.nullable().default(null),
+  /** When the user last confirmed that a JSON export was saved. */
+  savedExportAt: storedInstant.nullable().default(null),
+  exportReminderDismissedAt: storedInstant.nullable().default(null),
   /** The source that represents a night when several qualify, or null to let the rules choose. */
   preferredSourceName: z.string().nullable().default(null),
   /** When the user tapped "Going to bed", until they get up. */

@@ -8,6 +8,7 @@ import Tags from 'lucide-react-native/icons/tags';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { Deferred } from '@/components/ui/Deferred';
 import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
 import { ListRow, ListSection, SectionLabel } from '@/components/ui/List';
 import { capitalize, formatCount, formatList } from '@/domain/format';
@@ -76,32 +77,34 @@ export function SettingsScreen(): ReactElement {
         />
       </View>
       <DataSection />
-      <PurchaseSection />
-      <ListSection label="About">
-        <ListRow
-          hasChevron
-          icon={Stethoscope}
-          title="Not medical advice"
-          description="See a doctor about anything that persists"
-          onPress={() => navigation.navigate('Disclaimer')}
-        />
-        <ListRow
-          hasChevron
-          icon={ShieldCheck}
-          title="Privacy"
-          description="No account, server or analytics"
-          onPress={() => navigation.navigate('Privacy')}
-        />
-        <ListRow
-          hasChevron
-          icon={ScrollText}
-          title="Terms of use"
-          onPress={() => navigation.navigate('Terms')}
-        />
-      </ListSection>
-      <AppText variant="caption" color="muted" className="text-center">
-        Sleep Journal {session.adapters.device.appVersion}
-      </AppText>
+      <Deferred>
+        <PurchaseSection />
+        <ListSection label="About">
+          <ListRow
+            hasChevron
+            icon={Stethoscope}
+            title="Not medical advice"
+            description="See a doctor about anything that persists"
+            onPress={() => navigation.navigate('Disclaimer')}
+          />
+          <ListRow
+            hasChevron
+            icon={ShieldCheck}
+            title="Privacy"
+            description="No account, server or analytics"
+            onPress={() => navigation.navigate('Privacy')}
+          />
+          <ListRow
+            hasChevron
+            icon={ScrollText}
+            title="Terms of use"
+            onPress={() => navigation.navigate('Terms')}
+          />
+        </ListSection>
+        <AppText variant="caption" color="muted" className="text-center">
+          Sleep Journal {session.adapters.device.appVersion}
+        </AppText>
+      </Deferred>{' '}
     </Screen>
   );
 }

@@ -7,4 +7,7 @@ export const BILLING_WORDING =
         providerName: 'Google Play',
         subscriptionsPath: 'Play Store › your profile › Payments & subscriptions',
       }
-    : { providerName: 'the App Store', subscriptionsPath: 'Settings › your name › Subscriptions' };
+    : {
+        providerName: 'the App Store',
+        subscriptionsPath: 'iPhone Settings › your name › Subscriptions',
+      };

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { ExportReminderCard } from '@/components/export/ExportReminderCard';
 import { BackfillProgress, useIsBackfilling } from '@/components/sync/BackfillProgress';
 import { useControls } from '@/components/ui/controls';
 import { Deferred } from '@/components/ui/Deferred';
@@ -82,6 +83,7 @@ export function TodayScreen(): ReactElement {
         {lastNight && <RatingCard nightId={lastNight.night.id} />}
         <QuickNoteCard />
         <ExperimentCard />
+        <ExportReminderCard />
         {latest && <RecentDaysCard days={overview.recentDays} />}
       </Deferred>
     </Screen>

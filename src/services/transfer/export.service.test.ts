@@ -75,12 +75,15 @@ test('an empty journal gives a file that can be restored', async () => {
   expect(Object.values(backup).flat()).toEqual([]);
 });
 
-test('a new export replaces the earlier file', async () => {
+test('a new export keeps the earlier file, which a share target may still read', async () => {
   const phone = new TestPhone();
   await phone.exportText();
   phone.advanceDays(1);
   await phone.exportText();
-  expect([...phone.files.exportFiles.keys()]).toEqual(['sleep-journal-2026-03-11.json']);
+  expect([...phone.files.exportFiles.keys()]).toEqual([
+    'sleep-journal-2026-03-10.json',
+    'sleep-journal-2026-03-11.json',
+  ]);
 });
 
 test('a full disk leaves no file', async () => {

@@ -1,7 +1,7 @@
 import { PERIOD_KINDS } from '@/domain/periods';
 import type { Night } from '@/domain/nights/types';
 import { formatInstant } from '@/domain/rowSchema';
-import type { ExportFile, FileAccess } from '@/lib/files/types';
+import type { ExportFile, ExportFileFactory, ShareableFile } from '@/lib/files/types';
 import { processInBatches, type OnProgress } from '@/lib/scheduling';
 import type { Table } from '@/lib/storage/Table';
 import type { JournalView } from '../journal/view';
@@ -22,6 +22,7 @@ import {
   encodeHeartRows,
   encodeSegmentRows,
 } from './exportRows';
+import { writeExportFile } from './writeExportFile';
 
 const NIGHT_BATCH_SIZE = 20;
 const ENTRY_BATCH_SIZE = 100;
@@ -29,22 +30,16 @@ const REPORT_BATCH_SIZE = 2;
 /** The tables that a restore reads, and `reports`. */
 export const TABLE_COUNT = TABLE_NAMES.length + 1;
 
-/** Writes the journal to a new file, in place of earlier ones. A failure leaves no file. */
-export async function exportJournal(
+/** Writes the journal to a new file. A failure leaves no file. */
+export function exportJournal(
   view: JournalView,
-  files: FileAccess,
+  files: ExportFileFactory,
   now: number,
   onProgress: OnProgress,
-): Promise<ExportFile> {
-  files.deleteTemporaryFiles();
-  const file = files.createExportFile(`sleep-journal-${view.today}.json`);
-  try {
-    await writeJournal(view, file, now, onProgress).finally(() => file.close());
-  } catch (error) {
-    files.deleteTemporaryFiles();
-    throw error;
-  }
-  return file;
+): Promise<ShareableFile> {
+  return writeExportFile(files, `sleep-journal-${view.today}.json`, (file) =>
+    writeJournal(view, file, now, onProgress),
+  );
 }
 
 async function writeJournal(

@@ -11,11 +11,10 @@ import { showPermissionDialog } from '../health/healthAccess.actions';
 import { showError } from './toasts';
 
 export function handleLaunch(session: Session): void {
-  // The share sheet may still read an export after it closes, so the file stays until now.
   try {
-    session.adapters.files.deleteTemporaryFiles();
+    session.adapters.files.deleteExpiredFiles();
   } catch (error) {
-    session.adapters.logger.logError('Deleting temporary files failed', error);
+    session.adapters.logger.logError('Deleting expired files failed', error);
   }
   void scheduleReminders(session);
   handleForeground(session);

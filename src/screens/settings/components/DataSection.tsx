@@ -1,11 +1,16 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
+import { ExportDialog } from '@/components/export/Export.dialog';
 import { ListRow, ListSection } from '@/components/ui/List';
-import { AppDialog } from '@/components/ui/overlays/AppDialog';
-import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { RestoreDialog } from '@/screens/restore/Restore.dialog';
+import { getExportReminderStatus } from '@/services/exportReminder.service';
+import { useFirstNightId } from '@/stores/nights/useFirstNightId';
+import { useJournalQuery } from '@/stores/session/useJournalQuery';
 import { useMomentText } from '@/stores/session/useMomentText';
 import { useSessionState } from '@/stores/session/SessionContext';
 import { useExport } from '@/stores/transfer/useExport';
@@ -14,19 +19,37 @@ import { EraseDialog } from './Erase.dialog';
 
 /** Export, restore and erase. */
 export function DataSection(): ReactElement {
-  const { percent, startExport } = useExport();
+  const navigation = useRootNavigation();
+  const exportControl = useExport();
+  const { startExport } = exportControl;
   const restore = useRestore();
   const [isErasing, setIsErasing] = useState(false);
-  const lastExportText = useMomentText(useSessionState((state) => state.settings.lastExportAt));
+  const hasNights = useFirstNightId() !== undefined;
+  const exportDescription = useExportDescription();
 
   return (
     <>
       <ListSection label="Your data stays on this phone">
         <ListRow
+          hasChevron
+          icon={FileText}
+          title="Sleep diary"
+          description="A PDF to take to your doctor"
+          onPress={() => navigation.navigate('Diary')}
+        />
+        {hasNights && (
+          <ListRow
+            icon={FileSpreadsheet}
+            title="Export CSV"
+            description="One row per night, for a spreadsheet"
+            onPress={() => startExport({ format: 'csv' })}
+          />
+        )}
+        <ListRow
           icon={Share}
           title="Export JSON"
-          description={lastExportText ? `Last exported ${lastExportText}` : 'Never exported'}
-          onPress={startExport}
+          description={exportDescription}
+          onPress={() => startExport({ format: 'json' })}
         />
         <ListRow
           icon={ArchiveRestore}
@@ -40,13 +63,18 @@ export function DataSection(): ReactElement {
           onPress={() => setIsErasing(true)}
         />
       </ListSection>
-      {percent !== null && (
-        <AppDialog title="Preparing your export" message="The share sheet opens when it is ready.">
-          <ProgressBar accessibilityLabel="Preparing your export" percent={percent} />
-        </AppDialog>
-      )}
+      <ExportDialog control={exportControl} />
       <RestoreDialog restore={restore} />
       {isErasing && <EraseDialog onClose={() => setIsErasing(false)} />}
     </>
   );
+}
+
+function useExportDescription(): string {
+  const savedText = useMomentText(useSessionState((state) => state.settings.savedExportAt));
+  const isDue = useJournalQuery(getExportReminderStatus) !== 'notDue';
+  if (savedText === null) {
+    return isDue ? 'Save a copy to keep your notes safe' : 'Your whole journal, to keep or restore';
+  }
+  return `You saved a copy ${savedText}${isDue ? '. Save another to keep your newer notes safe.' : ''}`;
 }

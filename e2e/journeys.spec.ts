@@ -45,7 +45,7 @@ test('a user goes from Today through a note, the night and its score to a night 
   await pressControl(page, 'Coffee', 'checkbox');
   await page.getByLabel('Note', { exact: true }).fill('Espresso at four');
   await pressControl(page, 'Save');
-  await expect(page.getByText(/You tagged this night Coffee/)).toBeVisible();
+  await expect(page.getByText(/On nights tagged Coffee/)).toBeVisible();
 
   await pressControl(page, /^Duration,/);
   await expect(page.getByText('Espresso at four').last()).toBeVisible();

@@ -59,6 +59,8 @@ for (const [phoneName, { viewport, insets, fontScale }] of Object.entries(PHONES
         const devTools = await page.context().newCDPSession(page);
         await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
         await openState(page, state);
+        // Deferred cards mount after the first screenful, and need scaling too.
+        await page.waitForTimeout(ANIMATION_MS);
         if (fontScale > 1) await page.evaluate(scaleText, fontScale);
         await captureThemes(page, phoneName, name);
 

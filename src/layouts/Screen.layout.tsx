@@ -62,6 +62,8 @@ interface ScreenProps extends ScreenFrameProps {
   refreshControl?: ScrollViewProps['refreshControl'];
   /** Sheets and dialogs, which take no space among the cards. */
   overlays?: ReactNode;
+  /** Cards after `children` that hold their position when `children` change height out of view. */
+  anchoredCards?: ReactNode;
 }
 
 /** The screen container: a header, and a scrolling column of cards. Put the later ones in `Deferred`. */
@@ -69,6 +71,7 @@ export function Screen({
   children,
   refreshControl,
   overlays,
+  anchoredCards,
   ...props
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -76,12 +79,15 @@ export function Screen({
     <ScreenFrame {...props}>
       <ScrollView
         refreshControl={refreshControl}
+        maintainVisibleContentPosition={anchoredCards ? { minIndexForVisible: 0 } : undefined}
         contentContainerStyle={{
+          gap: SCREEN_PADDING,
           padding: SCREEN_PADDING,
           paddingBottom: SCREEN_PADDING + (props.isTab ? 0 : insets.bottom),
         }}
       >
         <FadingColumn>{children}</FadingColumn>
+        {anchoredCards}
       </ScrollView>
       {overlays}
     </ScreenFrame>

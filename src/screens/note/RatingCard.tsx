@@ -10,7 +10,7 @@ import { View } from 'react-native';
 import { AppText, FIXED_SHAPE_FONT_SCALE, Heading } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
+import { PlainPressable } from '@/components/ui/PlainPressable';
 import { RATING_LABELS } from '@/domain/notes';
 import type { DateKey } from '@/domain/time';
 import { findNote } from '@/services/note.service';
@@ -40,7 +40,7 @@ export function RatingCard({ nightId }: { nightId: DateKey }): ReactElement {
         {RATING_LABELS.map((label, index) => {
           const isSelected = rating === index + 1;
           return (
-            <Touchable
+            <PlainPressable
               key={label}
               role="radio"
               accessibilityLabel={label}
@@ -71,7 +71,7 @@ export function RatingCard({ nightId }: { nightId: DateKey }): ReactElement {
               >
                 {label}
               </AppText>
-            </Touchable>
+            </PlainPressable>
           );
         })}
       </View>

@@ -10,7 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListSection } from '@/components/ui/List';
-import { Touchable } from '@/components/ui/Touchable';
+import { PlainPressable } from '@/components/ui/PlainPressable';
 import { formatCount } from '@/domain/format';
 import type { Tag } from '@/domain/notes';
 import { Screen } from '@/layouts/Screen.layout';
@@ -56,7 +56,7 @@ export function ManageTagsScreen(): ReactElement {
         <ListSection>
           {tags.map((tag) => (
             <View key={tag.id} className="flex-row items-center pr-2">
-              <Touchable
+              <PlainPressable
                 accessibilityLabel={tag.label}
                 accessibilityHint="Opens the tag’s page"
                 onPress={() => navigation.navigate('Tag', { tagId: tag.id })}
@@ -66,7 +66,7 @@ export function ManageTagsScreen(): ReactElement {
                   {tag.label}
                 </AppText>
                 <Icon icon={ChevronRight} color="muted" size={18} />
-              </Touchable>
+              </PlainPressable>
               <IconButton
                 icon={Pencil}
                 accessibilityLabel={`Rename ${tag.label}`}

@@ -57,6 +57,18 @@ export function TodayScreen(): ReactElement {
           <HistoryButton date={latest?.night.id ?? today} />
         </>
       }
+      // A tap on a tag rewrites the reading above, which would move the chips.
+      anchoredCards={
+        <Deferred>
+          {lastNight && !lastNight.night.isPartial && <MetricChips review={lastNight} />}
+          <ChangeCard />
+          {lastNight && <RatingCard nightId={lastNight.night.id} />}
+          <QuickNoteCard />
+          <ExperimentCard />
+          <ExportReminderCard />
+          {latest && <RecentDaysCard days={overview.recentDays} />}
+        </Deferred>
+      }
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}
@@ -77,15 +89,6 @@ export function TodayScreen(): ReactElement {
         <NoNight overview={overview} accessProblem={hasAccessBanner ? null : relevantProblem} />
       )}
       {isBackfilling && <BackfillProgress />}
-      <Deferred>
-        {lastNight && !lastNight.night.isPartial && <MetricChips review={lastNight} />}
-        <ChangeCard />
-        {lastNight && <RatingCard nightId={lastNight.night.id} />}
-        <QuickNoteCard />
-        <ExperimentCard />
-        <ExportReminderCard />
-        {latest && <RecentDaysCard days={overview.recentDays} />}
-      </Deferred>
     </Screen>
   );
 }

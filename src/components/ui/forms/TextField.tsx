@@ -47,7 +47,7 @@ function CharacterCount({ count, limit }: { count: number; limit: number }): Rea
       variant="caption"
       color={count > limit ? 'danger' : 'muted'}
       accessibilityLabel={`${count} of ${limit} characters`}
-      className="ml-auto px-1 tabular-nums"
+      className="ml-auto shrink-0 px-1 tabular-nums"
     >
       {count} / {limit}
     </AppText>

@@ -17,14 +17,14 @@ interface AnswerRowProps {
 export function AnswerRow({ experiment, night, question }: AnswerRowProps): ReactElement {
   const session = useSession();
   return (
-    <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-2">
-      <AppText>{question}</AppText>
+    <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-1">
+      <AppText variant="detail">{question}</AppText>
       {night.hasAvoidedTag && experiment.avoidedTag ? (
         <AppText variant="detail" color="muted" className="shrink">
           {`No · tagged ${experiment.avoidedTag.label}`}
         </AppText>
       ) : (
-        <View role="radiogroup" accessibilityLabel={question} className="flex-row gap-2">
+        <View role="radiogroup" accessibilityLabel={question} className="flex-row gap-1.5">
           {[true, false].map((answer) => (
             <ChoiceChip
               key={String(answer)}

@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { CHIP_CLASSES } from '@/components/ui/forms/ChoiceChip';
 import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
+import { PlainPressable } from '@/components/ui/PlainPressable';
 import { TagChips } from './TagChips';
 
 /** More tags than this would push the text field and the save button off the screen. */
@@ -53,7 +53,7 @@ interface ActionChipProps {
 
 function ActionChip({ icon, label, onPress }: ActionChipProps): ReactElement {
   return (
-    <Touchable
+    <PlainPressable
       accessibilityLabel={label}
       onPress={onPress}
       className={`${CHIP_CLASSES} bg-accent-soft`}
@@ -62,6 +62,6 @@ function ActionChip({ icon, label, onPress }: ActionChipProps): ReactElement {
       <AppText variant="detail" color="accent" className="font-medium">
         {label}
       </AppText>
-    </Touchable>
+    </PlainPressable>
   );
 }

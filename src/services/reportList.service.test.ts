@@ -21,7 +21,7 @@ test('the latest report is the newest one with enough nights', async () => {
 
 test('only reports with enough nights are counted', async () => {
   const { view } = await TestPhone.createWithNights(listDates(FEBRUARY));
-  expect(await getReadyReportCount(view, PERIOD_KINDS)).toBe(5);
+  expect(await getReadyReportCount(view, PERIOD_KINDS, new AbortController().signal)).toBe(5);
 });
 
 test('a row has a bar for each date, with a gap for a missing night', async () => {

@@ -4,7 +4,6 @@ import type { Night } from '@/domain/nights/types';
 import {
   getPeriod,
   getPreviousPeriod,
-  PERIOD_KINDS,
   type CalendarPeriod,
   type PeriodKind,
 } from '@/domain/periods';
@@ -17,6 +16,8 @@ import { yieldToUi } from '@/lib/scheduling';
 import type { JournalView } from './journal/view';
 import { getReport, listReportPeriods } from './report.service';
 
+/** A year ends together with a quarter, whose report reads a fourth as many nights. */
+const LATEST_KINDS: readonly PeriodKind[] = ['week', 'month', 'quarter'];
 /** How many periods back the latest report may lie. */
 const LATEST_SEARCH_LIMIT = 8;
 const PERIOD_BATCH_SIZE = 25;
@@ -29,7 +30,7 @@ export interface ReportPreview {
 }
 
 export function findLatestReport(view: JournalView): Report | undefined {
-  const period = listReportPeriods(view, PERIOD_KINDS, LATEST_SEARCH_LIMIT).find((candidate) =>
+  const period = listReportPeriods(view, LATEST_KINDS, LATEST_SEARCH_LIMIT).find((candidate) =>
     hasEnoughNights(view, candidate),
   );
   return period && getReport(view, period);
@@ -57,6 +58,7 @@ export function getReportPreview(view: JournalView, period: CalendarPeriod): Rep
 export async function getReadyReportCount(
   view: JournalView,
   kinds: readonly PeriodKind[],
+  signal: AbortSignal,
 ): Promise<number> {
   const { journal, today, locale } = view;
   const firstNightId = journal.nights.findFirstNightId() ?? today;
@@ -66,6 +68,7 @@ export async function getReadyReportCount(
     let period = getPreviousPeriod(getPeriod(kind, today, locale), locale);
     for (; period.end >= firstNightId; period = getPreviousPeriod(period, locale)) {
       if (periodCount++ % PERIOD_BATCH_SIZE === 0) await yieldToUi();
+      if (signal.aborted) return readyCount;
       if (hasEnoughNights(view, period)) readyCount++;
     }
   }

@@ -5,7 +5,7 @@ import { STRENGTH_LABELS } from '@/domain/findings';
 import type { Strength } from '@/domain/groupComparison';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
+import { PlainPressable } from '../ui/PlainPressable';
 import { StrengthBadge } from './StrengthBadge';
 
 const ROW_CLASSES = 'min-h-14 flex-row items-center gap-2 px-4 py-3';
@@ -42,10 +42,10 @@ export function ResultRow(props: ResultRowProps): ReactElement {
     </View>
   );
   return onPress ? (
-    <Touchable accessibilityLabel={label} onPress={onPress} className={ROW_CLASSES}>
+    <PlainPressable accessibilityLabel={label} onPress={onPress} className={ROW_CLASSES}>
       {content}
       <Icon icon={ChevronRight} color="muted" size={18} />
-    </Touchable>
+    </PlainPressable>
   ) : (
     <View accessible accessibilityLabel={label} className={ROW_CLASSES}>
       {content}

@@ -1,11 +1,12 @@
 import { keyBy } from 'es-toolkit/array';
 import { cn } from 'heroui-native/utils';
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { MonthGrid } from '@/components/periods/MonthGrid';
 import { PeriodPager } from '@/components/periods/PeriodPager';
 import { AppText, FIXED_SHAPE_FONT_SCALE } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { PlainPressable } from '@/components/ui/PlainPressable';
 import { formatNightDates } from '@/domain/dateFormat';
 import type { Tag } from '@/domain/notes';
 import { getPeriod } from '@/domain/periods';
@@ -49,15 +50,15 @@ function DayToggle(props: TagDay & { tagId: string; isFuture: boolean }): ReactE
   const taggedColor = isCounted ? 'accent-foreground' : 'accent';
 
   return (
-    <Pressable
+    <PlainPressable
       role="checkbox"
       aria-checked={isTagged}
       accessibilityLabel={isCounted || isFuture ? dates : `${dates}, no sleep to compare`}
-      disabled={isFuture}
+      isDisabled={isFuture}
       onPress={() => {
         if (toggleNightTag(session, date, tagId)) playHaptic('selection');
       }}
-      className="h-12 items-center justify-center active:opacity-70"
+      className="h-12 items-center justify-center"
     >
       <View
         className={cn(
@@ -75,6 +76,6 @@ function DayToggle(props: TagDay & { tagId: string; isFuture: boolean }): ReactE
           {Number(date.slice(8))}
         </AppText>
       </View>
-    </Pressable>
+    </PlainPressable>
   );
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ResultRow } from '@/components/findings/ResultRow';
 import { AppText } from '@/components/ui/AppText';
 import { ListSection } from '@/components/ui/List';
-import { Touchable } from '@/components/ui/Touchable';
+import { PlainPressable } from '@/components/ui/PlainPressable';
 import { LIVE_NIGHT_COUNT } from '@/domain/findings';
 import { describeLiveResult } from '@/domain/tagResultText';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
@@ -32,7 +32,7 @@ export function HabitList(): ReactElement | null {
         />
       ))}
       {results.length > COLLAPSED_ROW_COUNT && (
-        <Touchable
+        <PlainPressable
           accessibilityLabel={toggleLabel}
           aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
@@ -41,7 +41,7 @@ export function HabitList(): ReactElement | null {
           <AppText variant="detail" color="accent" className="font-medium">
             {toggleLabel}
           </AppText>
-        </Touchable>
+        </PlainPressable>
       )}
     </ListSection>
   );

@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit/predicate';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
 import { capitalize } from '@/domain/format';
@@ -25,6 +25,8 @@ const FILTER_OPTIONS = ['all' as const, ...PERIOD_KINDS].map((value) => ({
 export function ReportList(): ReactElement {
   const [filter, setFilter] = useState<Filter>('all');
   const [limit, setLimit] = useState(PAGE_SIZE);
+  // The rows lie below the first screenful, so they mount after it is shown.
+  const areRowsMounted = useDeferredValue(true, false);
   const kinds = filter === 'all' ? PERIOD_KINDS : [filter];
   const latest = useJournalQuery(findLatestReport);
   const allPeriods = useJournalQuery(listReportPeriods, kinds, limit);
@@ -39,7 +41,7 @@ export function ReportList(): ReactElement {
   return (
     <ScreenFrame isTab title="Reports">
       <FlatList
-        data={periods}
+        data={areRowsMounted ? periods : []}
         keyExtractor={getPeriodId}
         renderItem={({ item, index }) => (
           <ReportRow {...item} isFirst={index === 0} isLast={index === periods.length - 1} />
@@ -47,7 +49,7 @@ export function ReportList(): ReactElement {
         initialNumToRender={ROW_BATCH_SIZE}
         maxToRenderPerBatch={ROW_BATCH_SIZE}
         windowSize={5}
-        onEndReached={() => setLimit(allPeriods.length + PAGE_SIZE)}
+        onEndReached={areRowsMounted ? () => setLimit(allPeriods.length + PAGE_SIZE) : null}
         ListHeaderComponent={
           <View className="gap-4 pb-4">
             {latest && <LatestReportCard report={latest} />}
@@ -61,10 +63,12 @@ export function ReportList(): ReactElement {
           </View>
         }
         ListEmptyComponent={
-          <NextReportNotice
-            kind={filter === 'all' ? null : filter}
-            hasReport={isFirstRowRepeated}
-          />
+          periods.length > 0 ? null : (
+            <NextReportNotice
+              kind={filter === 'all' ? null : filter}
+              hasReport={isFirstRowRepeated}
+            />
+          )
         }
         contentContainerStyle={{ padding: SCREEN_PADDING }}
       />

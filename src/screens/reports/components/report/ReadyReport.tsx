@@ -6,7 +6,7 @@ import { Deferred } from '@/components/ui/Deferred';
 import { LoadingState } from '@/components/ui/LoadingState';
 import type { Report } from '@/domain/reports/report';
 import { PeriodChart } from '@/screens/trends/components/PeriodChart';
-import { getReportInsights } from '@/services/reportInsights.service';
+import { getReportInsights, type ReportInsights } from '@/services/reportInsights.service';
 import { useAsyncJournalQuery } from '@/stores/session/useAsyncJournalQuery';
 import { BestNightsCard } from './BestNightsCard';
 import { ChangesSection } from './ChangesSection';
@@ -19,7 +19,7 @@ import { RegularityCard } from './RegularityCard';
 import { ReportMetrics } from './ReportMetrics';
 import { TagSection } from './TagSection';
 
-/** The summary and the chart at once, and the rest when its computation ends. */
+/** The summary first, then the chart, and the rest when its computation ends. */
 export function ReadyReport({ report }: { report: Report }): ReactElement {
   const insights = useAsyncJournalQuery(getReportInsights, report.period);
   return (
@@ -30,25 +30,33 @@ export function ReadyReport({ report }: { report: Report }): ReactElement {
         </Heading>
         <AppText color="white">{report.summary}</AppText>
       </SkyCard>
-      <PeriodChart field={report.fieldPair.durationField} period={report.period} />
-      {insights ? (
-        <Deferred>
-          <FocusCard focus={insights.focus} kind={report.period.kind} />
-          {insights.changes.length > 0 && <ChangesSection changes={insights.changes} />}
-          {insights.monthExtremes && (
-            <MonthsSection {...insights.monthExtremes} field={report.fieldPair.durationField} />
-          )}
-          <TagSection results={insights.tagResults} kind={report.period.kind} />
-          {insights.dayTypes && <DayTypeCard comparison={insights.dayTypes} />}
-          <RegularityCard regularity={insights.regularity} />
-          <RatingsCard ratings={insights.ratings} />
-          {insights.bestNights && <BestNightsCard bestNights={insights.bestNights} />}
-          {insights.nightExtremes && <NightExtremesSection {...insights.nightExtremes} />}
-          <ReportMetrics report={report} />
-        </Deferred>
-      ) : (
-        <LoadingState message="Looking through your nights…" />
-      )}
+      <Deferred>
+        <PeriodChart field={report.fieldPair.durationField} period={report.period} />
+        {insights ? (
+          <InsightCards report={report} insights={insights} />
+        ) : (
+          <LoadingState message="Looking through your nights…" />
+        )}
+      </Deferred>
     </>
+  );
+}
+
+function InsightCards(props: { report: Report; insights: ReportInsights }): ReactElement {
+  const { report, insights } = props;
+  const { changes, monthExtremes, dayTypes, bestNights, nightExtremes } = insights;
+  return (
+    <Deferred>
+      <FocusCard focus={insights.focus} kind={report.period.kind} />
+      {changes.length > 0 && <ChangesSection changes={changes} />}
+      {monthExtremes && <MonthsSection {...monthExtremes} field={report.fieldPair.durationField} />}
+      <TagSection results={insights.tagResults} kind={report.period.kind} />
+      {dayTypes && <DayTypeCard comparison={dayTypes} />}
+      <RegularityCard regularity={insights.regularity} />
+      <RatingsCard ratings={insights.ratings} />
+      {bestNights && <BestNightsCard bestNights={bestNights} />}
+      {nightExtremes && <NightExtremesSection {...nightExtremes} />}
+      <ReportMetrics report={report} />
+    </Deferred>
   );
 }

@@ -104,7 +104,7 @@ export function SettingsScreen(): ReactElement {
         <AppText variant="caption" color="muted" className="text-center">
           Sleep Journal {session.adapters.device.appVersion}
         </AppText>
-      </Deferred>{' '}
+      </Deferred>
     </Screen>
   );
 }

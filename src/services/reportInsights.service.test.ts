@@ -135,7 +135,7 @@ describe('the focus', () => {
   });
 
   test.each([
-    ['Go to bed 30 minutes earlier', (date) => createSleep(date, date < '2026-02' ? 480 : 420)],
+    ['Allow 30 minutes more for sleep', (date) => createSleep(date, date < '2026-02' ? 480 : 420)],
     [
       'Bring weekend and weekday bedtimes closer',
       (date) => createSleep(date, 420, isWeekend(date) ? 90 : 0),

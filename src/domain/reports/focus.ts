@@ -10,7 +10,7 @@ import { describeOnsetRegularity, type Regularity } from './regularity';
 import type { Report } from './report';
 
 const MIN_LOST_MINUTES = 20;
-const MAX_EARLIER_MINUTES = 30;
+const MAX_EXTRA_MINUTES = 30;
 const MIN_WEEKEND_SHIFT_MINUTES = 60;
 const MIN_REGULAR_SHARE = 0.5;
 
@@ -75,9 +75,9 @@ function suggestDurationFocus({ report }: FocusInput): Focus | null {
   const field = report.fieldPair.durationField;
   const change = report.changes[field] ?? 0;
   if (change > -MIN_LOST_MINUTES) return null;
-  const minutes = Math.min(Math.round(-change / 5) * 5, MAX_EARLIER_MINUTES);
+  const minutes = Math.min(roundToStep(-change, 5), MAX_EXTRA_MINUTES);
   return {
-    action: `Go to bed ${formatDurationInWords(minutes)} earlier`,
+    action: `Allow ${formatDurationInWords(minutes)} more for sleep`,
     reason: `You ${describeChange(field, change)} than the ${report.period.kind} before.`,
   };
 }
@@ -102,7 +102,11 @@ function suggestSteadierOnset({ report, regularity, locale }: FocusInput): Focus
   if (onset.regularNightCount >= nightCount * MIN_REGULAR_SHARE) return null;
   const state = onsetField === 'onsetMinutesFromMidnight' ? 'asleep' : 'in bed';
   return {
-    action: `Aim to be ${state} around ${formatClockTime(onset.median, locale)}`,
+    action: `Aim to be ${state} around ${formatClockTime(roundToStep(onset.median, 15), locale)}`,
     reason: `${describeOnsetRegularity(regularity, locale)}.`,
   };
+}
+
+function roundToStep(minutes: number, stepMinutes: number): number {
+  return Math.round(minutes / stepMinutes) * stepMinutes;
 }

@@ -358,7 +358,7 @@ describe('readHeartRate', () => {
     return onPage.mock.calls.map(([samples]) => samples);
   }
 
-  test('passes on the samples of each page that are within the range', async () => {
+  test('delivers the samples of each page that are within the range', async () => {
     addPage([createHeartRateRecord([TO - 1, TO + 1])], 'page-2');
     addPage([createHeartRateRecord([FROM - 1, FROM])], '');
 

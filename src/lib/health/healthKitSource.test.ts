@@ -272,7 +272,7 @@ describe('readHeartRate', () => {
     expect(onPage.mock.calls).toEqual([[[{ time: FROM, bpm: 52.5 }]]]);
   });
 
-  test('passes on every sample, in pages of at most 1,000', async () => {
+  test('delivers every sample, in pages of at most 1,000', async () => {
     const pages: { time: number }[][] = [];
     storeSamples(2500);
     await source.readHeartRate(FROM, TO, SIGNAL, (page) => pages.push(page));

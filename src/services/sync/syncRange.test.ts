@@ -95,7 +95,7 @@ describe('samples without a zone', () => {
     'that were first read in %s get their home times at home',
     async (timeZone) => {
       const phone = new TestPhone();
-      // Every tenth night is missing, so a night that changes its date leaves an empty date behind.
+      // Every tenth night is missing, so a night that changes its date leaves a date without a night.
       const nightIds = listRecentDates(438)
         .slice(0, -5)
         .filter((_, index) => index % 10 !== 9);

@@ -10,7 +10,7 @@ import { AppText, Heading } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon, IconTile } from '../ui/Icon';
 import { keepFiguresTogether } from '../ui/keepFiguresTogether';
-import { Touchable } from '../ui/Touchable';
+import { PlainPressable } from '../ui/PlainPressable';
 
 interface ReadingCardProps {
   review: NightReview;
@@ -38,7 +38,7 @@ function TagRow({ sentence, onOpenTag }: TagRowProps): ReactElement {
   const { text, runs, tagId, finding } = sentence;
   const basis = finding && `${STRENGTH_LABELS[finding.strength]} · ${describeNightCounts(finding)}`;
   return (
-    <Touchable
+    <PlainPressable
       accessibilityLabel={basis ? `${text} ${basis}` : text}
       accessibilityHint="Opens the tag"
       onPress={() => onOpenTag(tagId)}
@@ -54,7 +54,7 @@ function TagRow({ sentence, onOpenTag }: TagRowProps): ReactElement {
         )}
       </View>
       <Icon icon={ChevronRight} color="muted" size={18} />
-    </Touchable>
+    </PlainPressable>
   );
 }
 

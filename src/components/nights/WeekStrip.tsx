@@ -1,6 +1,6 @@
 import { partition } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { formatDate } from '@/domain/dateFormat';
 import { isCounted } from '@/domain/nights/types';
@@ -8,6 +8,7 @@ import type { CalendarDay } from '@/services/night.service';
 import { useLocale } from '@/stores/session/SessionContext';
 import { useWidth } from '../charts/useWidth';
 import { AppText, FIXED_SHAPE_FONT_SCALE } from '../ui/AppText';
+import { PlainPressable } from '../ui/PlainPressable';
 import { useColor } from '../ui/useColor';
 import { describeCalendarDay, formatDayScore } from './nightText';
 
@@ -28,12 +29,11 @@ export function WeekStrip({ days, onOpenDay }: WeekStripProps): ReactElement {
     <View className="flex-row">
       <Rings days={days} />
       {days.map((day) => (
-        <Pressable
+        <PlainPressable
           key={day.date}
-          role="button"
           accessibilityLabel={describeCalendarDay(day, locale)}
           onPress={() => onOpenDay(day)}
-          className="flex-1 items-center gap-1.5 active:opacity-70"
+          className="flex-1 items-center gap-1.5"
         >
           <AppText variant="caption" color="muted" maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
             {formatDate(day.date, 'EEE')}
@@ -47,7 +47,7 @@ export function WeekStrip({ days, onOpenDay }: WeekStripProps): ReactElement {
           >
             {formatDayScore(day)}
           </AppText>
-        </Pressable>
+        </PlainPressable>
       ))}
     </View>
   );

@@ -1,11 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { describeScore, ScoreRing } from '@/components/nights/ScoreRing';
 import { SkyCard } from '@/components/sky/SkyCard';
 import { AppText, Heading } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
+import { PlainPressable } from '@/components/ui/PlainPressable';
 import { useOpenNight } from '@/navigation/useOpenNight';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { NightReview } from '@/services/night.service';
@@ -31,21 +31,20 @@ export function NightCard({ review }: { review: NightReview }): ReactElement {
 
   return (
     <SkyCard className="gap-3">
-      <Pressable
-        role="button"
+      <PlainPressable
         accessibilityLabel="Open this night"
         onPress={() => openNight(night.id)}
         className="absolute inset-0 items-end px-3 py-5 active:bg-white/10"
       >
         <Icon icon={ChevronRight} color="white" />
-      </Pressable>
+      </PlainPressable>
       <View style={styles.passesTouches} className="pr-5">
         <Heading variant="cardHeadline" color="white">
           {reading.headline}
         </Heading>
       </View>
       <View style={styles.passesOwnTouches} className="flex-row flex-wrap items-center gap-4">
-        <Touchable
+        <PlainPressable
           accessibilityLabel={describeScore(score?.total, baselineProgress)}
           accessibilityHint="Shows how the score is made"
           onPress={() => navigation.navigate('ScoreDetail', { nightId: night.id })}
@@ -57,7 +56,7 @@ export function NightCard({ review }: { review: NightReview }): ReactElement {
             baselineProgress={baselineProgress}
             caption="Score"
           />
-        </Touchable>
+        </PlainPressable>
         <View accessible style={styles.passesTouches} className="max-w-full gap-0.5">
           <AppText variant="hero" color="white">
             {duration.figure}

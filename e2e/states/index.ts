@@ -1,6 +1,7 @@
 import { CHANGE_STATES } from './change';
 import { HEALTH_STATES } from './health';
 import { NIGHT_STATES } from './night';
+import { NIGHT_EDIT_STATES } from './nightEdits';
 import { NOTES_STATES } from './notes';
 import { ONBOARDING_STATES } from './onboarding';
 import { REPORTS_STATES } from './reports';
@@ -14,6 +15,7 @@ export const STATES = {
   ...ONBOARDING_STATES,
   ...TODAY_STATES,
   ...NIGHT_STATES,
+  ...NIGHT_EDIT_STATES,
   ...NOTES_STATES,
   ...CHANGE_STATES,
   ...TRENDS_STATES,

@@ -6,6 +6,7 @@ import {
   deleteManualNight,
   getManualNightInput,
   hasManualNight,
+  moveManualNight,
   saveManualNight,
   setNightExcluded,
   findNightEntryError,
@@ -69,6 +70,22 @@ describe('a manual night', () => {
     phone.setWatchNights([]);
     await phone.sync();
     expect(phone.getNight(TODAY).origin).toBe('manual');
+  });
+
+  test('takes its exclusion with it when it is deleted', async () => {
+    const phone = createPhone();
+    setNightExcluded(phone.journal, TODAY, true, phone.now);
+    deleteManualNight(phone.journal, TODAY);
+    phone.setWatchNights([TODAY]);
+    await phone.sync();
+    expect(phone.getNight(TODAY).isExcluded).toBe(false);
+  });
+
+  test('takes its exclusion with it to another date', () => {
+    const phone = createPhone();
+    setNightExcluded(phone.journal, TODAY, true, phone.now);
+    moveManualNight(phone.journal, TODAY, { ...input, nightId: getPastDate(1) }, phone.clock);
+    expect(phone.listNights()).toMatchObject([{ id: getPastDate(1), isExcluded: true }]);
   });
 
   test('prefills the form with its own times', () => {

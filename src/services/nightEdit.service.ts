@@ -4,9 +4,11 @@ import {
   toManualNightInput,
 } from '@/domain/nights/manualNight';
 import type { ManualNight, ManualNightError, ManualNightInput } from '@/domain/nights/manualNight';
+import { findLatestManualNight } from '@/domain/nights/resolveNight';
 import { isWholeWatchNight } from '@/domain/nights/sources';
-import { getMedian } from '@/domain/statistics';
-import { getMinuteOfDay, shiftDate, toMinuteOfDay, type DateKey } from '@/domain/time';
+import { getMedian, listValues } from '@/domain/statistics';
+import { shiftDate, toMinuteOfDay, type DateKey } from '@/domain/time';
+import { listWakeMinutes } from '@/domain/wakeTime';
 import type { Clock } from '@/lib/device/types';
 import { getDecisionTime, undoCorrection } from './correction.service';
 import { getSettings, updateSettings, type Journal } from './journal/journal';
@@ -44,11 +46,10 @@ export function getUsualBedTimes(
   const { baselineWindow } = getSettings(journal);
   const nextId = shiftDate(nightId, 1);
   const nights = journal.nights.listCountedNightsBefore(nextId, 'timeInBedMin', baselineWindow);
-  const bedMinutes = nights.map((night) => getMinuteOfDay(night.inBedStart, night.utcOffsetMin));
-  const wakeMinutes = nights.map((night) => getMinuteOfDay(night.inBedEnd, night.wakeUtcOffsetMin));
+  const field = 'bedtimeMinutesFromMidnight';
   return {
-    bedMinute: getUsualMinute(bedMinutes) ?? DEFAULT_BED_MINUTE,
-    wakeMinute: getUsualMinute(wakeMinutes) ?? DEFAULT_WAKE_MINUTE,
+    bedMinute: getUsualMinute(listValues(nights, field)) ?? DEFAULT_BED_MINUTE,
+    wakeMinute: getUsualMinute(listWakeMinutes(nights, field)) ?? DEFAULT_WAKE_MINUTE,
   };
 }
 
@@ -100,11 +101,11 @@ export function moveManualNight(
 /** The exclusion of a manual night goes with it, and does not pass to a recorded night. */
 export function deleteManualNight(journal: Journal, nightId: DateKey): void {
   const { nights, tables } = journal;
-  const night = nights.getNight(nightId);
-  if (night?.origin === 'manual') {
-    tables.exclusions.removeRow(nightId);
-    if (tables.nights.hasRow(nightId)) undoCorrection(journal, nightId, night.importedAt);
-  }
+  const facts = nights.getFacts(nightId);
+  if (nights.getNight(nightId)?.origin === 'manual') tables.exclusions.removeRow(nightId);
+  // Without the undo, an earlier correction or an older export would decide the night again.
+  const manual = findLatestManualNight(facts);
+  if (manual && facts.recorded) undoCorrection(journal, nightId, manual.updatedAt);
   tables.manualNights.removeRow(nightId);
 }
 

@@ -30,16 +30,14 @@ export type NightBasis =
   | { kind: 'recorded'; recorded: RecordedNight; isConfirmed: boolean };
 
 /** Of the user's own times and their correction, the later one applies. */
-export function findNightBasis({
-  recorded,
-  manual,
-  correction,
-}: NightFacts): NightBasis | undefined {
-  if (manual && manual.updatedAt > (correction?.updatedAt ?? -Infinity)) {
-    const isSuperseded = recorded && isWholeWatchNight(recorded) && !manual.overridesWatch;
+export function findNightBasis(facts: NightFacts): NightBasis | undefined {
+  const { recorded, manual, correction } = facts;
+  const latestManual = findLatestManualNight(facts);
+  if (latestManual) {
+    const isSuperseded = recorded && isWholeWatchNight(recorded) && !latestManual.overridesWatch;
     return isSuperseded
       ? { kind: 'recorded', recorded, isConfirmed: false }
-      : { kind: 'manual', manual };
+      : { kind: 'manual', manual: latestManual };
   }
   if (correction?.decision.kind === 'chosen') {
     return { kind: 'chosen', choice: correction.decision, updatedAt: correction.updatedAt };
@@ -47,6 +45,11 @@ export function findNightBasis({
   const isConfirmed = correction?.decision.kind === 'confirmed';
   if (recorded) return { kind: 'recorded', recorded, isConfirmed };
   return manual && { kind: 'manual', manual };
+}
+
+/** Returns the user's own times, unless they corrected the night after entering them. */
+export function findLatestManualNight({ manual, correction }: NightFacts): ManualNight | undefined {
+  return manual && manual.updatedAt > (correction?.updatedAt ?? -Infinity) ? manual : undefined;
 }
 
 export function resolveNight(facts: NightFacts): Omit<Night, 'isExcluded'> | undefined {

@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatClockTime } from '@/domain/format';
 import { toMinuteOfDay } from '@/domain/time';
 import { useLocale, usePlayHaptic } from '@/stores/session/SessionContext';
@@ -12,6 +12,10 @@ import { useAnnouncement } from '../useAnnouncement';
 import { FieldError } from './FieldError';
 
 const STEP_MIN = 15;
+/** The labels of two steppers get the same width, so that both wrap or neither does. */
+const LABEL_WIDTH = 64;
+/** The label takes the spare width of a shared line. On a line of their own, the controls do. */
+const LABEL_FLEX_GROW = 1000;
 
 interface TimeStepperProps {
   label: string;
@@ -27,6 +31,7 @@ interface TimeStepperProps {
 export function TimeStepper(props: TimeStepperProps): ReactElement {
   const { label, value, onChange, isAtMinimum, isAtMaximum, error } = props;
   const { DateTimePicker } = useControls();
+  const { fontScale } = useWindowDimensions();
   const playHaptic = usePlayHaptic();
   useAnnouncement(formatClockTime(value, useLocale()));
 
@@ -37,11 +42,14 @@ export function TimeStepper(props: TimeStepperProps): ReactElement {
 
   return (
     <View className="gap-1">
-      <View className="flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1">
-        <AppText aria-hidden className="grow">
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <AppText
+          aria-hidden
+          style={{ flexGrow: LABEL_FLEX_GROW, minWidth: LABEL_WIDTH * fontScale }}
+        >
           {label}
         </AppText>
-        <View className="flex-row items-center gap-1.5">
+        <View className="grow flex-row items-center justify-between gap-1.5">
           <IconButton
             isFilled
             icon={Minus}

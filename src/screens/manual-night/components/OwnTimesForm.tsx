@@ -12,7 +12,7 @@ import {
   MAX_PLAUSIBLE_IN_BED_MIN,
   type ManualNightInput,
 } from '@/domain/nights/manualNight';
-import type { DateKey } from '@/domain/time';
+import { getLaterDate, type DateKey } from '@/domain/time';
 import { findNightEntryError } from '@/services/nightEdit.service';
 import { saveManualNight } from '@/stores/nights/night.actions';
 import { useClockQuery } from '@/stores/nights/useClockQuery';
@@ -65,7 +65,7 @@ export function OwnTimesForm(props: OwnTimesFormProps): ReactElement {
             mode="date"
             accessibilityLabel="Morning of"
             minimumDate={MINIMUM_PICKER_DATE}
-            maximumDate={today}
+            maximumDate={getLaterDate(today, value.nightId)}
             value={value.nightId}
             onChange={(nightId) => onChange({ ...value, nightId })}
             error={getMessage('nightId')}

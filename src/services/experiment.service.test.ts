@@ -154,3 +154,11 @@ describe('of two experiments that a restore left running', () => {
     expect(findExperiment(phone.view, otherId).endNightId).toBe(TODAY);
   });
 });
+
+test('a restored experiment avoids the tag of the same label on the new phone', async () => {
+  const { phone, id } = startOnPhone();
+  const newPhone = new TestPhone();
+  newPhone.saveNote(FIRST_NIGHT, ['Coffee']);
+  await newPhone.restoreText(await phone.exportText());
+  expect(findExperiment(newPhone.view, id).nights[0].answer).toBe(false);
+});

@@ -49,3 +49,13 @@ test('toggling a tag leaves the rest of the note', () => {
   toggleTag(phone.journal, TODAY, getNote(phone.journal, TODAY).tagIds[0], phone.now);
   expect(phone.getNoteContent(TODAY)).toEqual({ tagLabels: ['Stress'], text: 'Deadline' });
 });
+
+test('an exported note with the former `triedTip` field restores with its tag', async () => {
+  const phone = new TestPhone();
+  phone.saveNote(TODAY, ['Cool bedroom']);
+  const file = JSON.parse(await phone.exportText());
+  file.notes[0].triedTip = { tagId: file.tags[0].id, metric: 'deepMin' };
+  phone.erase();
+  await phone.restoreText(JSON.stringify(file));
+  expect(phone.getNoteContent(TODAY).tagLabels).toEqual(['Cool bedroom']);
+});

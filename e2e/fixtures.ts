@@ -3,7 +3,7 @@ import { expect, test as baseTest, type Locator, type Page } from '@playwright/t
 import type { PreviewOptions } from '../dev/preview/options';
 
 /** A Sunday morning, late enough in the month for a full chart. */
-const NOW = new Date('2027-01-24T07:30:00-05:00');
+export const NOW = new Date('2027-01-24T07:30:00-05:00');
 
 /** react-native-svg logs this in a browser for the rotated group inside the score ring. */
 const LIBRARY_ERROR = /^Invalid DOM property .* transform-origin transformOrigin$/;

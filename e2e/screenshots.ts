@@ -16,7 +16,9 @@ const PHONES = {
 
 /** Scales text as a phone does. react-native-web drops `maxFontSizeMultiplier`, so React is asked. */
 function scaleText(fontScale: number) {
-  const elements = [...document.querySelectorAll<HTMLElement>('[dir], input, textarea')];
+  const elements = [
+    ...document.querySelectorAll<HTMLElement>('[dir], [dir] span, input, textarea'),
+  ];
   const scaledStyles = elements.map((element) => {
     let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
     while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;

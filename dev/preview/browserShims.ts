@@ -1,13 +1,10 @@
 import { pull } from 'es-toolkit/array';
-import { BackHandler, TextInput } from 'react-native';
+import { BackHandler } from 'react-native';
 
 type BackListener = Parameters<typeof BackHandler.addEventListener>[1];
 
-/** Supplies the two React Native APIs that the app's libraries use and react-native-web lacks. */
+/** Supplies the back button, which react-native-web lacks. */
 export function installBrowserShims(): void {
-  // BottomSheetTextInput calls this on blur.
-  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
-
   // The Escape key stands in for Android's back button.
   const listeners: BackListener[] = [];
   BackHandler.addEventListener = (_, listener) => {

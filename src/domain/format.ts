@@ -1,9 +1,12 @@
 import type { Locale } from './locale';
 import { toMinuteOfDay } from './time';
 
+// `toLocaleString` would build a new formatter on every call.
+const COUNT_FORMAT = new Intl.NumberFormat('en-US');
+
 /** "1 night", "2 nights". */
 export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+  return `${COUNT_FORMAT.format(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** "7h 05m", "51m". */

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { CircularProgress } from 'react-native-circular-progress';
 import { MIN_BASELINE_NIGHTS } from '@/domain/baseline';
-import { AppText, FIXED_SHAPE_FONT_SCALE } from '../ui/AppText';
+import { AppText, FIXED_SHAPE_FONT_SCALE, type AppTextProps } from '../ui/AppText';
 import { useColor } from '../ui/useColor';
 
+const LARGE_RING_SIZE = 100;
 const SKY_TRACK_COLOR = 'rgba(255, 255, 255, 0.2)';
 
 interface RingProps {
@@ -17,7 +18,6 @@ interface RingProps {
 export function Ring({ percent, text, caption, size, isOnSky }: RingProps): ReactElement {
   const color = isOnSky ? 'white' : 'foreground';
   const trackColor = useColor('default');
-  const fontSize = Math.round(size * (text.length > 3 ? 0.21 : 0.33));
   return (
     <CircularProgress
       size={size}
@@ -30,12 +30,7 @@ export function Ring({ percent, text, caption, size, isOnSky }: RingProps): Reac
     >
       {() => (
         <>
-          <AppText
-            variant="figure"
-            color={color}
-            maxFontSizeMultiplier={1}
-            style={{ fontSize, lineHeight: Math.round(fontSize * 1.2) }}
-          >
+          <AppText variant={getTextVariant(size, text)} color={color} maxFontSizeMultiplier={1}>
             {text}
           </AppText>
           {caption && (
@@ -51,6 +46,13 @@ export function Ring({ percent, text, caption, size, isOnSky }: RingProps): Reac
       )}
     </CircularProgress>
   );
+}
+
+/** Returns the largest variant in which a score, or a longer text such as "3 of 7", fits the ring. */
+function getTextVariant(ringSize: number, text: string): AppTextProps['variant'] {
+  const isLarge = ringSize >= LARGE_RING_SIZE;
+  if (text.length > 3) return isLarge ? 'headline' : 'strong';
+  return isLarge ? 'hero' : 'figure';
 }
 
 interface ScoreRingProps extends Pick<RingProps, 'size' | 'isOnSky' | 'caption'> {

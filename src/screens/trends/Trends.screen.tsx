@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
+import { Deferred } from '@/components/ui/Deferred';
 import { ChipSelect } from '@/components/ui/forms/ChipSelect';
 import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
 import { LoadingState } from '@/components/ui/LoadingState';
@@ -62,7 +63,7 @@ export function TrendsScreen(): ReactElement {
       {trend && selectedWeek && (
         <WeekCard trend={trend} week={selectedWeek} onSelectWeek={selectWeek} />
       )}
-      {trend && <TrendTiles trend={trend} />}
+      <Deferred>{trend && <TrendTiles trend={trend} />}</Deferred>
     </Screen>
   );
 }

@@ -20,7 +20,6 @@ export interface TrendWeek extends DateRange {
   /** The source of each night, with or without the metric. */
   sources: NightSource[];
   points: TrendPoint[];
-  /** Of the counted points, or null when there is none. */
   quartiles: Quartiles | null;
 }
 
@@ -60,12 +59,11 @@ export function buildTrendWeek(
     const value = getMetricValue(night, field);
     return value === null ? [] : { night, value, span: getClockSpan(night, field) };
   });
-  const values = listCountedPoints(points).map(({ value }) => value);
   return {
     ...dates,
     sources: nights.map(({ source }) => source),
     points,
-    quartiles: values.length > 0 ? getQuartiles(field, values) : null,
+    quartiles: getCountedQuartiles(points, field),
   };
 }
 
@@ -93,6 +91,15 @@ export function summarizeDayTypes({ points, field }: Trend): DayTypeSummaries | 
     isWeekend(night.id),
   );
   return { weekdays: summarizePoints(weekdays, field), weekends: summarizePoints(weekends, field) };
+}
+
+/** Returns null when none of `points` counts. */
+export function getCountedQuartiles(
+  points: readonly TrendPoint[],
+  field: MetricField,
+): Quartiles | null {
+  const values = listCountedPoints(points).map(({ value }) => value);
+  return values.length > 0 ? getQuartiles(field, values) : null;
 }
 
 function listCountedPoints(points: readonly TrendPoint[]): TrendPoint[] {

@@ -5,6 +5,7 @@ import { getMedian, listValues } from '@/domain/statistics';
 import { countDates, getEarlierDate, type DateKey, type DateRange } from '@/domain/time';
 import { buildTrend, buildTrendWeek, summarizeDayTypes } from '@/domain/trend';
 import type { DayTypeSummaries, Trend, TrendWeek } from '@/domain/trend';
+import { listBands, type Band } from '@/domain/trendBands';
 import type { NightSource } from '@/domain/trendFields';
 import { getComparisonPeriod, listWeeks, type TrendPeriod } from '@/domain/trendPeriods';
 import { yieldToUi } from '@/lib/scheduling';
@@ -22,6 +23,7 @@ export interface TrendChange {
 }
 
 export interface TrendOverview extends Trend {
+  bands: Band[];
   dayTypes: DayTypeSummaries | null;
   /** Null unless both this period and the one before have enough nights with the metric. */
   change: TrendChange | null;
@@ -38,7 +40,8 @@ export function getTrend(
   period: TrendPeriod,
 ): TrendOverview {
   const weeks = listWeeks(period, view.locale).map((dates) => readWeek(view, field, dates));
-  return getOverview(view, buildTrend(weeks, field, period));
+  const trend = buildTrend(weeks, field, period);
+  return getOverview(view, trend, listBands(trend));
 }
 
 /** Returns null for a period that is too long to read in one task. */
@@ -65,7 +68,9 @@ export async function findBatchedTrend(
   await yieldToUi();
   const trend = buildTrend(weeks, field, period);
   await yieldToUi();
-  return signal.aborted ? null : getOverview(view, trend);
+  const bands = listBands(trend);
+  await yieldToUi();
+  return signal.aborted ? null : getOverview(view, trend, bands);
 }
 
 /** Returns the sources of the latest counted nights, newest first. */
@@ -89,8 +94,8 @@ function readWeek(view: JournalView, field: MetricField, dates: DateRange): Tren
   return buildTrendWeek(view.journal.nights.listNights(pastDates), field, dates);
 }
 
-function getOverview(view: JournalView, trend: Trend): TrendOverview {
-  return { ...trend, dayTypes: summarizeDayTypes(trend), change: findChange(view, trend) };
+function getOverview(view: JournalView, trend: Trend, bands: Band[]): TrendOverview {
+  return { ...trend, bands, dayTypes: summarizeDayTypes(trend), change: findChange(view, trend) };
 }
 
 function findChange(view: JournalView, { field, period, summary }: Trend): TrendChange | null {

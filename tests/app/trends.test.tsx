@@ -106,6 +106,14 @@ describe('the chart of nights', () => {
     app.expectText('Tue – Wed, Mar 4');
   });
 
+  test('opens no night when a slide that began on a bar ends', async () => {
+    await openTrends(app.createNights(7));
+    fireEvent(screen.getByLabelText('Tue, Mar 10 · 7h 00m'), 'pressIn');
+    await touchChart('chart-scrub', 0);
+    await app.press('Tue, Mar 10 · 7h 00m');
+    app.expectNoText('Stages');
+  });
+
   test('marks a night with a note', async () => {
     await openTrends(app.createNights(3), [{ nightId: TODAY, tagLabels: [], text: 'Noisy' }]);
     app.expectLabel('Tue, Mar 10 · 7h 00m · Has a note');

@@ -7,7 +7,7 @@ import { PathChart } from './PathChart';
 import { createPolylinePath, type Position } from './paths';
 
 /** Above this count of points, the line is thinner, so that its turns stay apart. */
-const MAX_THICK_LINE_POINT_COUNT = 120;
+const MAX_THICK_LINE_POINT_COUNT = 60;
 
 export interface BandPoint {
   /** The position along the plot, in 0..1. */
@@ -43,7 +43,7 @@ export function BandChart({
     ]),
   );
   const lines = runs.map((run) => createPolylinePath(listPositions(run, 'median')));
-  const strokeWidth = points.length > MAX_THICK_LINE_POINT_COUNT ? 1 : 2.5;
+  const strokeWidth = points.length > MAX_THICK_LINE_POINT_COUNT ? 1.5 : 2.5;
   const strokeProps = { strokeWidth, strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
   return (

@@ -3,7 +3,6 @@ import { formatDuration, formatShortClockTime } from '@/domain/format';
 import type { Locale } from '@/domain/locale';
 import { METRICS, type MetricField, type MetricUnit } from '@/domain/metrics';
 
-const MAX_INTERVAL_COUNT = 5;
 const STEPS: Record<MetricUnit, number[]> = {
   duration: [15, 30, 60, 120, 180, 240, 360, 720],
   clock: [30, 60, 120, 180, 240, 300, 360, 480, 720],
@@ -37,6 +36,7 @@ export function getValueAxis(
   const isAmount = unit === 'duration' || unit === 'count';
   const lowest = hasBars && isAmount ? 0 : Math.min(...values);
   const highest = Math.max(...values);
+  const maxIntervalCount = hasBars ? 5 : 4;
 
   function getMin(step: number): number {
     // A clock axis can start at any full hour.
@@ -47,8 +47,8 @@ export function getValueAxis(
     Math.max(Math.ceil((highest - getMin(step)) / step), 1);
 
   const step =
-    STEPS[unit].find((size) => countIntervals(size) <= MAX_INTERVAL_COUNT) ??
-    Math.ceil(highest / MAX_INTERVAL_COUNT);
+    STEPS[unit].find((size) => countIntervals(size) <= maxIntervalCount) ??
+    Math.ceil(highest / maxIntervalCount);
   const min = getMin(step);
   const max = min + countIntervals(step) * step;
   const ticks = range(min, max + step, step).map((value) => ({

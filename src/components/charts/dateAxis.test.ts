@@ -8,7 +8,7 @@ test('a range of one date has one label, in the middle', () => {
 
 test.each([
   ['month', '2026-02-01', '2026-02-28', '1|8|15|22'],
-  ['recent', '2026-12-12', '2027-01-10', 'Dec 15|Dec 21|Dec 27|Jan 2|Jan 8'],
+  ['recent', '2026-12-12', '2027-01-10', 'Dec 16|Dec 24|Jan 1|Jan 9'],
   ['recent', '2026-10-06', '2027-01-05', 'Oct|Nov|Dec'],
   ['year', '2026-01-01', '2026-12-31', 'J|F|M|A|M|J|J|A|S|O|N|D'],
   ['custom', '2026-12-12', '2027-01-10', 'Dec 17, 2026|Dec 27, 2026|Jan 6, 2027'],

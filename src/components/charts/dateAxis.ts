@@ -8,7 +8,7 @@ import type { TrendPeriod } from '@/domain/trendPeriods';
 import type { AxisLabel } from './axes';
 
 const MAX_WEEKDAY_LABEL_COUNT = 7;
-const MAX_DAY_LABEL_COUNT = 5;
+const MAX_DAY_LABEL_COUNT = 4;
 const MAX_YEAR_LABEL_COUNT = 5;
 /** With more months than this, each is labelled by its initial. */
 const MAX_MONTH_NAME_COUNT = 6;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { PeriodPager } from '@/components/periods/PeriodPager';
 import { AppText } from '@/components/ui/AppText';
 import { Sheet, SheetPortal } from '@/components/ui/overlays/Sheet';
-import { Touchable } from '@/components/ui/Touchable';
+import { PlainPressable } from '@/components/ui/PlainPressable';
 import { formatDate } from '@/domain/dateFormat';
 import { formatPeriod, getPeriod, listPeriods, type CalendarPeriod } from '@/domain/periods';
 import type { DateKey } from '@/domain/time';
@@ -40,7 +40,7 @@ function MonthPicker({ month, firstDate, onSelect, onClose }: MonthSheetProps): 
           const isDisabled = option.end < firstDate || option.start > today;
           return (
             <View key={option.start} className="w-1/3 p-1">
-              <Touchable
+              <PlainPressable
                 role="radio"
                 aria-checked={isSelected}
                 accessibilityLabel={formatPeriod(option, locale)}
@@ -58,7 +58,7 @@ function MonthPicker({ month, firstDate, onSelect, onClose }: MonthSheetProps): 
                 <AppText variant="label" color={isSelected ? 'accent-foreground' : 'foreground'}>
                   {formatDate(option.start, 'MMM')}
                 </AppText>
-              </Touchable>
+              </PlainPressable>
             </View>
           );
         })}

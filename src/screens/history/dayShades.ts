@@ -11,12 +11,12 @@ export interface DayShade {
 const SCORE_SHADES: (DayShade & { minScore: number })[] = [
   { minScore: 90, label: '90+', className: 'bg-accent', textColor: 'accent-foreground' },
   { minScore: 80, label: '80s', className: 'bg-accent/55', textColor: 'foreground' },
-  { minScore: 70, label: '70s', className: 'bg-accent/28', textColor: 'foreground' },
-  { minScore: 0, label: '<70', className: 'bg-accent/8', textColor: 'foreground' },
+  { minScore: 70, label: '70s', className: 'bg-accent/30', textColor: 'foreground' },
+  { minScore: 0, label: '<70', className: 'bg-accent/10', textColor: 'foreground' },
 ];
 const UNSCORED: DayShade = {
   label: 'No score yet',
-  className: 'bg-default',
+  className: 'border border-muted/30',
   textColor: 'foreground',
 };
 const PARTIAL: DayShade = {
@@ -26,7 +26,7 @@ const PARTIAL: DayShade = {
 };
 const EXCLUDED: DayShade = {
   label: 'Left out',
-  className: 'border border-muted',
+  className: 'border-2 border-muted',
   textColor: 'muted',
 };
 const NO_NIGHT: DayShade = { label: 'No night', className: '', textColor: 'muted' };

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { describeCalendarDay, formatDayScore } from '@/components/nights/nightText';
 import { AppText, FIXED_SHAPE_FONT_SCALE } from '@/components/ui/AppText';
+import { PlainPressable } from '@/components/ui/PlainPressable';
 import type { Locale } from '@/domain/locale';
 import { hasTagsOrText } from '@/domain/notes';
 import type { HistoryDay } from '@/services/history.service';
@@ -14,18 +15,16 @@ interface DayCellProps {
   onOpenDay: (day: HistoryDay) => void;
 }
 
-/** A date and its score. Unlike `Touchable` it has no animated values, since a month mounts 31. */
 export function DayCell({ day, isFuture, locale, onOpenDay }: DayCellProps): ReactElement {
   const { className, textColor } = getDayShade(day);
   const hasNote = hasTagsOrText(day.note);
   const dotClassName = textColor === 'accent-foreground' ? 'bg-accent-foreground' : 'bg-foreground';
   return (
-    <Pressable
-      role="button"
+    <PlainPressable
       accessibilityLabel={describeCalendarDay(day, locale) + (hasNote ? ', has a note' : '')}
-      disabled={isFuture && !day.note}
+      isDisabled={isFuture && !day.note}
       onPress={() => onOpenDay(day)}
-      className={`m-0.5 h-12 items-center justify-center rounded-xl active:opacity-60 ${className}`}
+      className={`m-0.5 h-12 items-center justify-center rounded-xl ${className}`}
     >
       <AppText variant="axis" color={textColor}>
         {Number(day.date.slice(8))}
@@ -36,6 +35,6 @@ export function DayCell({ day, isFuture, locale, onOpenDay }: DayCellProps): Rea
       {hasNote && (
         <View className={`absolute top-1.5 right-1 size-[5px] rounded-full ${dotClassName}`} />
       )}
-    </Pressable>
+    </PlainPressable>
   );
 }

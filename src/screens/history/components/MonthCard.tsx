@@ -6,7 +6,7 @@ import { PagerTitle } from '@/components/periods/Pager';
 import { PeriodPager } from '@/components/periods/PeriodPager';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
+import { PlainPressable } from '@/components/ui/PlainPressable';
 import { hasTagsOrText } from '@/domain/notes';
 import { formatPeriod, type CalendarPeriod } from '@/domain/periods';
 import type { DateKey } from '@/domain/time';
@@ -54,14 +54,14 @@ export function MonthCard({ month, days, onSelectMonth, onOpenDay }: MonthCardPr
   return (
     <Card className="mb-4">
       <PeriodPager period={month} firstDate={firstDate} onChange={onSelectMonth}>
-        <Touchable
+        <PlainPressable
           accessibilityLabel={`${title}, choose a month`}
           onPress={() => setIsChoosingMonth(true)}
           className="min-h-11 max-w-full flex-row items-center gap-1 px-2"
         >
           <PagerTitle>{title}</PagerTitle>
           <Icon icon={ChevronDown} color="muted" size={18} />
-        </Touchable>
+        </PlainPressable>
       </PeriodPager>
       <MonthGrid month={month} renderDay={renderDay} />
       {legendItems.length > 0 && <Legend items={legendItems} />}

@@ -10,7 +10,7 @@ import { createRectanglesPath } from '@/components/charts/paths';
 import { createScrubGesture } from '@/components/charts/scrubGesture';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
+import { PlainPressable } from '@/components/ui/PlainPressable';
 import { useColor } from '@/components/ui/useColor';
 import type { DateKey } from '@/domain/time';
 import type { Trend, TrendPoint } from '@/domain/trend';
@@ -30,8 +30,11 @@ const NOTE_DOT_SIZE = 5;
 /** A bar for each night. A tap opens the night, and a slide reads it out. */
 export function NightChart({ trend, width }: { trend: Trend; width: number }): ReactElement {
   const locale = useLocale();
+  const openNight = useOpenNight();
   const colors = useShadeColors();
   const [selectedId, setSelectedId] = useState<DateKey | null>(null);
+  // A slide starts as a press on a bar, and its release must not open that bar.
+  const [hasSlid, setHasSlid] = useState(false);
   const nightIds = trend.points.map(({ night }) => night.id);
   const notedIds = useJournalQuery(listNotedNightIds, nightIds);
 
@@ -49,6 +52,7 @@ export function NightChart({ trend, width }: { trend: Trend; width: number }): R
   const notedPoints = trend.points.filter(({ night }) => notedIds.includes(night.id));
   const selectedPoint = trend.points.find(({ night }) => night.id === selectedId);
   const gesture = createScrubGesture((x) => {
+    setHasSlid(true);
     setSelectedId(minBy(trend.points, (point) => Math.abs(getX(point) - x))?.night.id ?? null);
   });
 
@@ -62,7 +66,13 @@ export function NightChart({ trend, width }: { trend: Trend; width: number }): R
         footer={notedPoints.length > 0 && <NoteDots centers={notedPoints.map(getX)} />}
       >
         {selectedPoint && <Cursor x={getX(selectedPoint)} />}
-        <BarButtons trend={trend} columnWidth={columnWidth} notedIds={notedIds} />
+        <BarButtons
+          trend={trend}
+          columnWidth={columnWidth}
+          notedIds={notedIds}
+          onPressIn={() => setHasSlid(false)}
+          onPress={(nightId) => !hasSlid && openNight(nightId)}
+        />
       </PlotArea>
       <NightLegend trend={trend} columns={columns} hasNotes={notedPoints.length > 0} />
       {selectedPoint && <Readout trend={trend} point={selectedPoint} />}
@@ -74,12 +84,14 @@ interface BarButtonsProps {
   trend: Trend;
   columnWidth: number;
   notedIds: DateKey[];
+  onPressIn: () => void;
+  onPress: (nightId: DateKey) => void;
 }
 
 /** Each button covers one night's column only, so that a tap on a gap opens nothing. */
-function BarButtons({ trend, columnWidth, notedIds }: BarButtonsProps): ReactElement[] {
+function BarButtons(props: BarButtonsProps): ReactElement[] {
+  const { trend, columnWidth, notedIds, onPressIn, onPress } = props;
   const locale = useLocale();
-  const openNight = useOpenNight();
   return trend.points.map((point) => {
     const noteText = notedIds.includes(point.night.id) ? ' · Has a note' : '';
     return (
@@ -87,7 +99,8 @@ function BarButtons({ trend, columnWidth, notedIds }: BarButtonsProps): ReactEle
         key={point.night.id}
         role="button"
         accessibilityLabel={describePoint(point, trend, locale) + noteText}
-        onPress={() => openNight(point.night.id)}
+        onPressIn={onPressIn}
+        onPress={() => onPress(point.night.id)}
         className="absolute inset-y-0 rounded-md active:bg-foreground/10"
         style={{ left: getColumnIndex(point, trend) * columnWidth, width: columnWidth }}
       />
@@ -115,7 +128,7 @@ function Readout({ trend, point }: { trend: Trend; point: TrendPoint }): ReactEl
   const openNight = useOpenNight();
   const text = describePoint(point, trend, useLocale());
   return (
-    <Touchable
+    <PlainPressable
       accessibilityLabel={`Open ${text}`}
       onPress={() => openNight(point.night.id)}
       className="min-h-11 flex-row items-center justify-center gap-1 rounded-3xl bg-default px-3 py-2"
@@ -124,6 +137,6 @@ function Readout({ trend, point }: { trend: Trend; point: TrendPoint }): ReactEl
         {text}
       </AppText>
       <Icon icon={ChevronRight} color="muted" size={16} />
-    </Touchable>
+    </PlainPressable>
   );
 }

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useWidth } from '@/components/charts/useWidth';
 import { AppText } from '@/components/ui/AppText';
-import type { Trend } from '@/domain/trend';
 import { SCREEN_PADDING } from '@/layouts/Screen.layout';
+import type { TrendOverview } from '@/services/trend.service';
 import { hasNightColumns } from '../nightColumns';
 import { describeOmittedNights } from '../trendText';
 import { NightChart } from './NightChart';
@@ -15,7 +15,7 @@ const CARD_PADDING = 16;
 export function TrendChart({
   trend,
   ...selection
-}: { trend: Trend } & WeekSelection): ReactElement {
+}: { trend: TrendOverview } & WeekSelection): ReactElement {
   // The estimate is exact on a phone, which saves a second render of the chart.
   const estimatedWidth = useWindowDimensions().width - 2 * (SCREEN_PADDING + CARD_PADDING);
   const [width, measureWidth] = useWidth(estimatedWidth);

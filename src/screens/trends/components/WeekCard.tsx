@@ -7,12 +7,13 @@ import { Card } from '@/components/ui/Card';
 import { formatDateRange } from '@/domain/dateFormat';
 import { formatMetric } from '@/domain/metrics';
 import type { DateKey } from '@/domain/time';
-import type { Trend, TrendWeek } from '@/domain/trend';
+import type { Trend, TrendPoint, TrendWeek } from '@/domain/trend';
 import { useOpenNight } from '@/navigation/useOpenNight';
 import { ManualNightSheet } from '@/screens/manual-night/ManualNight.sheet';
 import { listCalendarDays } from '@/services/night.service';
 import { useLocale } from '@/stores/session/SessionContext';
 import { useJournalQuery } from '@/stores/session/useJournalQuery';
+import { describePoint } from '../trendText';
 
 interface WeekCardProps {
   trend: Trend;
@@ -21,22 +22,13 @@ interface WeekCardProps {
 }
 
 /** The nights of the selected week at full size, each with its score and its value. */
-export function WeekCard({
-  trend: { field, weeks },
-  week,
-  onSelectWeek,
-}: WeekCardProps): ReactElement {
+export function WeekCard({ trend, week, onSelectWeek }: WeekCardProps): ReactElement {
+  const { field, weeks } = trend;
   const locale = useLocale();
   const openNight = useOpenNight();
   const days = useJournalQuery(listCalendarDays, { start: week.start, end: week.end });
   const [manualNightId, setManualNightId] = useState<DateKey | null>(null);
   const weeksWithPoints = weeks.filter(({ points }) => points.length > 0);
-
-  /** "AM" and "PM" take a second line, because a column is too narrow for "11:38 PM". */
-  function formatValue(date: DateKey): string {
-    const point = week.points.find(({ night }) => night.id === date);
-    return point ? formatMetric(field, point.value, locale).replace(/ (?=[AP]M)/, '\n') : '';
-  }
 
   return (
     <Card>
@@ -62,9 +54,11 @@ export function WeekCard({
         />
         <View className="flex-row">
           {days.map(({ date }) => (
-            <AppText key={date} variant="axis" color="muted" className="flex-1 text-center">
-              {formatValue(date)}
-            </AppText>
+            <DayValue
+              key={date}
+              trend={trend}
+              point={week.points.find(({ night }) => night.id === date)}
+            />
           ))}
         </View>
       </View>
@@ -72,5 +66,22 @@ export function WeekCard({
         <ManualNightSheet isNew nightId={manualNightId} onClose={() => setManualNightId(null)} />
       )}
     </Card>
+  );
+}
+
+/** "7h05m", or "11:38" above "PM", because a column is 40 points wide on a small phone. */
+function DayValue({ trend, point }: { trend: Trend; point?: TrendPoint }): ReactElement {
+  const locale = useLocale();
+  if (!point) return <View className="flex-1" />;
+  const text = formatMetric(trend.field, point.value, locale);
+  return (
+    <AppText
+      variant="axis"
+      color="muted"
+      accessibilityLabel={describePoint(point, trend, locale)}
+      className="flex-1 text-center"
+    >
+      {text.replace('h ', 'h').replace(' ', '\n')}
+    </AppText>
   );
 }

@@ -7,12 +7,12 @@ export interface DayShade {
   textColor: AppTextProps['color'];
 }
 
-/** Most scores lie above 70, so the steps divide that part of the scale. */
+/** Most scores lie from 50 to 100, so the steps divide that part of the scale. */
 const SCORE_SHADES: (DayShade & { minScore: number })[] = [
   { minScore: 90, label: '90+', className: 'bg-accent', textColor: 'accent-foreground' },
-  { minScore: 80, label: '80s', className: 'bg-accent/55', textColor: 'foreground' },
-  { minScore: 70, label: '70s', className: 'bg-accent/30', textColor: 'foreground' },
-  { minScore: 0, label: '<70', className: 'bg-accent/10', textColor: 'foreground' },
+  { minScore: 75, label: '75+', className: 'bg-accent/55', textColor: 'foreground' },
+  { minScore: 60, label: '60+', className: 'bg-accent/30', textColor: 'foreground' },
+  { minScore: 0, label: '<60', className: 'bg-accent/10', textColor: 'foreground' },
 ];
 const UNSCORED: DayShade = {
   label: 'No score yet',

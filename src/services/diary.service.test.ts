@@ -1,6 +1,8 @@
+import { NO_TRIM } from '@/domain/nights/correction';
 import type { SleepSample } from '@/domain/samples';
-import { createPhoneSample, createWatchSample } from '../../tests/logic/samples';
+import { createPhoneSample, createRingSample, createWatchSample } from '../../tests/logic/samples';
 import { getPastDate, TestPhone, TODAY } from '../../tests/logic/TestPhone';
+import { chooseRecording, findNightChoices } from './correction.service';
 import { exportDiary, getDiaryPreview } from './diary.service';
 import { saveManualNight, setNightExcluded } from './nightEdit.service';
 import { saveNote } from './note.service';
@@ -75,6 +77,17 @@ describe('a row', () => {
   test('marks a partial night', async () => {
     const phone = await createPhone([createWatchSample('core', '09 23:00', '10 00:30')]);
     expect((await listRowTexts(phone))[1]).toMatch(/Partial$/);
+  });
+
+  test('marks a corrected night, and has the figures of the chosen source', async () => {
+    const phone = await createPhone([
+      ...WATCH_NIGHT,
+      createRingSample('core', '09 23:30', '10 06:30'),
+    ]);
+    const { recordings } = findNightChoices(phone.view, TODAY)!;
+    const ringRecording = recordings.find(({ summary }) => summary.sourceName === 'Ring')!;
+    chooseRecording(phone.journal, ringRecording, NO_TRIM, phone.now);
+    expect((await listRowTexts(phone))[1]).toMatch(/7h 00m – Corrected by hand$/);
   });
 
   test('marks a left-out night', async () => {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { BottomAxis, SideAxis } from '@/components/charts/AxisLabels';
+import { Legend } from '@/components/charts/Legend';
 import { AppText, Heading } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { useColor } from '@/components/ui/useColor';
@@ -17,6 +18,10 @@ import { useLocale } from '@/stores/session/SessionContext';
 const ROW_HEIGHT = 16;
 const BAR_HEIGHT = 10;
 const DATE_AXIS_WIDTH = 48;
+const LEGEND_ITEMS = [
+  { label: 'Asleep', className: 'bg-accent' },
+  { label: 'In bed', className: 'bg-muted/50' },
+];
 
 interface DiaryPreviewCardProps {
   range: DateRange;
@@ -78,21 +83,7 @@ export function DiaryPreviewCard({ range, preview }: DiaryPreviewCardProps): Rea
           <BottomAxis labels={timeLabels} />
         </View>
       </View>
-      <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4">
-        <LegendItem label="Asleep" className="bg-accent" />
-        <LegendItem label="In bed" className="bg-muted/50" />
-      </View>
+      <Legend items={LEGEND_ITEMS} />
     </Card>
-  );
-}
-
-function LegendItem({ label, className }: { label: string; className: string }): ReactElement {
-  return (
-    <View className="flex-row items-center gap-1.5">
-      <View className={`size-2.5 rounded-sm ${className}`} />
-      <AppText variant="caption" color="muted">
-        {label}
-      </AppText>
-    </View>
   );
 }

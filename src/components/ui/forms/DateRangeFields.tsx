@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import type { DateKey, DateRange } from '@/domain/time';
+import { DateTimeField, MINIMUM_PICKER_DATE } from './DateTimeField';
+
+const FIELDS = [
+  { boundary: 'start', label: 'From' },
+  { boundary: 'end', label: 'To' },
+] as const;
+
+interface DateRangeFieldsProps {
+  range: DateRange;
+  maximumDate: DateKey;
+  /** `date` can lie beyond the other boundary. */
+  onChange: (boundary: keyof DateRange, date: DateKey) => void;
+}
+
+export function DateRangeFields({
+  range,
+  maximumDate,
+  onChange,
+}: DateRangeFieldsProps): ReactElement[] {
+  return FIELDS.map(({ boundary, label }) => (
+    <DateTimeField
+      key={boundary}
+      mode="date"
+      accessibilityLabel={label}
+      value={range[boundary]}
+      minimumDate={MINIMUM_PICKER_DATE}
+      maximumDate={maximumDate}
+      onChange={(date) => onChange(boundary, date)}
+    />
+  ));
+}

@@ -167,6 +167,17 @@ describe('the tag sentence', () => {
     );
   });
 
+  test.each([
+    [-0.5, 'slightly fewer awakenings'],
+    [1.5, '1 or 2 more awakenings'],
+  ])('tells a difference of %d as "%s"', (difference, expectedText) => {
+    const input = {
+      tags: [COFFEE],
+      findings: [createFinding({ metric: 'awakenings', difference })],
+    };
+    expect(listBoldTexts(createReading({}, input).tagSentence.runs)).toEqual([expectedText]);
+  });
+
   test('belongs to the tag that has the finding', () => {
     const input = { tags: [STRESS, COFFEE], findings: [createFinding()] };
     expect(createReading({}, input).tagSentence).toMatchObject({

@@ -57,6 +57,16 @@ test('stage shares cover the time from sleep onset to final wake', () => {
   ]);
 });
 
+test('rounded stage minutes add up to the rounded total sleep', () => {
+  const { summary, timeline } = buildNight([
+    createWatchSample('deep', '10 00:00:00', '10 01:00:40'),
+    createWatchSample('rem', '10 01:00:40', '10 02:01:20'),
+    createWatchSample('core', '10 02:01:20', '10 05:02:00'),
+  ]);
+  const minutes = listStageShares(summary, timeline.segments).map((share) => share.minutes);
+  expect(minutes).toEqual([0, 61, 180, 61]);
+});
+
 test('omits REM for a source that wrote none', () => {
   const { summary, timeline } = buildNight(STAGED_SLEEP.slice(0, 3));
   expect(listRecordedStages(summary, timeline.segments)).toEqual(['awake', 'core', 'deep']);

@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit/math';
 import { apportion } from './apportion';
 import { getStageMinutes } from './nights/segments';
 import type { NightSummary, Segment } from './nights/types';
-import type { SleepStage } from './samples';
+import { isAsleepStage, type SleepStage } from './samples';
 import { MINUTE_MS } from './time';
 
 /** How a night's time in bed was spent. A figure is null when the recording does not show it. */
@@ -17,6 +17,7 @@ export interface NightBreakdown {
 
 export interface StageShare {
   stage: SleepStage;
+  /** An integer. The stages of sleep add up to the night's rounded total sleep. */
   minutes: number;
   /** An integer. A night's shares add up to 100. */
   percent: number;
@@ -67,8 +68,15 @@ export function listStageShares(night: NightSummary, segments: readonly Segment[
     minutes: getStageMinutes(sleepSegments, stage),
   }));
   const spanMin = sumBy(totals, ({ minutes }) => minutes);
-  return apportion(totals, ({ minutes }) => (minutes / spanMin) * 100, 100).map(
-    ([total, percent]) => ({ ...total, percent }),
+  const shares = apportion(totals, ({ minutes }) => (minutes / spanMin) * 100, 100).map(
+    ([{ stage, minutes }, percent]) => ({ stage, minutes: Math.round(minutes), percent }),
+  );
+  // Deep and REM are shown elsewhere too, so core sleep absorbs the rounding error.
+  const asleepShares = shares.filter(({ stage }) => isAsleepStage(stage));
+  const errorMin =
+    Math.round(night.metrics.totalSleepMin ?? 0) - sumBy(asleepShares, ({ minutes }) => minutes);
+  return shares.map((share) =>
+    share.stage === 'core' ? { ...share, minutes: Math.max(share.minutes + errorMin, 0) } : share,
   );
 }
 

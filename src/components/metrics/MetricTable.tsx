@@ -26,7 +26,7 @@ export function MetricTable({ label, rows }: { label: string; rows: MetricRow[] 
             .join(', ')}
           className="min-h-14 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-4 py-2.5"
         >
-          <View className="shrink">
+          <View className="min-w-[55%] flex-1">
             <AppText color={row.value === null ? 'muted' : 'foreground'}>{row.label}</AppText>
             {row.basis && (
               <AppText variant="caption" color={TONE_COLORS[row.tone]}>

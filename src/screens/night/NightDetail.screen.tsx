@@ -80,15 +80,17 @@ export function NightDetailScreen({
         />
       )}
       <Deferred>
-        <ReadingCard
-          title="Reading"
-          review={detail}
-          onOpenTag={(tagId) => navigation.navigate('Tag', { tagId })}
-        />
+        {!night.isPartial && (
+          <ReadingCard
+            title="Reading"
+            review={detail}
+            onOpenTag={(tagId) => navigation.navigate('Tag', { tagId })}
+          />
+        )}
         <RatingCard nightId={nightId} />
         <NoteCard title="Your note" note={note} onEdit={() => setIsEditingNote(true)} />
         <NightMetrics review={detail} />
-        {timeline.naps.length > 1 && <NapList night={night} naps={timeline.naps} />}
+        {timeline.naps.length > 0 && <NapList night={night} naps={timeline.naps} />}
         <NightOptions night={night} />
       </Deferred>
     </Screen>

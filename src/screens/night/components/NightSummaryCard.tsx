@@ -22,17 +22,14 @@ export function NightSummaryCard({ detail }: { detail: NightDetail }): ReactElem
   const locale = useLocale();
   const { night } = detail;
   const duration = formatNightDuration(night);
-  const napText = describeNaps(detail, locale);
   const status = describeStatus(detail);
-  const caption = status ?? detail.reading.headline;
+  const caption = status ?? describeNaps(detail, locale) ?? detail.reading.headline;
   const figures = listFigures(detail, locale);
 
   return (
     <Card className="gap-0 p-0">
       <Touchable
-        accessibilityLabel={compact([describeNightScore(detail), duration, napText, caption]).join(
-          ', ',
-        )}
+        accessibilityLabel={`${describeNightScore(detail)}, ${duration}, ${caption}`}
         accessibilityHint="Shows how the score is made"
         onPress={() => navigation.navigate('ScoreDetail', { nightId: night.id })}
         className="flex-row items-center gap-4 p-4"
@@ -40,11 +37,6 @@ export function NightSummaryCard({ detail }: { detail: NightDetail }): ReactElem
         <NightScoreRing size={72} review={detail} />
         <View className="flex-1">
           <AppText variant="display">{duration}</AppText>
-          {napText && (
-            <AppText variant="detail" color="muted">
-              {napText}
-            </AppText>
-          )}
           <AppText variant="detail" color={status ? 'warning' : 'muted'}>
             {caption}
           </AppText>
@@ -69,7 +61,7 @@ export function NightSummaryCard({ detail }: { detail: NightDetail }): ReactElem
 
 function describeStatus({ night }: NightDetail): string | null {
   if (night.isExcluded) return 'Left out';
-  return night.isPartial ? 'Partial night, not counted' : null;
+  return night.isPartial ? 'Partial night' : null;
 }
 
 function describeNaps({ night, timeline: { naps } }: NightDetail, locale: Locale): string | null {
@@ -84,7 +76,7 @@ function describeNaps({ night, timeline: { naps } }: NightDetail, locale: Locale
 /** Returns labels and values. Without recorded time in bed, the times of sleep take its place. */
 function listFigures({ night, timeline }: NightDetail, locale: Locale): [string, string][] {
   const { sleepOnset, finalWake } = night;
-  if (sleepOnset === null || finalWake === null) return [];
+  if (night.isPartial || sleepOnset === null || finalWake === null) return [];
   const { latencyMin, awakeMin, efficiencyPercent } = getNightBreakdown(night, timeline);
   return compact<[string, string] | false>([
     latencyMin === null

@@ -1,0 +1,10 @@
+import { keepFiguresTogether } from './keepFiguresTogether';
+
+test.each(['7h 05m', '40 minutes', '52 bpm', '11:00 PM', '3 AM'])(
+  'keeps %s on one line',
+  (figure) => {
+    expect(keepFiguresTogether(`at ${figure} today`)).toBe(
+      `at ${figure.replace(' ', '\u00A0')} today`,
+    );
+  },
+);

@@ -5,6 +5,7 @@ import {
   getBedtimeStatus,
   getRiseOutcome,
   startBedtime,
+  suggestNewNight,
   suggestRise,
 } from './bedtime.service';
 import { getSettings } from './journal/journal';
@@ -113,4 +114,13 @@ describe('the missing night', () => {
     const { view, clock } = createPhone(times, time);
     expect(findMissingNight(view, clock)).toBeNull();
   });
+});
+
+test.each([
+  ['last night', getPastDate(1), TODAY],
+  ['an earlier night', getPastDate(5), getPastDate(5)],
+])('a new entry at 04:45 for %s, %s, is dated %s', (_, nightId, expectedId) => {
+  const phone = new TestPhone();
+  phone.clock.time = parseUtcTime('10 04:45');
+  expect(suggestNewNight(phone.view, nightId, phone.clock).nightId).toBe(expectedId);
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createPhoneSleep, createWatchSleep } from '../logic/samples';
 import { getPastDate, TODAY } from '../logic/TestPhone';
 import * as app from './driver';
@@ -108,7 +108,8 @@ describe('a partial night on Night Detail', () => {
   });
 
   test("can take the phone's time in bed instead", async () => {
-    await app.press('Fix this night');
+    fireEvent.press(screen.getByLabelText('Fix this night'));
+    await app.advanceTime();
     await app.press(/^Phone/, 'radio');
     await app.press('Save · 8h 00m in bed');
     app.expectText('You chose Phone');

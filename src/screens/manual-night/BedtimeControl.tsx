@@ -54,7 +54,7 @@ function InBedCard({ inBedSince, isForgotten }: InBedCardProps): ReactElement {
           <AppText variant="detail" color="muted">
             {isForgotten
               ? `${formatNightDates(suggestion.nightId, locale)}, in bed from ${bedtimeText}`
-              : 'Sleep well. You can close the app.'}
+              : 'The app can stay closed until you’re up.'}
           </AppText>
         </View>
       </View>

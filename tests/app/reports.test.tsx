@@ -12,6 +12,15 @@ async function openReports(samples = app.createNights(45), notes = []) {
   await app.openTab('Reports');
 }
 
+async function launchDuringBackfill() {
+  const adapters = app.createOnboarded(app.createNights(120));
+  adapters.billing.entitlement = adapters.billing.createEntitlement('yearly');
+  adapters.health.delayMs = 1000;
+  await app.launchApp(adapters);
+  await app.advanceTime(2500);
+  return adapters;
+}
+
 async function openFebruary(samples = app.createNights(45), notes = []) {
   await openReports(samples, notes);
   await app.press(/^February 2026/);
@@ -70,11 +79,7 @@ describe('the tab', () => {
   });
 
   test('shows no figure while history is being read', async () => {
-    const adapters = app.createOnboarded(app.createNights(120));
-    adapters.billing.entitlement = adapters.billing.createEntitlement('yearly');
-    adapters.health.delayMs = 1000;
-    await app.launchApp(adapters);
-    await app.advanceTime(2500);
+    const adapters = await launchDuringBackfill();
     await app.openTab('Reports');
     app.expectText('Still reading your history');
     app.expectNoText('February 2026');
@@ -86,11 +91,7 @@ describe('the tab', () => {
 });
 
 test('a history read that failed can be tried again from Reports', async () => {
-  const adapters = app.createOnboarded(app.createNights(120));
-  adapters.billing.entitlement = adapters.billing.createEntitlement('yearly');
-  adapters.health.delayMs = 1000;
-  await app.launchApp(adapters);
-  await app.advanceTime(2500);
+  const adapters = await launchDuringBackfill();
   adapters.health.delayMs = 30_000;
   await app.advanceTime(25_000);
   await app.openTab('Reports');

@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit/predicate';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
+import { Deferred } from '@/components/ui/Deferred';
 import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
 import { capitalize } from '@/domain/format';
 import { getPeriodId, PERIOD_KINDS, type PeriodKind } from '@/domain/periods';
@@ -25,11 +26,11 @@ const FILTER_OPTIONS = ['all' as const, ...PERIOD_KINDS].map((value) => ({
 export function ReportList(): ReactElement {
   const [filter, setFilter] = useState<Filter>('all');
   const [limit, setLimit] = useState(PAGE_SIZE);
-  // The rows lie below the first screenful, so they mount after it is shown.
+  // The first frame shows the latest report alone.
   const areRowsMounted = useDeferredValue(true, false);
   const kinds = filter === 'all' ? PERIOD_KINDS : [filter];
   const latest = useJournalQuery(findLatestReport);
-  const allPeriods = useJournalQuery(listReportPeriods, kinds, limit);
+  const allPeriods = useJournalQuery(listReportPeriods, kinds, areRowsMounted ? limit : 0);
   const isFirstRowRepeated = filter === 'all' && !!latest && isEqual(latest.period, allPeriods[0]);
   const periods = isFirstRowRepeated ? allPeriods.slice(1) : allPeriods;
 
@@ -41,7 +42,7 @@ export function ReportList(): ReactElement {
   return (
     <ScreenFrame isTab title="Reports">
       <FlatList
-        data={areRowsMounted ? periods : []}
+        data={periods}
         keyExtractor={getPeriodId}
         renderItem={({ item, index }) => (
           <ReportRow {...item} isFirst={index === 0} isLast={index === periods.length - 1} />
@@ -53,22 +54,24 @@ export function ReportList(): ReactElement {
         ListHeaderComponent={
           <View className="gap-4 pb-4">
             {latest && <LatestReportCard report={latest} />}
-            <HabitList />
-            <SegmentedControl
-              accessibilityLabel="Period"
-              options={FILTER_OPTIONS}
-              value={filter}
-              onChange={selectFilter}
-            />
+            <Deferred>
+              <HabitList />
+              <SegmentedControl
+                accessibilityLabel="Period"
+                options={FILTER_OPTIONS}
+                value={filter}
+                onChange={selectFilter}
+              />
+            </Deferred>
           </View>
         }
         ListEmptyComponent={
-          periods.length > 0 ? null : (
+          areRowsMounted ? (
             <NextReportNotice
               kind={filter === 'all' ? null : filter}
               hasReport={isFirstRowRepeated}
             />
-          )
+          ) : null
         }
         contentContainerStyle={{ padding: SCREEN_PADDING }}
       />

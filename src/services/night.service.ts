@@ -38,7 +38,6 @@ export interface NightDetail extends NightReview {
 export interface ScoredNight {
   night: Night;
   score: number | null;
-  tags: Tag[];
 }
 
 export interface CalendarDay {
@@ -104,7 +103,6 @@ export function listScoredNights({ journal, today }: JournalView, range: DateRan
   return nights.map((night, index) => ({
     night,
     score: scores[index]?.total ?? null,
-    tags: getNote(journal, night.id)?.tags ?? [],
   }));
 }
 

@@ -2,6 +2,7 @@ import { listDates, shiftDate } from '@/domain/time';
 import { getRecentPeriod } from '@/domain/trendPeriods';
 import { createPhoneSleep, createWatchSleep } from '../../tests/logic/samples';
 import { listRecentDates, TestPhone, TODAY } from '../../tests/logic/TestPhone';
+import { getReport } from './report.service';
 import { findBatchedTrend, getTrend } from './trend.service';
 
 const FEBRUARY = { kind: 'month', start: '2026-02-01', end: '2026-02-28' } as const;
@@ -36,6 +37,18 @@ test.each([
 
 test('nights without the metric do not count towards a comparison', async () => {
   expect(await getChange(13, 14, createNights('2026-01-20', 5, createPhoneSleep))).toBeNull();
+});
+
+test('a month has the median and the night count of its report', async () => {
+  const phone = new TestPhone();
+  phone.setSamples([
+    ...createNights('2026-02-01', 20, (id, index) => createWatchSleep(id, 100 + index * 20)),
+    ...createNights('2026-02-22', 5, createPhoneSleep),
+  ]);
+  await phone.sync();
+  const expected = { median: 330, nightCount: 16 };
+  expect(getTrend(phone.view, 'totalSleepMin', FEBRUARY).summary).toMatchObject(expected);
+  expect(getReport(phone.view, FEBRUARY).metrics.totalSleepMin).toMatchObject(expected);
 });
 
 test('a night dated after today is not in a trend', async () => {

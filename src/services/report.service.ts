@@ -2,6 +2,7 @@ import { findTagFindings, type TagFinding } from '@/domain/findings';
 import { getPreviousPeriod, listCompletedPeriods } from '@/domain/periods';
 import type { CalendarPeriod, PeriodKind } from '@/domain/periods';
 import { buildReport, type Report } from '@/domain/reports/report';
+import { processInBatches } from '@/lib/scheduling';
 import type { JournalView } from './journal/view';
 import { attachTagIds } from './note.service';
 import { listTags } from './tag.service';
@@ -24,6 +25,24 @@ export function getReport({ journal, locale }: JournalView, period: CalendarPeri
   const nights = journal.nights.listCountedNights(period);
   const previousNights = journal.nights.listCountedNights(getPreviousPeriod(period, locale));
   return buildReport(period, nights, previousNights, locale);
+}
+
+/** Returns null for a year, whose two periods take too long to read in one task. */
+export function findUnbatchedReport(view: JournalView, period: CalendarPeriod): Report | null {
+  return period.kind === 'year' ? null : getReport(view, period);
+}
+
+/** Returns the report of a year, and null for a shorter period. It yields to the UI. */
+export async function findBatchedReport(
+  view: JournalView,
+  period: CalendarPeriod,
+): Promise<Report | null> {
+  if (period.kind !== 'year') return null;
+  // The repository keeps the nights that it reads, so `getReport` reads none.
+  await processInBatches([period, getPreviousPeriod(period, view.locale)], 1, (years) => {
+    for (const year of years) view.journal.nights.listNights(year);
+  });
+  return getReport(view, period);
 }
 
 export function getReportWithFindings(

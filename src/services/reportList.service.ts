@@ -14,7 +14,7 @@ import { formatLabelledDuration } from '@/domain/reports/phrases';
 import { MIN_REPORT_NIGHTS, type Report } from '@/domain/reports/report';
 import { yieldToUi } from '@/lib/scheduling';
 import type { JournalView } from './journal/view';
-import { getReport, listReportPeriods } from './report.service';
+import { findUnbatchedReport, getReport, listReportPeriods } from './report.service';
 
 /** A year ends together with a quarter, whose report reads a fourth as many nights. */
 const LATEST_KINDS: readonly PeriodKind[] = ['week', 'month', 'quarter'];
@@ -40,7 +40,7 @@ export function findLatestReport(view: JournalView): Report | undefined {
 export function getReportPreview(view: JournalView, period: CalendarPeriod): ReportPreview {
   const nights = view.journal.nights.listCountedNights(period);
   const minNightCount = MIN_REPORT_NIGHTS[period.kind];
-  const report = period.kind === 'year' ? null : getReport(view, period);
+  const report = findUnbatchedReport(view, period);
   const field = (report?.fieldPair ?? selectFieldPair([nights], minNightCount)).durationField;
   const { median, nightCount } = summarizeMetric(nights, field, minNightCount);
   const bars = listPeriodBars(period, nights, field);

@@ -151,6 +151,15 @@ describe('a report', () => {
     app.expectLabel('Deep sleep, –, 1 night, too few for a figure');
   });
 
+  test('of a year appears once its nights are read', async () => {
+    await openReports(
+      createSleep(() => 420, listDates({ start: '2025-08-01', end: '2025-12-31' })),
+    );
+    await app.press('Year', 'radio');
+    await app.press(/^2025/);
+    app.expectText('Yearly report · 153 nights');
+  });
+
   test('of a quarter names its best month, and opens it', async () => {
     const dates = listDates({ start: '2025-10-01', end: '2025-12-31' });
     await openReports(createSleep((date) => (date.startsWith('2025-11') ? 450 : 420), dates));

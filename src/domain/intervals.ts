@@ -28,6 +28,15 @@ export function hasOverlap(interval: Interval, others: readonly Interval[]): boo
   return others.some(({ start, end }) => start < interval.end && end > interval.start);
 }
 
+/** Returns `intervals`, sorted, without each one that overlaps a kept one earlier in the list. */
+export function omitOverlapping(intervals: readonly Interval[]): Interval[] {
+  const kept: Interval[] = [];
+  for (const interval of intervals) {
+    if (!hasOverlap(interval, kept)) kept.push(interval);
+  }
+  return kept.sort((a, b) => a.start - b.start);
+}
+
 /** Cuts each of `items` to `bounds`, and omits those that lie outside. */
 export function clipIntervals<Item extends Interval>(
   items: readonly Item[],

@@ -11,7 +11,7 @@ const reminderSchema = z
   })
   .default({ isEnabled: false, minuteOfDay: null });
 
-/** Settings belong to one phone and are not exported. */
+/** Settings belong to one phone. Only `preferredSourceName`, which decides nights, is exported. */
 export const settingsSchema = z.object({
   onboarded: z.boolean(),
   baselineWindow: z.int().min(MIN_BASELINE_NIGHTS).default(DEFAULT_BASELINE_WINDOW),

@@ -1,10 +1,12 @@
 import { clamp } from 'es-toolkit/math';
 import { z } from 'zod';
 import { dateKeySchema, storedInstant } from './rowSchema';
-import { DAY_MS } from './time';
+import { DAY_MS, getLocalDate } from './time';
 
 /** An earlier sample comes from a device with an unset clock. */
 export const MIN_SAMPLE_TIME = Date.UTC(2000, 0, 1);
+/** Storage format 1 and its exports hold nights of such samples. */
+export const MIN_NIGHT_ID = getLocalDate(MIN_SAMPLE_TIME, 0);
 /** Every sync reads the nights up to this age. */
 export const RECENT_DAY_COUNT = 28;
 /** A sync covers this many days before the previous one, because sources upload late. */

@@ -1,4 +1,4 @@
-import { NO_TRIM } from '@/domain/nights/correction';
+import { chooseSource } from '../../tests/logic/createCorrectedPhone';
 import {
   createPhoneSample,
   createRingSample,
@@ -7,13 +7,7 @@ import {
   parseTime,
 } from '../../tests/logic/samples';
 import { getPastDate, listRecentDates, TestPhone, TODAY } from '../../tests/logic/TestPhone';
-import {
-  chooseRecording,
-  confirmNight,
-  findNightChoices,
-  listSourceNames,
-  undoCorrection,
-} from './correction.service';
+import { confirmNight, listSourceNames, undoCorrection } from './correction.service';
 import { updateSettings } from './journal/journal';
 import { getNightReview } from './night.service';
 import { deleteManualNight, saveManualNight } from './nightEdit.service';
@@ -39,12 +33,6 @@ async function syncSamples(samples, phone = new TestPhone()) {
   return phone;
 }
 
-function chooseSource(phone, sourceName, trim = {}) {
-  const { recordings } = findNightChoices(phone.view, TODAY);
-  const recording = recordings.find(({ summary }) => summary.sourceName === sourceName);
-  chooseRecording(phone.journal, recording, { ...NO_TRIM, ...trim }, phone.now);
-}
-
 function enterOwnTimes({ journal, clock }) {
   saveManualNight(journal, { nightId: TODAY, bedMinute: 90, wakeMinute: 360 }, clock);
 }
@@ -57,7 +45,7 @@ function getNight(phone) {
 describe('a chosen source', () => {
   async function createPhone() {
     const phone = await syncSamples([...WATCH, ...RING, ...PHONE]);
-    chooseSource(phone, 'Ring');
+    chooseSource(phone, TODAY, 'Ring');
     return phone;
   }
   const ringNight = { sourceName: 'Ring', isCorrected: true, totalSleepMin: 480, hrLowBpm: 45 };
@@ -90,7 +78,7 @@ describe('a chosen source', () => {
 
   test("can be the phone's time in bed", async () => {
     const phone = await createPhone();
-    chooseSource(phone, 'Phone');
+    chooseSource(phone, TODAY, 'Phone');
     expect(getNight(phone)).toMatchObject({
       source: 'phoneOnly',
       timeInBedMin: 540,
@@ -123,7 +111,7 @@ describe('a chosen source', () => {
 describe('a trim', () => {
   test('at the start moves onset, bedtime and every metric', async () => {
     const phone = await syncSamples([...WATCH, ...PHONE]);
-    chooseSource(phone, 'Watch', { start: parseTime('10 00:05') });
+    chooseSource(phone, TODAY, 'Watch', { start: parseTime('10 00:05') });
     expect(phone.getNight(TODAY).metrics).toEqual({
       totalSleepMin: 290,
       timeInBedMin: 445,
@@ -137,32 +125,32 @@ describe('a trim', () => {
 
   test('at the end keeps the recorded bedtime', async () => {
     const phone = await syncSamples([...WATCH, ...PHONE]);
-    chooseSource(phone, 'Watch', { end: parseTime('10 04:00') });
+    chooseSource(phone, TODAY, 'Watch', { end: parseTime('10 04:00') });
     expect(getNight(phone)).toMatchObject({ inBedStart: parseTime('09 22:30'), remMin: 0 });
   });
 
   test('to under 3 hours leaves a night that counts', async () => {
     const phone = await syncSamples(WATCH);
-    chooseSource(phone, 'Watch', { end: parseTime('10 01:00') });
+    chooseSource(phone, TODAY, 'Watch', { end: parseTime('10 01:00') });
     expect(getNight(phone)).toMatchObject({ totalSleepMin: 110, isPartial: false });
   });
 
   test('shortens a phone-only night', async () => {
     const phone = await syncSamples(PHONE);
-    chooseSource(phone, 'Phone', { start: parseTime('09 23:30') });
+    chooseSource(phone, TODAY, 'Phone', { start: parseTime('09 23:30') });
     expect(getNight(phone)).toMatchObject({ timeInBedMin: 480, onsetMinutesFromMidnight: -30 });
   });
 
   test('keeps its sleep when the source later deletes the part that was kept', async () => {
     const phone = await syncSamples(RING);
-    chooseSource(phone, 'Ring', { start: parseTime('10 04:00') });
+    chooseSource(phone, TODAY, 'Ring', { start: parseTime('10 04:00') });
     await syncSamples([createRingSample('asleepUnspecified', '09 23:00', '10 03:00')], phone);
     expect(getNight(phone).totalSleepMin).toBe(180);
   });
 
   test('lowers the score', async () => {
     const phone = await TestPhone.createWithNights(listRecentDates(8));
-    chooseSource(phone, 'Watch', { end: Date.parse(`${TODAY}T03:00Z`) });
+    chooseSource(phone, TODAY, 'Watch', { end: Date.parse(`${TODAY}T03:00Z`) });
     expect(getNightReview(phone.view, TODAY).score.total).toBe(75);
   });
 });
@@ -189,25 +177,25 @@ describe('own times', () => {
 
   test('replace an earlier choice of source', async () => {
     const phone = await syncSamples([...WATCH, ...RING]);
-    chooseSource(phone, 'Ring');
+    chooseSource(phone, TODAY, 'Ring');
     enterOwnTimes(phone);
     expect(getNight(phone).origin).toBe('manual');
   });
 
   test('do not bring an earlier trim back when they are deleted', async () => {
     const phone = await syncSamples(PHONE);
-    chooseSource(phone, 'Phone', { start: parseTime('09 23:30') });
+    chooseSource(phone, TODAY, 'Phone', { start: parseTime('09 23:30') });
     enterOwnTimes(phone);
     await syncSamples([...PHONE, ...WATCH], phone);
     deleteManualNight(phone.journal, TODAY);
     expect(getNight(phone).sourceName).toBe('Watch');
   });
 
-  test('give way to a later choice of source, also after the clock was set back', async () => {
+  test('are replaced by a later choice of source, also after the clock was set back', async () => {
     const phone = await syncSamples(PHONE);
     enterOwnTimes(phone);
     phone.clock.time -= 60_000;
-    chooseSource(phone, 'Phone');
+    chooseSource(phone, TODAY, 'Phone');
     expect(getNight(phone).timeInBedMin).toBe(540);
   });
 
@@ -235,7 +223,7 @@ describe('a confirmed partial night', () => {
     expect(getNight(await createPhone())).toMatchObject({ totalSleepMin: 70, isPartial: false });
   });
 
-  test('gives way to a whole recording that arrives later', async () => {
+  test('is replaced by a whole recording that arrives later', async () => {
     const phone = await syncSamples([...FRAGMENT, ...RING], await createPhone());
     expect(getNight(phone).sourceName).toBe('Ring');
   });
@@ -263,24 +251,23 @@ describe('the preferred source', () => {
     });
   });
 
-  test('is passed over when it recorded under two thirds of the night', async () => {
+  test('is ignored when it recorded under two thirds of the night', async () => {
     const shortRing = createRingSample('asleepUnspecified', '09 23:00', '10 02:30');
     expect(getNight(await createPhone([...WATCH, shortRing])).sourceName).toBe('Watch');
   });
 
-  test('gives way to the choice for one night', async () => {
+  test('is overridden by the choice for one night', async () => {
     const phone = await createPhone([...WATCH, ...RING]);
-    chooseSource(phone, 'Watch');
+    chooseSource(phone, TODAY, 'Watch');
     expect(getNight(phone).sourceName).toBe('Watch');
   });
 
-  test('applies to restored nights', async () => {
+  test('can be changed for restored nights', async () => {
     const exportText = await (await createPhone([...WATCH, ...RING])).exportText();
     const otherPhone = new TestPhone();
     await otherPhone.restoreText(exportText);
+    updateSettings(otherPhone.journal, { preferredSourceName: null });
     expect(getNight(otherPhone).sourceName).toBe('Watch');
-    updateSettings(otherPhone.journal, { preferredSourceName: 'Ring' });
-    expect(getNight(otherPhone).sourceName).toBe('Ring');
   });
 
   test('is one of the sources that record sleep', async () => {

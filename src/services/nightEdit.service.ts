@@ -102,7 +102,12 @@ export function moveManualNight(
 export function deleteManualNight(journal: Journal, nightId: DateKey): void {
   const { nights, tables } = journal;
   const facts = nights.getFacts(nightId);
-  if (nights.getNight(nightId)?.origin === 'manual') tables.exclusions.removeRow(nightId);
+  const night = nights.getNight(nightId);
+  if (night?.origin === 'manual' && night.isExcluded) {
+    // A row keeps an export's exclusion off the recorded night. Without one, both return together.
+    if (facts.recorded) setNightExcluded(journal, nightId, false, night.importedAt);
+    else tables.exclusions.removeRow(nightId);
+  }
   // Without the undo, an earlier correction or an older export would decide the night again.
   const manual = findLatestManualNight(facts);
   if (manual && facts.recorded) undoCorrection(journal, nightId, manual.updatedAt);

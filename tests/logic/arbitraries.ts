@@ -1,8 +1,18 @@
 import * as fc from 'fast-check';
 import { METRIC_FIELDS } from '@/domain/metrics';
+import { trimRecording } from '@/domain/nights/trimRecording';
 import { newLabelSchema } from '@/domain/notes';
 import { SLEEP_STAGES, type SleepSample } from '@/domain/samples';
 import { MINUTE_MS, type DateKey } from '@/domain/time';
+import { acceptChange } from '@/services/change.service';
+import {
+  chooseRecording,
+  confirmNight,
+  findNightChoices,
+  undoCorrection,
+} from '@/services/correction.service';
+import { updateSettings } from '@/services/journal/journal';
+import { saveNote } from '@/services/note.service';
 import { deleteManualNight, saveManualNight, setNightExcluded } from '@/services/nightEdit.service';
 import { startExperiment } from '@/services/experiment.service';
 import { deleteTag, listTags } from '@/services/tag.service';
@@ -43,6 +53,17 @@ export function createSamplesArbitrary(nightIds: DateKey[]): fc.Arbitrary<SleepS
 /** A change that a user or the health store makes. */
 export type Edit = (phone: TestPhone) => unknown;
 
+/** Chooses the night's recording at `index`, and trims `trimMin` off its start where sleep is left. */
+function createChoiceEdit([nightId, index, trimMin]: [DateKey, number, number | null]): Edit {
+  return ({ view, journal, now }) => {
+    const recording = findNightChoices(view, nightId)?.recordings[index];
+    if (!recording) return;
+    const start = trimMin === null ? null : recording.summary.inBedStart + trimMin * MINUTE_MS;
+    const trim = { start, end: null };
+    if (trimRecording(recording, trim)) chooseRecording(journal, recording, trim, now);
+  };
+}
+
 /** Sequences of edits to the last `dayCount` nights. `label` and `text` fill the notes. */
 export function createEditsArbitrary(
   dayCount: number,
@@ -80,7 +101,23 @@ export function createEditsArbitrary(
         ({ journal, now }) =>
           setNightExcluded(journal, id, isExcluded, now),
     ),
+    fc.tuple(nightId, fc.nat(2), fc.option(fc.nat(240))).map(createChoiceEdit),
+    fc.tuple(nightId, fc.constantFrom(confirmNight, undoCorrection, acceptChange)).map(
+      ([id, saveDecision]) =>
+        ({ journal, now }) =>
+          saveDecision(journal, id, now),
+    ),
+    fc.tuple(nightId, fc.integer({ min: 1, max: 5 })).map(
+      ([id, rating]) =>
+        ({ journal, now }) =>
+          saveNote(journal, id, { rating }, now),
+    ),
+    fc.constantFrom('Watch', 'Ring', null).map(
+      (preferredSourceName) =>
+        ({ journal }) =>
+          updateSettings(journal, { preferredSourceName }),
+    ),
     fc.constant((phone) => phone.relaunch()),
   );
-  return fc.array(edit, { minLength: 10, maxLength: 25 });
+  return fc.array(edit, { minLength: 15, maxLength: 35 });
 }

@@ -2,8 +2,9 @@ import { uniq, uniqWith } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { isEqual } from 'es-toolkit/predicate';
 import { getSettings } from '@/services/journal/journal';
-import { saveManualNight, setNightExcluded } from '@/services/nightEdit.service';
+import { deleteManualNight, saveManualNight, setNightExcluded } from '@/services/nightEdit.service';
 import { deleteTag, listTags } from '@/services/tag.service';
+import { createCorrectedPhone, NIGHT_IDS } from './createCorrectedPhone';
 import { createFilledPhone } from './createFilledPhone';
 import { readJournal, readNights, readRawStorage } from './journalContent';
 import { readScreens } from './readScreens';
@@ -125,25 +126,46 @@ test.each([
   }
 });
 
-test('a second restore completes an interrupted one, and keeps the notes of this phone', async () => {
-  const exportText = await (await createFilledPhone()).exportText();
+test('an interrupted deletion of own times can be repeated', async () => {
   const createPhone = async () => {
-    const phone = new TestPhone();
-    phone.setSamples(createPhoneSleep(TODAY));
-    await phone.sync();
-    phone.saveNote('2026-01-01', [], 'Written here');
+    const phone = await createCorrectedPhone();
+    setNightExcluded(phone.journal, NIGHT_IDS.ownTimes, true, phone.now);
     return phone;
   };
-  const { completed, interrupted } = await interruptAtEachWrite(createPhone, (phone) =>
-    phone.restoreText(exportText),
-  );
+  const operation = ({ journal }) => deleteManualNight(journal, NIGHT_IDS.ownTimes);
+  const { completed, interrupted } = await interruptAtEachWrite(createPhone, operation);
 
   for (const phone of interrupted) {
-    await phone.restoreText(exportText);
-    expect(readJournal(phone)).toEqual(readJournal(completed));
-    expect(phone.getNoteContent('2026-01-01').text).toBe('Written here');
+    operation(phone);
+    expect(readNights(phone)).toEqual(readNights(completed));
   }
 });
+
+test.each([
+  ['notes and manual nights', createFilledPhone],
+  ['corrections and experiments', createCorrectedPhone],
+])(
+  'a second restore of %s completes an interrupted one, and keeps the local note',
+  async (_, createOldPhone) => {
+    const exportText = await (await createOldPhone()).exportText();
+    const createPhone = async () => {
+      const phone = new TestPhone();
+      phone.setSamples(createPhoneSleep(TODAY));
+      await phone.sync();
+      phone.saveNote('2026-01-01', [], 'Written here');
+      return phone;
+    };
+    const { completed, interrupted } = await interruptAtEachWrite(createPhone, (phone) =>
+      phone.restoreText(exportText),
+    );
+
+    for (const phone of interrupted) {
+      await phone.restoreText(exportText);
+      expect(readJournal(phone)).toEqual(readJournal(completed));
+      expect(phone.getNoteContent('2026-01-01').text).toBe('Written here');
+    }
+  },
+);
 
 describe('an interrupted erase', () => {
   async function interruptErase() {

@@ -1,4 +1,5 @@
 import { omit } from 'es-toolkit/object';
+import { getSettings } from '@/services/journal/journal';
 import { getNote } from '@/services/note.service';
 import { listTags } from '@/services/tag.service';
 import type { TestPhone } from './TestPhone';
@@ -17,13 +18,18 @@ export function readNights(phone: TestPhone) {
 /** Returns all that an export has to preserve. */
 export function readJournal(phone: TestPhone) {
   const { journal } = phone;
-  const { notes, manualNights, exclusions } = journal.tables;
+  const { notes, manualNights, corrections, exclusions, experiments, acceptedChanges } =
+    journal.tables;
   return {
     nights: readNights(phone),
     tags: listTags(journal),
     notes: notes.listIds().flatMap((id) => getNote(journal, id) ?? []),
-    manualNights: manualNights.listIds().map((id) => manualNights.getRow(id)),
-    excludedIds: exclusions.listIds().filter((id) => exclusions.getRow(id)?.isExcluded),
+    manualNights: manualNights.listRows(),
+    corrections: corrections.listRows(),
+    exclusions: exclusions.listIds().map((id) => ({ id, ...exclusions.getRow(id) })),
+    experiments: experiments.listRows(),
+    acceptedChanges: acceptedChanges.listRows(),
+    preferredSourceName: getSettings(journal).preferredSourceName,
   };
 }
 

@@ -91,6 +91,24 @@ test('export, erase and restore give the same journal', async () => {
   );
 });
 
+test('a second restore onto a phone with its own data writes nothing', async () => {
+  const journalArbitrary = fc.tuple(
+    createSamplesArbitrary(listRecentDates(8)),
+    createEditsArbitrary(8, fc.constantFrom('Coffee', 'Stress'), fc.constantFrom('', 'a', 'b')),
+  );
+  await fc.assert(
+    fc.asyncProperty(journalArbitrary, journalArbitrary, async (exported, local) => {
+      const exportText = await (await createPhone(...exported)).exportText();
+      const phone = await createPhone(...local);
+      await phone.restoreText(exportText);
+      const { writeCount } = phone.storage;
+      await phone.restoreText(exportText);
+      expect(phone.storage.writeCount).toBe(writeCount);
+    }),
+    { seed: SEED, numRuns: 25, endOnFailure: true },
+  );
+});
+
 describe('in any journal', () => {
   const nights = [];
   const reports = [];

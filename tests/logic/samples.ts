@@ -35,6 +35,20 @@ export function createWatchSleep(nightId: DateKey, sleepMin = 480): SleepSample[
   ];
 }
 
+/** Returns a ring's sleep without stages, from 23:00 UTC before `nightId` to 06:40. */
+export function createRingSleep(nightId: DateKey): SleepSample[] {
+  const start = Date.parse(nightId) - 60 * MINUTE_MS;
+  const source = { sourceName: 'Ring', deviceType: 'unknown', utcOffsetMin: 0 } as const;
+  return [{ ...source, stage: 'asleepUnspecified', start, end: start + 460 * MINUTE_MS }];
+}
+
+/** Returns 75 minutes of watch sleep without stages, from the ISO time `startTime`. */
+export function createWatchNap(startTime: string): SleepSample {
+  const start = Date.parse(startTime);
+  const source = { sourceName: 'Watch', deviceType: 'watch', utcOffsetMin: 0 } as const;
+  return { ...source, stage: 'asleepUnspecified', start, end: start + 75 * MINUTE_MS };
+}
+
 /** Returns a phone's time in bed from 22:30 UTC before `nightId` to 06:30. */
 export function createPhoneSleep(nightId: DateKey): SleepSample[] {
   const start = Date.parse(nightId) - 90 * MINUTE_MS;

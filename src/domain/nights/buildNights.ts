@@ -1,5 +1,5 @@
 import { partition, uniq } from 'es-toolkit/array';
-import { hasOverlap, type Interval } from '../intervals';
+import { hasOverlap, omitOverlapping, type Interval } from '../intervals';
 import type { SleepSample, SleepStage } from '../samples';
 import { DAY_MS, HOUR_MS, type DateKey, type UtcOffsetLookup } from '../time';
 import { buildEpisodes, listSamples, type Episode, type LocalSample } from './episodes';
@@ -131,9 +131,5 @@ function measureInBedNight(input: DateInput, period: SleepPeriod | undefined): R
 /** Lists a nap that several sources recorded once, as `chosenSourceName` has it if it does. */
 function listNaps({ sleepSources }: DateInput, chosenSourceName: string): Interval[] {
   const sources = partition(sleepSources, ({ sourceName }) => sourceName === chosenSourceName);
-  const naps: Interval[] = [];
-  for (const nap of sources.flat().flatMap((source) => source.naps)) {
-    if (!hasOverlap(nap, naps)) naps.push(nap);
-  }
-  return naps.sort((a, b) => a.start - b.start);
+  return omitOverlapping(sources.flat().flatMap(({ naps }) => naps));
 }

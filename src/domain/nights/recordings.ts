@@ -1,5 +1,5 @@
 import { omit } from 'es-toolkit/object';
-import { getBounds, hasOverlap, type Interval } from '../intervals';
+import { getBounds, hasOverlap, omitOverlapping, type Interval } from '../intervals';
 import { getLowestBpm, selectHeartSamples, type HeartSample } from './heart';
 import { filterAsleep } from './segments';
 import { isWholeWatchNight } from './sources';
@@ -52,13 +52,16 @@ export function applyLowestHeartRate<Summary extends NightSummary>(
   return { ...summary, metrics: { ...summary.metrics, hrLowBpm } };
 }
 
-/** Returns every recording of a stored night, the one that represents it first. */
+/** Returns every recording of a stored night, one for each source. */
 export function listRecordings(night: RecordedNight, timeline: Timeline): Recording[] {
+  const { otherRecordings } = timeline;
+  // An interrupted change of source leaves the new source's timeline beside the previous night row.
+  if (otherRecordings.some(({ summary }) => isSameSource(summary, night))) return otherRecordings;
   const recording = { summary: getSummary(night), ...omit(timeline, ['naps', 'otherRecordings']) };
-  return [recording, ...timeline.otherRecordings];
+  return [recording, ...otherRecordings];
 }
 
-/** Adds to `built` the stored recordings of the sources that it lacks. */
+/** Adds to `built` the stored naps, and the stored recordings of the sources that it lacks. */
 export function keepMissingRecordings(
   built: BuiltNight,
   storedNight: RecordedNight,
@@ -76,7 +79,11 @@ export function keepMissingRecordings(
   );
   return {
     summary: { ...summary, alternatives: [...summary.alternatives, ...alternatives] },
-    timeline: { ...timeline, otherRecordings: [...timeline.otherRecordings, ...recordings] },
+    timeline: createTimeline(
+      { ...timeline, summary },
+      omitOverlapping([...timeline.naps, ...storedTimeline.naps]),
+      [...timeline.otherRecordings, ...recordings],
+    ),
   };
 }
 

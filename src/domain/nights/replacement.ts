@@ -1,5 +1,5 @@
 import { getBounds, hasOverlap, type Interval } from '../intervals';
-import type { SleepSample } from '../samples';
+import { isAsleepStage, type SleepSample } from '../samples';
 import { keepMissingRecordings } from './recordings';
 import { isRicherNight } from './sources';
 import type { BuiltNight, NightSummary, RecordedNight, Timeline } from './types';
@@ -16,9 +16,13 @@ export function mergeProtectedNight(
 ): BuiltNight | null {
   const isSourceRead = isSourceInRead(night, built, samples);
   if (!isSourceRead && !isRicherNight(built.summary, night)) return null;
+  // A remaining fragment of the source's samples is no reason to accept a poorer night.
+  if (isRicherNight(night, built.summary) && !isNightInRead(night, samples)) return null;
   // After a change of zone, the stored recordings can be the sleep of a neighbouring date.
   const hasMoved = isSourceRead && !hasOverlap(getTimeInBed(night), [getTimeInBed(built.summary)]);
-  return hasMoved ? built : keepMissingRecordings(built, night, timeline);
+  if (hasMoved) return built;
+  const naps = timeline.naps.filter((nap) => !isSleepInRead(nap, samples));
+  return keepMissingRecordings(built, night, { ...timeline, naps });
 }
 
 /**
@@ -42,6 +46,10 @@ function isSourceInRead(
       ({ source, sourceName }) => source === night.source && sourceName === night.sourceName,
     ) || listSourceSamples(night, samples).length > 0
   );
+}
+
+function isSleepInRead(interval: Interval, samples: readonly SleepSample[]): boolean {
+  return samples.some((sample) => isAsleepStage(sample.stage) && hasOverlap(sample, [interval]));
 }
 
 function listSummaries({ summary, timeline }: BuiltNight): NightSummary[] {

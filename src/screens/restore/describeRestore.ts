@@ -27,6 +27,7 @@ const EFFECT_WORDINGS: Record<RestoreEffect, EffectWording> = {
   acceptedChange: {
     describeCount: (count) => `${formatCount(count, 'change')} you called your new normal`,
   },
+  preferredSource: { describeCount: () => 'Your preferred source' },
   skippedText: {
     describeCount: (count) =>
       `The text of ${formatCount(count, 'note')}, too long to join with what is here`,

@@ -1,9 +1,9 @@
 /**
- * Returns the `updatedAt` of a row that replaces `previous`. It never decreases, so that after the
- * clock was set back a restore still takes the later edit for the newer one.
+ * Returns the `updatedAt` of a row that replaces `previous`. It always increases, so that after
+ * the clock was set back a restore still takes the later edit for the newer one.
  */
 export function getUpdateTime(previous: { updatedAt: number } | undefined, now: number): number {
-  return Math.max(now, previous?.updatedAt ?? now);
+  return previous ? Math.max(now, previous.updatedAt + 1) : now;
 }
 
 /** Returns the earlier row and the later one. On a tie, `local` counts as the later. */

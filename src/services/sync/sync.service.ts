@@ -1,10 +1,11 @@
 import {
   createBackfill,
+  MIN_NIGHT_ID,
   MIN_SAMPLE_TIME,
   planBackfill,
   RECENT_DAY_COUNT,
 } from '@/domain/syncState';
-import { getLaterDate, getLocalDate, shiftDate, type DateKey } from '@/domain/time';
+import { getLaterDate, shiftDate, type DateKey } from '@/domain/time';
 import { StorageWriteError } from '@/lib/storage/StorageWriteError';
 import type { Journal } from '../journal/journal';
 import { getDateAt, getToday } from '../journal/view';
@@ -106,11 +107,9 @@ async function backfillNights(
     onProgress('chunkStored');
   }
 
-  // Storage format 1 kept the nights of samples with an impossible date.
-  const minNightId = getLocalDate(MIN_SAMPLE_TIME, 0);
   removeNights(
     journal,
-    journal.tables.nights.listIds().filter((id) => id < minNightId),
+    journal.tables.nights.listIds().filter((id) => id < MIN_NIGHT_ID),
   );
   updateSyncState(journal, { backfill: null, lastBackfillAt: clock.getTime() });
 }

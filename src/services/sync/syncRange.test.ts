@@ -3,11 +3,15 @@ import { MINUTE_MS } from '@/domain/time';
 import { readRawStorage } from '../../../tests/logic/journalContent';
 import {
   createPhoneSleep,
+  createRingSleep,
+  createWatchNap,
   createWatchSample,
   createWatchSleep,
 } from '../../../tests/logic/samples';
 import { getPastDate, listRecentDates, TestPhone, TODAY } from '../../../tests/logic/TestPhone';
+import { confirmNight } from '../correction.service';
 import { updateSettings } from '../journal/journal';
+import { saveManualNight, setNightExcluded } from '../nightEdit.service';
 
 const YESTERDAY = getPastDate(1);
 
@@ -17,13 +21,6 @@ async function createWatchExport(nightIds) {
 
 function removeZone(samples) {
   return samples.map((sample) => ({ ...sample, utcOffsetMin: null }));
-}
-
-/** Returns a ring's sleep without stages, from 23:00 UTC before `nightId` to 06:40. */
-function createRingSleep(nightId) {
-  const [{ start }, { end }] = createWatchSleep(nightId, 460);
-  const source = { sourceName: 'Ring', deviceType: 'unknown', utcOffsetMin: 0 };
-  return [{ ...source, stage: 'asleepUnspecified', start, end }];
 }
 
 function listSourceNames({ journal: { nights } }, nightId) {
@@ -154,6 +151,32 @@ describe('a night over 28 days old', () => {
     expect(phone.getNight(OLD_ID).metrics.totalSleepMin).toBe(480);
   });
 
+  test.each([
+    ['a phone-only night', 10],
+    ['a partial night', 90],
+  ])('does not become %s when %i minutes of it are left in the store', async (_, minutes) => {
+    const [firstHour] = createWatchSleep(OLD_ID);
+    const fragment = { ...firstHour, end: firstHour.start + minutes * MINUTE_MS };
+    const phone = await syncTwice(createWatchSleep(OLD_ID), [
+      fragment,
+      ...createPhoneSleep(OLD_ID),
+    ]);
+    expect(phone.getNight(OLD_ID).metrics.totalSleepMin).toBe(480);
+  });
+
+  test('follows its source when that shortens it to another whole night', async () => {
+    const phone = await syncTwice(createWatchSleep(OLD_ID), createWatchSleep(OLD_ID, 300));
+    expect(phone.getNight(OLD_ID).metrics.totalSleepMin).toBe(300);
+  });
+
+  test('keeps a nap that has left the store', async () => {
+    const nap = createWatchNap(`${OLD_ID}T13:00Z`);
+    const phone = await syncTwice([...createPhoneSleep(OLD_ID), nap], createPhoneSleep(OLD_ID));
+    expect(phone.journal.nights.getTimeline(OLD_ID).naps).toEqual([
+      { start: nap.start, end: nap.end },
+    ]);
+  });
+
   test('is replaced by a richer night, and keeps its own recording beside it', async () => {
     const phone = await syncTwice(createRingSleep(OLD_ID), createWatchSleep(OLD_ID));
     expect(listSourceNames(phone, OLD_ID)).toEqual(['Watch', 'Ring']);
@@ -177,6 +200,55 @@ describe('a night over 28 days old', () => {
     const { changeCount } = phone.journal.nights;
     await phone.sync('full');
     expect(phone.journal.nights.changeCount).toBe(changeCount);
+  });
+});
+
+describe("an old night that a change of zone makes another date's night", () => {
+  const nightId = getPastDate(40);
+  const movedId = getPastDate(41);
+  const samples = removeZone(createWatchSleep(nightId));
+
+  async function createPhone() {
+    const phone = new TestPhone();
+    phone.setSamples(samples);
+    await phone.sync();
+    return phone;
+  }
+
+  /** At UTC-10 the sleep lasts from 13:00 to 21:00 of the previous date. */
+  async function syncInHonolulu(phone) {
+    phone.clock.timeZone = 'Pacific/Honolulu';
+    phone.setSamples(samples);
+    await phone.sync('full');
+  }
+
+  test('is removed', async () => {
+    const phone = await createPhone();
+    await syncInHonolulu(phone);
+    expect(phone.listNightIds()).toEqual([movedId]);
+  });
+
+  test.each([
+    ['a note', (phone) => phone.saveNote(nightId, ['Coffee'])],
+    ['a correction', ({ journal, now }) => confirmNight(journal, nightId, now)],
+    ['an exclusion', ({ journal, now }) => setNightExcluded(journal, nightId, true, now)],
+    [
+      "the user's own times",
+      ({ journal, clock }) =>
+        saveManualNight(journal, { nightId, bedMinute: 90, wakeMinute: 360 }, clock),
+    ],
+  ])('is kept when it has %s', async (_, edit) => {
+    const phone = await createPhone();
+    edit(phone);
+    await syncInHonolulu(phone);
+    expect(phone.journal.tables.nights.listIds()).toEqual([movedId, nightId]);
+  });
+
+  test('is kept when it was restored', async () => {
+    const phone = new TestPhone();
+    await phone.restoreText(await (await createPhone()).exportText());
+    await syncInHonolulu(phone);
+    expect(phone.listNightIds()).toEqual([movedId, nightId]);
   });
 });
 

@@ -77,10 +77,19 @@ async function readSamples(
 }
 
 /** True when what is stored for `id`, a date for which `read` gave no night, has to be removed. */
-function isObsolete({ tables }: Journal, id: DateKey, read: SleepRead): boolean {
+function isObsolete(journal: Journal, id: DateKey, read: SleepRead): boolean {
+  const { tables } = journal;
   const stored = tables.nights.getRow(id);
   // Heart rate is written first and removed last, so it marks what an interrupted write left.
   if (!stored) return !tables.nights.hasRow(id) && tables.heart.hasRow(id);
   if (stored.inBedStart < read.readableStart) return false;
-  return !isProtected(stored, read) || isNightInRead(stored, read.samples);
+  if (!isProtected(stored, read)) return true;
+  if (stored.origin === 'restore' || hasUserEntry(journal, id)) return false;
+  // The same sleep is now a nap or another date's night, and would count twice.
+  return isNightInRead(stored, read.samples);
+}
+
+function hasUserEntry({ tables }: Journal, id: DateKey): boolean {
+  const { notes, corrections, manualNights, exclusions } = tables;
+  return [notes, corrections, manualNights, exclusions].some((table) => table.hasRow(id));
 }

@@ -1,6 +1,7 @@
 import { omit } from 'es-toolkit/object';
 import { recordedNightRow, timelineRow } from '@/domain/nights/types';
 import { countCharacters, MAX_LABEL_LENGTH, MAX_NOTE_LENGTH } from '@/domain/notes';
+import { MIN_NIGHT_ID } from '@/domain/syncState';
 import type { DateKey } from '@/domain/time';
 import { processInBatches, yieldToUi } from '@/lib/scheduling';
 import type { NightRecord } from '../journal/NightRepository';
@@ -9,6 +10,8 @@ import { RestoreFileError } from './restoreProblem';
 
 const ROW_BATCH_SIZE = 10_000;
 const NIGHT_BATCH_SIZE = 200;
+const MIN_YEAR = '1970';
+const MAX_YEAR = '2200';
 
 /** The content of an export file, consistent in itself, with each recorded night in one piece. */
 export interface Backup extends Omit<ParsedTables, 'nights' | 'segments' | 'heart'> {
@@ -26,7 +29,7 @@ export async function assembleBackup(tables: ParsedTables): Promise<Backup> {
   requireUnique('corrections', 'nightId', tables.corrections);
   requireUnique('exclusions', 'nightId', tables.exclusions);
 
-  requireEach('nights', 'id', nights, ({ id }) => isPlausibleDate(id));
+  requireEach('nights', 'id', nights, ({ id }) => id < MAX_YEAR);
   requireEach('manualNights', 'nightId', manualNights, ({ nightId }) => isPlausibleDate(nightId));
   requireEach('corrections', 'nightId', tables.corrections, ({ nightId }) =>
     isPlausibleDate(nightId),
@@ -82,7 +85,7 @@ async function assembleRecords(tables: ParsedTables): Promise<NightRecord[]> {
     recordsById.set(row.id, record);
   });
 
-  const records = [...recordsById.values()];
+  const records = [...recordsById.values()].filter(({ night }) => night.id >= MIN_NIGHT_ID);
   await forEachRow(records, NIGHT_BATCH_SIZE, ({ timeline, heart }) => {
     timeline.segments.sort((a, b) => a.start - b.start);
     heart.sort((a, b) => a.time - b.time);
@@ -105,7 +108,7 @@ function isRecordedOn(nightId: DateKey, recorded: RecordedRows | undefined): boo
 
 /** Reports are listed from the first night on, so one in the year 1 would give thousands. */
 function isPlausibleDate(date: DateKey): boolean {
-  return date >= '1970' && date < '2200';
+  return date >= MIN_YEAR && date < MAX_YEAR;
 }
 
 function isWithinLength(text: string, maxLength: number): boolean {

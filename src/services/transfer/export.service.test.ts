@@ -31,6 +31,7 @@ test('an export is JSON of version 1 with every table', async () => {
     inclusions: 0,
     acceptedChanges: 0,
     experiments: 1,
+    preferredSources: 0,
   });
 });
 

@@ -4,6 +4,7 @@ import { formatInstant } from '@/domain/rowSchema';
 import type { ExportFile, ExportFileFactory, ShareableFile } from '@/lib/files/types';
 import { processInBatches, type OnProgress } from '@/lib/scheduling';
 import type { Table } from '@/lib/storage/Table';
+import { getSettings } from '../journal/journal';
 import type { JournalView } from '../journal/view';
 import { getNote } from '../note.service';
 import { listReportPeriods } from '../report.service';
@@ -50,6 +51,7 @@ async function writeJournal(
 ): Promise<void> {
   const { journal } = view;
   const { nights, tables } = journal;
+  const { preferredSourceName } = getSettings(journal);
   let writtenTableCount = 0;
 
   async function writeTable<Item>(
@@ -143,5 +145,9 @@ async function writeJournal(
   await writeEntries('experiments', tables.experiments, (row) =>
     ROW_SCHEMAS.experiments.encode(row),
   );
+  const sourceNames = preferredSourceName === null ? [] : [preferredSourceName];
+  await writeTable('preferredSources', sourceNames, ENTRY_BATCH_SIZE, (sourceName) => [
+    ROW_SCHEMAS.preferredSources.encode({ sourceName }),
+  ]);
   file.appendText('}\n');
 }

@@ -53,6 +53,8 @@ export const ROW_SCHEMAS = {
   inclusions: exclusionSchema,
   experiments: experimentRow.exported,
   acceptedChanges: acceptedChangeRow.exported,
+  /** One row, or none when the user prefers no source. */
+  preferredSources: z.object({ sourceName: z.string() }),
 };
 
 export type TableName = keyof typeof ROW_SCHEMAS;

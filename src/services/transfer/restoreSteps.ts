@@ -1,21 +1,15 @@
 import { isEqual } from 'es-toolkit/predicate';
 import type { Experiment } from '@/domain/experiment';
-import {
-  applyHeartSamples,
-  findHeartRateInterval,
-  keepMissingRecordings,
-} from '@/domain/nights/recordings';
-import { isRicherNight } from '@/domain/nights/sources';
-import { upgradeNight } from '@/domain/nights/upgradeNight';
 import { getLabelKey, isNoteEmpty, type NightNote, type Tag } from '@/domain/notes';
 import type { Table } from '@/lib/storage/Table';
-import type { Journal } from '../journal/journal';
+import { getSettings, updateSettings, type Journal } from '../journal/journal';
 import type { NightRecord } from '../journal/NightRepository';
 import { readNote, writeNote } from '../journal/noteRows';
 import { sortByUpdateTime } from '../journal/updateTime';
 import { listTags } from '../tag.service';
 import type { Backup } from './backup';
 import { mergeNotes } from './mergeNotes';
+import { completeRecord, mergeRecords } from './mergeRecords';
 
 export type RestoreEffect =
   | 'addedNight'
@@ -30,7 +24,8 @@ export type RestoreEffect =
   | 'skippedOlderEntry'
   | 'addedTag'
   | 'addedExperiment'
-  | 'acceptedChange';
+  | 'acceptedChange'
+  | 'preferredSource';
 
 export interface RestoreChange {
   effects: RestoreEffect[];
@@ -83,6 +78,7 @@ export function listRestoreSteps(journal: Journal, backup: Backup): RestoreStep[
     ...backup.acceptedChanges.map(
       (row) => () => planEntry(tables.acceptedChanges, row.since, row, 'acceptedChange'),
     ),
+    ...backup.preferredSources.map((row) => () => planPreferredSource(journal, row.sourceName)),
     ...backup.records.map((record) => () => planRecord(journal, record)),
   ];
 }
@@ -146,36 +142,30 @@ function planEntry<Row extends { updatedAt: number }>(
   return isSame ? NO_CHANGE : { effects: ['skippedOlderEntry'] };
 }
 
-/** The richer night wins, and the other's sources stay as recordings that the user can choose. */
-function planRecord({ nights, tables }: Journal, restored: NightRecord): RestoreChange {
-  const { id } = restored.night;
-  const saveRecord = (effect: RestoreEffect, record: NightRecord): RestoreChange => ({
-    effects: [effect],
-    writeRows: () => nights.saveRecords([record]),
-  });
-  const night = nights.getRecordedNight(id);
-  const timeline = night && tables.timelines.getRow(id);
-  if (!night || !timeline) return saveRecord('addedNight', restored);
-
-  const local = { night, timeline, heart: nights.getHeartSamples(id) };
-  const restoredNight = upgradeNight(restored.night, () => restored.timeline);
-  if (isRicherNight(restoredNight, night)) {
-    return saveRecord('extendedNight', mergeRecords(restored, local));
-  }
-  const merged = mergeRecords(local, restored);
-  if (merged.timeline.otherRecordings.length > timeline.otherRecordings.length) {
-    return saveRecord('extendedNight', merged);
-  }
-  return merged.heart.length > local.heart.length
-    ? saveRecord('addedHeartRate', merged)
-    : NO_CHANGE;
+/** A source that the user prefers on this phone stays. */
+function planPreferredSource(journal: Journal, preferredSourceName: string): RestoreChange {
+  if (getSettings(journal).preferredSourceName !== null) return NO_CHANGE;
+  return {
+    effects: ['preferredSource'],
+    writeRows: () => updateSettings(journal, { preferredSourceName }),
+  };
 }
 
-/** Adds to `record` the sources that only `other` has, and its heart rate when `record` has none. */
-function mergeRecords(record: NightRecord, other: NightRecord): NightRecord {
-  const built = { summary: record.night, timeline: record.timeline };
-  const { summary, timeline } = keepMissingRecordings(built, other.night, other.timeline);
-  const heart =
-    record.heart.length > 0 || !findHeartRateInterval(timeline) ? record.heart : other.heart;
-  return { night: applyHeartSamples({ ...record.night, ...summary }, heart), timeline, heart };
+function planRecord({ nights, tables }: Journal, restored: NightRecord): RestoreChange {
+  const { id } = restored.night;
+  const night = nights.getRecordedNight(id);
+  const timeline = night && tables.timelines.getRow(id);
+  if (!night || !timeline) {
+    return {
+      effects: ['addedNight'],
+      writeRows: () => nights.saveRecords([completeRecord(restored)]),
+    };
+  }
+
+  const merge = mergeRecords({ night, timeline, heart: nights.getHeartSamples(id) }, restored);
+  if (!merge) return NO_CHANGE;
+  return {
+    effects: [merge.hasGainedSleep ? 'extendedNight' : 'addedHeartRate'],
+    writeRows: () => nights.saveRecords([merge.record]),
+  };
 }

@@ -3,6 +3,8 @@ import { test } from './fixtures';
 import { STATES } from './states';
 import { ANIMATION_MS, openState } from './states/steps';
 
+/** Enough for Today with large text. It bounds the picture of a long list. */
+const MAX_EXTRA_HEIGHT = 5000;
 const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
 const PHONES = {
   '390x844': { ...LARGE_PHONE, fontScale: 1 },
@@ -70,7 +72,7 @@ for (const [phoneName, { viewport, insets, fontScale }] of Object.entries(PHONES
         if (hiddenHeight < 8) return;
         await page.setViewportSize({
           ...viewport,
-          height: viewport.height + Math.min(hiddenHeight, 2400),
+          height: viewport.height + Math.min(hiddenHeight, MAX_EXTRA_HEIGHT),
         });
         await captureThemes(page, phoneName, `${name}.scrolled`);
       });

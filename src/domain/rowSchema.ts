@@ -9,7 +9,7 @@ export type InstantSchema = z.ZodType<number>;
 
 export const storedInstant = z.number().min(-MAX_DATE_MS).max(MAX_DATE_MS);
 
-export const exportedInstant = z.codec(z.iso.datetime({ offset: true }), z.number(), {
+const exportedInstant = z.codec(z.iso.datetime({ offset: true }), z.number(), {
   decode: (text) => Date.parse(text),
   encode: formatInstant,
 });

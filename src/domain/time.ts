@@ -15,10 +15,6 @@ export interface DateRange {
 /** Returns a zone's offset, in minutes east of UTC, at `time` (epoch milliseconds). */
 export type UtcOffsetLookup = (time: number) => number;
 
-export function isDateKey(text: string): boolean {
-  return /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text));
-}
-
 /** Returns the number of days from 1970-01-01 to `date`. */
 export function toDayNumber(date: DateKey): number {
   return Date.parse(date) / DAY_MS;

@@ -68,7 +68,7 @@ test("a tap on a year's line selects the week under it, whose nights open", asyn
   const chart = page.getByRole('img', { name: /^Total sleep chart/ });
   const { width } = (await chart.boundingBox())!;
   await chart.click({ position: { x: (width * 195.5) / 365, y: 90 } });
-  await expect(findHeading(page, 'Jul 12 – Jul 18, 2026')).toBeVisible();
+  await expect(findHeading(page, 'Jul 12 – 18, 2026')).toBeVisible();
   await pressControl(page, /^Wednesday, July 15/);
   await expect(findHeading(page, /^Tue – Wed, Jul 15/)).toBeVisible();
 });

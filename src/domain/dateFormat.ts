@@ -45,10 +45,25 @@ export function formatNightDates(nightId: DateKey, locale: Locale): string {
   return `${formatDate(shiftDate(nightId, -1), 'EEE')} – ${formatShortDate(nightId, locale)}`;
 }
 
-/** "Dec 21 – Dec 27, 2026". */
-export function formatDateRange({ start, end }: DateRange, locale: Locale): string {
-  const formatStart = isSameYear(start, end) ? formatMonthDay : formatFullDate;
-  return `${formatStart(start, locale)} – ${formatFullDate(end, locale)}`;
+/** "Dec 21 – 27, 2026", "Dec 28, 2026 – Jan 3, 2027". */
+export function formatDateRange(range: DateRange, locale: Locale): string {
+  const { start, end } = range;
+  if (!isSameYear(start, end)) {
+    return `${formatFullDate(start, locale)} – ${formatFullDate(end, locale)}`;
+  }
+  const year = formatDate(end, locale.isDayBeforeMonth ? ' yyyy' : ', yyyy');
+  return formatMonthDayRange(range, locale) + year;
+}
+
+/** "Dec 21 – 27" or "21 – 27 Dec", and "Nov 29 – Dec 5" across two months. */
+export function formatMonthDayRange({ start, end }: DateRange, locale: Locale): string {
+  if (start === end) return formatMonthDay(start, locale);
+  if (start.slice(0, 7) !== end.slice(0, 7)) {
+    return `${formatMonthDay(start, locale)} – ${formatMonthDay(end, locale)}`;
+  }
+  return locale.isDayBeforeMonth
+    ? `${formatDate(start, 'd')} – ${formatMonthDay(end, locale)}`
+    : `${formatMonthDay(start, locale)} – ${formatDate(end, 'd')}`;
 }
 
 export function isSameYear(a: DateKey, b: DateKey): boolean {

@@ -13,7 +13,7 @@ function listPeriodIds(kinds, firstNightId, today, limit = Infinity) {
 }
 
 test.each([
-  ['week', '2028-02-14', '2028-02-20', '14 Feb – 20 Feb 2028'],
+  ['week', '2028-02-14', '2028-02-20', '14 – 20 Feb 2028'],
   ['month', '2028-02-01', '2028-02-29', 'February 2028'],
   ['quarter', '2028-01-01', '2028-03-31', 'Jan – Mar 2028'],
   ['year', '2028-01-01', '2028-12-31', '2028'],

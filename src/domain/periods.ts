@@ -85,7 +85,7 @@ export function getPeriodId({ kind, start }: CalendarPeriod): string {
   return `${kind}-${start}`;
 }
 
-/** "Dec 21 – Dec 27, 2026", "December 2026", "Oct – Dec 2026", "2026". */
+/** "Dec 21 – 27, 2026", "December 2026", "Oct – Dec 2026", "2026". */
 export function formatPeriod(period: CalendarPeriod, locale: Locale): string {
   switch (period.kind) {
     case 'month':

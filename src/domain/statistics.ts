@@ -4,6 +4,7 @@ import type { NightSummary } from './nights/types';
 import { MINUTES_PER_DAY, wrapClockMinutes } from './time';
 
 const RADIANS_PER_MINUTE = (2 * Math.PI) / MINUTES_PER_DAY;
+const MAX_TYPICAL_RANGE_MIN = 180;
 
 /** For clock times the three values are ordered, so they can lie outside -720..720. */
 export interface Quartiles {
@@ -31,6 +32,11 @@ export function getMedian(field: MetricField, values: readonly number[]): number
   if (values.length === 0) return null;
   const median = medianSorted(sortValues(field, values));
   return METRICS[field].unit === 'clock' ? wrapClockMinutes(median) : median;
+}
+
+/** True when clock times spread too widely, as with rotating shifts, for their median to be typical. */
+export function areTimesScattered({ lowerQuartile, upperQuartile }: Quartiles): boolean {
+  return upperQuartile - lowerQuartile > MAX_TYPICAL_RANGE_MIN;
 }
 
 /** Two-sided Mann-Whitney U test of `a` against `b`. */

@@ -77,16 +77,6 @@ export function getNextPage(
   return getPagedPeriod(period.kind, getNextPeriod(period, locale).start, lastNightId, locale);
 }
 
-/** Sets one end of `period`. The other end moves with it when the two would be reversed. */
-export function setBoundary(
-  period: CustomPeriod,
-  boundary: keyof DateRange,
-  date: DateKey,
-): CustomPeriod {
-  const changed = { ...period, [boundary]: date };
-  return changed.start <= changed.end ? changed : { ...period, start: date, end: date };
-}
-
 /** Returns null for a period longer than a quarter. */
 export function getComparisonPeriod(period: TrendPeriod, locale: Locale): ComparisonPeriod | null {
   const dateCount = countDates(period);

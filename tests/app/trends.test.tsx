@@ -62,7 +62,7 @@ describe('the range', () => {
     await app.press('Previous month');
     await app.press('Previous month');
     await select('Week');
-    app.expectText('Jan 25 – Jan 31, 2026');
+    app.expectText('Jan 25 – 31, 2026');
   });
 
   test('becomes a custom range of the same dates', async () => {
@@ -154,7 +154,7 @@ describe('the chart of weeks', () => {
 
   test('selects the nearest week at a tap, and opens no night', async () => {
     await touchChart('chart-tap', 0);
-    app.expectText('Jun 1 – Jun 7, 2025');
+    app.expectText('Jun 1 – 7, 2025');
     app.expectText('Last 12 months');
   });
 
@@ -168,7 +168,7 @@ describe('the chart of weeks', () => {
     await app.press('Tap a week to see its nights');
     await app.press('Previous week');
     await app.press('Previous week');
-    app.expectText('Jun 1 – Jun 7, 2025');
+    app.expectText('Jun 1 – 7, 2025');
   });
 
   test('switches to the month of the selected week', async () => {

@@ -1,6 +1,6 @@
 import { keepFiguresTogether } from './keepFiguresTogether';
 
-test.each(['7h 05m', '40 minutes', '52 bpm', '11:00 PM', '3 AM'])(
+test.each(['7h 05m', '40 minutes', '52 bpm', '11:00 PM', '3 AM', 'Jan 10', '10 Jan'])(
   'keeps %s on one line',
   (figure) => {
     expect(keepFiguresTogether(`at ${figure} today`)).toBe(

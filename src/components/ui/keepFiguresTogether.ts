@@ -1,4 +1,10 @@
-/** Replaces the space in "7h 05m", "40 minutes" and "11:00 PM" by one at which a line cannot break. */
+const MONTH = '(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
+const FIGURE = new RegExp(
+  `\\dh? (?:\\d\\dm|minutes?\\b|bpm|[AP]M\\b|${MONTH}\\b)|\\b${MONTH} \\d`,
+  'g',
+);
+
+/** Replaces the space in "7h 05m", "11:00 PM" and "Jan 10" by one at which a line cannot break. */
 export function keepFiguresTogether(text: string): string {
-  return text.replace(/(\dh?) (\d\dm|minutes?\b|bpm|[AP]M\b)/g, '$1\u00A0$2');
+  return text.replace(FIGURE, (figure) => figure.replace(' ', '\u00A0'));
 }

@@ -6,14 +6,13 @@ import type { Locale } from '../locale';
 import { getTone, type MetricField } from '../metrics';
 import type { NightSummary } from '../nights/types';
 import { getLabelKey } from '../notes';
+import { areTimesScattered } from '../statistics';
 import { toMinuteOfDay } from '../time';
 import { findAspect, rankDeviations, type AspectComparison } from './deviations';
 import { DAY_TIPS, NIGHT_TIPS, STARTER_TAG_TIPS, WIND_DOWN_LEAD_MIN } from './tipTemplates';
 import type { TipTemplate } from './tipTemplates';
 import { pickVariant, type Variants } from './variants';
 
-/** Above this interquartile range of onset, no clock time suits most of the user's nights. */
-const MAX_ONSET_SPREAD_MIN = 180;
 /** A usual onset in this part of the day makes a day sleeper. */
 const DAY_SLEEP_START_MINUTE = 5 * 60;
 const DAY_SLEEP_END_MINUTE = 17 * 60;
@@ -48,8 +47,7 @@ export function selectTip(
   const baseline = comparisons.find(({ aspect }) => aspect === 'onset')?.baseline;
   const usualOnset =
     worseChange?.earlierOnset ?? baseline?.median ?? night.metrics.onsetMinutesFromMidnight;
-  const isRegular =
-    baseline && baseline.upperQuartile - baseline.lowerQuartile <= MAX_ONSET_SPREAD_MIN;
+  const isRegular = baseline && !areTimesScattered(baseline);
   const isDaySleeper = isDaySleep(usualOnset);
 
   const finding = findings.find(isStrongAndNegative);

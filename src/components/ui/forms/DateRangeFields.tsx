@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { moveBoundary } from '@/domain/moveBoundary';
 import type { DateKey, DateRange } from '@/domain/time';
 import { DateTimeField, MINIMUM_PICKER_DATE } from './DateTimeField';
 
@@ -10,13 +11,14 @@ const FIELDS = [
 interface DateRangeFieldsProps {
   range: DateRange;
   maximumDate: DateKey;
-  /** `date` can lie beyond the other boundary. */
-  onChange: (boundary: keyof DateRange, date: DateKey) => void;
+  maxDateCount?: number;
+  onChange: (range: DateRange) => void;
 }
 
 export function DateRangeFields({
   range,
   maximumDate,
+  maxDateCount,
   onChange,
 }: DateRangeFieldsProps): ReactElement[] {
   return FIELDS.map(({ boundary, label }) => (
@@ -27,7 +29,7 @@ export function DateRangeFields({
       value={range[boundary]}
       minimumDate={MINIMUM_PICKER_DATE}
       maximumDate={maximumDate}
-      onChange={(date) => onChange(boundary, date)}
+      onChange={(date) => onChange(moveBoundary(range, boundary, date, maxDateCount))}
     />
   ));
 }

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { DateRangeFields } from '@/components/ui/forms/DateRangeFields';
-import { MAX_DIARY_NIGHTS, moveRangeEnd, moveRangeStart } from '@/domain/diary/diaryRange';
 import type { DateRange } from '@/domain/time';
 import { useDates } from '@/stores/session/SessionContext';
+
+const MAX_DIARY_NIGHTS = 90;
 
 interface DiaryRangeFieldsProps {
   range: DateRange;
@@ -18,9 +19,8 @@ export function DiaryRangeFields({ range, onChange }: DiaryRangeFieldsProps): Re
       <DateRangeFields
         range={range}
         maximumDate={lastNightId}
-        onChange={(boundary, date) =>
-          onChange(boundary === 'start' ? moveRangeStart(range, date) : moveRangeEnd(range, date))
-        }
+        maxDateCount={MAX_DIARY_NIGHTS}
+        onChange={onChange}
       />
       <AppText variant="caption" color="muted">
         {`A diary holds up to ${MAX_DIARY_NIGHTS} nights.`}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DateRangeFields } from '@/components/ui/forms/DateRangeFields';
-import { setBoundary, type CustomPeriod } from '@/domain/trendPeriods';
+import type { CustomPeriod } from '@/domain/trendPeriods';
 import { useDates } from '@/stores/session/SessionContext';
 
 interface CustomRangeFieldsProps {
@@ -16,7 +16,7 @@ export function CustomRangeFields({ period, onChange }: CustomRangeFieldsProps):
       <DateRangeFields
         range={period}
         maximumDate={today}
-        onChange={(boundary, date) => onChange(setBoundary(period, boundary, date))}
+        onChange={(range) => onChange({ ...period, ...range })}
       />
     </View>
   );

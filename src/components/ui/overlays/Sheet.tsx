@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Heading } from '../AppText';
 import { IconButton } from '../IconButton';
 import { useColor } from '../useColor';
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardDialog } from './DiscardDialog';
 import { useOverlayRegistration } from './overlayStack';
 import { useBackButton } from './useBackButton';
 
@@ -96,14 +96,7 @@ export function Sheet(props: SheetProps): ReactElement {
         </BottomSheetScrollView>
       </BottomSheet>
       {isConfirming && (
-        <ConfirmDialog
-          title="Discard your changes?"
-          message="They haven’t been saved yet."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          onConfirm={onClose}
-          onCancel={() => setIsConfirming(false)}
-        />
+        <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirming(false)} />
       )}
     </Animated.View>
   );

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/forms/TextField';
 import { AppDialog, DialogButtons } from '@/components/ui/overlays/AppDialog';
+import { DiscardDialog } from '@/components/ui/overlays/DiscardDialog';
 import { findTagByLabel, MAX_LABEL_LENGTH, newLabelSchema, type Tag } from '@/domain/notes';
 import { addTag, renameTag } from '@/stores/notes/tag.actions';
 import { useTags } from '@/stores/notes/useTags';
@@ -16,19 +17,34 @@ interface TagLabelDialogProps {
   onClose: () => void;
 }
 
-export function TagLabelDialog(props: TagLabelDialogProps): ReactElement {
+export function TagLabelDialog({ tag, onClose }: TagLabelDialogProps): ReactElement {
+  const [hasChanges, setHasChanges] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <AppDialog
-      title={props.tag ? 'Rename tag' : 'New tag'}
-      onDismiss={props.onClose}
-      ignoresOutsideTap
-    >
-      <TagLabelForm {...props} />
-    </AppDialog>
+    <>
+      <AppDialog
+        title={tag ? 'Rename tag' : 'New tag'}
+        onDismiss={hasChanges ? () => setIsConfirming(true) : onClose}
+        ignoresOutsideTap
+      >
+        <TagLabelForm
+          tag={tag}
+          onLabelChange={(label) => setHasChanges(label.trim() !== (tag?.label ?? ''))}
+          onClose={onClose}
+        />
+      </AppDialog>
+      {isConfirming && (
+        <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirming(false)} />
+      )}
+    </>
   );
 }
 
-function TagLabelForm({ tag, onClose }: TagLabelDialogProps): ReactElement {
+interface TagLabelFormProps extends TagLabelDialogProps {
+  onLabelChange: (label: string) => void;
+}
+
+function TagLabelForm({ tag, onLabelChange, onClose }: TagLabelFormProps): ReactElement {
   const session = useSession();
   const otherTags = useTags().filter(({ id }) => id !== tag?.id);
   const schema = z.object({
@@ -57,7 +73,10 @@ function TagLabelForm({ tag, onClose }: TagLabelDialogProps): ReactElement {
         returnKeyType="done"
         characterLimit={MAX_LABEL_LENGTH}
         value={field.value}
-        onChangeText={field.onChange}
+        onChangeText={(label) => {
+          field.onChange(label);
+          onLabelChange(label);
+        }}
         onSubmitEditing={() => submitLabel()}
         error={fieldState.error?.message}
       />

@@ -1,8 +1,8 @@
 import { dropWhile, partition } from 'es-toolkit/array';
 import { formatCount, formatDuration, formatDurationInWords } from './format';
 import { compareGroups, type GroupComparison, type Strength } from './groupComparison';
-import { formatChange, getDirectionWord, getDisplayedDifference, METRICS } from './metrics';
-import type { MetricField } from './metrics';
+import { formatAwakeningChange, formatChange, getDirectionWord } from './metrics';
+import { getDisplayedDifference, METRICS, type MetricField } from './metrics';
 import type { NightSummary } from './nights/types';
 import type { Tag } from './notes';
 
@@ -106,7 +106,7 @@ export function describeEffect(
   const change = `${formatMinutes(Math.abs(difference))} ${getDirectionWord(metric, difference)}`;
   switch (metric) {
     case 'awakenings':
-      return `${formatChange(metric, difference)} awakening${Math.abs(difference) === 1 ? '' : 's'}`;
+      return formatAwakeningChange(difference);
     case 'onsetMinutesFromMidnight':
       return `falling asleep ${change}`;
     case 'bedtimeMinutesFromMidnight':

@@ -1,6 +1,7 @@
 import { UK_LOCALE } from '../../dev/FakeDevice';
 import { createNight, PHONE_ONLY } from '../../tests/logic/nights';
 import {
+  formatAwakeningChange,
   formatChange,
   formatMetric,
   getDisplayedDifference,
@@ -43,4 +44,13 @@ test('a phone-only night has a bedtime and no sleep onset', () => {
   const night = createNight(PHONE_ONLY);
   expect(getMetricValue(night, 'onsetMinutesFromMidnight')).toBeNull();
   expect(getMetricValue(night, 'bedtimeMinutesFromMidnight')).toBe(-60);
+});
+
+test.each([
+  [1, '1 more awakening'],
+  [-2, '2 fewer awakenings'],
+  [-0.5, 'slightly fewer awakenings'],
+  [1.5, '1 or 2 more awakenings'],
+])('formats a difference of %d awakenings as "%s"', (difference, expectedText) => {
+  expect(formatAwakeningChange(difference)).toBe(expectedText);
 });

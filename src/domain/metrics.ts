@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { formatClockTime, formatDuration, formatList } from './format';
+import { formatClockTime, formatCount, formatDuration, formatList } from './format';
 import type { Locale } from './locale';
 import type { NightSummary } from './nights/types';
 import { getMinuteOfDay, wrapClockMinutes } from './time';
@@ -190,6 +190,14 @@ export function formatMetric(field: MetricField, value: number, locale: Locale):
 export function formatChange(field: MetricField, difference: number): string {
   if (difference === 0) return 'No change';
   return `${formatAmount(field, Math.abs(difference))} ${getDirectionWord(field, difference)}`;
+}
+
+/** "2 more awakenings". Medians can differ by a fraction, which reads "slightly more" or "1 or 2 more". */
+export function formatAwakeningChange(difference: number): string {
+  const direction = getDirectionWord('awakenings', difference);
+  const count = Math.floor(Math.abs(difference));
+  if (Number.isInteger(difference)) return formatCount(count, `${direction} awakening`);
+  return `${count === 0 ? 'slightly' : `${count} or ${count + 1}`} ${direction} awakenings`;
 }
 
 function formatAmount(field: MetricField, amount: number): string {

@@ -1,6 +1,12 @@
 import { formatCount } from '../format';
 import type { Locale } from '../locale';
-import { formatChange, formatMetric, getDisplayedDifference, METRICS } from '../metrics';
+import {
+  formatAwakeningChange,
+  formatChange,
+  formatMetric,
+  getDisplayedDifference,
+  METRICS,
+} from '../metrics';
 import type { SustainedChange } from './sustainedChange';
 
 export const DOCTOR_ADVICE =
@@ -12,7 +18,9 @@ export function writeChangeHeadline({
   recentMedian,
   earlierMedian,
 }: SustainedChange): string {
-  const change = formatChange(metric, getDisplayedDifference(metric, recentMedian, earlierMedian));
+  const difference = getDisplayedDifference(metric, recentMedian, earlierMedian);
+  if (metric === 'awakenings') return formatAwakeningChange(difference);
+  const change = formatChange(metric, difference);
   if (metric === 'onsetMinutesFromMidnight') return `Falling asleep ${change}`;
   if (metric === 'bedtimeMinutesFromMidnight') return `Going to bed ${change}`;
   return `${change} ${METRICS[metric].noun}`;

@@ -3,7 +3,7 @@ import { MIN_BASELINE_NIGHTS } from '../baseline';
 import type { SustainedChange } from '../change/sustainedChange';
 import { formatDuration, formatList, formatSentence } from '../format';
 import type { Locale } from '../locale';
-import { getMetricValue, getShownField, listMetricNames } from '../metrics';
+import { getDisplayedDifference, getMetricValue, getShownField, listMetricNames } from '../metrics';
 import type { NightSummary } from '../nights/types';
 import { ASPECT_FIELDS, ASPECTS, isContrast, rankDeviations } from './deviations';
 import type { AspectComparison } from './deviations';
@@ -49,7 +49,6 @@ export function writeFormingParagraph(
   return joinClauses([
     `building your baseline: ${nightCount} of ${MIN_BASELINE_NIGHTS} nights`,
     `you ${formatList(actions)}`,
-    ...(nightCount === MIN_BASELINE_NIGHTS ? ['scores start tomorrow'] : []),
   ]);
 }
 
@@ -121,8 +120,9 @@ function describeTypicalAspects(typical: readonly AspectComparison[], isAddition
 /** A change for the better is only told on a night that has nothing else to tell. */
 function describeChange({ change }: ParagraphInput, hasDeviation: boolean): string[] {
   if (!change || (hasDeviation && change.tone !== 'negative')) return [];
-  const difference = describeOngoingDifference(change.metric, change.difference);
-  return [`lately you ${difference} than before`];
+  const { metric, recentMedian, earlierMedian } = change;
+  const difference = getDisplayedDifference(metric, recentMedian, earlierMedian);
+  return [`lately you ${describeOngoingDifference(metric, difference)} than before`];
 }
 
 /** Names the metrics that the night has and its baseline lacks, as with a new watch. */

@@ -1,7 +1,6 @@
 import { compact } from 'es-toolkit/array';
 import { describeCaveat, describeEffect, type TagFinding } from '../findings';
 import { formatList } from '../format';
-import { getDirectionWord } from '../metrics';
 import { listTagLabels, type Tag } from '../notes';
 import { joinRuns, type TextRun } from './textRuns';
 
@@ -38,18 +37,9 @@ function describeTagFinding(finding: TagFinding, tags: readonly Tag[]): TextRun[
   ];
   return [
     { text: `On nights tagged ${finding.tagLabel}, ${verb} `, isBold: false },
-    { text: describeSpokenEffect(finding), isBold: true },
+    { text: describeEffect(finding), isBold: true },
     { text: ['.', ...compact(additions)].join(' '), isBold: false },
   ];
-}
-
-/** Medians of awakenings can differ by a fraction, which reads as "slightly more" or "1 or 2 more". */
-function describeSpokenEffect(finding: TagFinding): string {
-  const { metric, difference } = finding;
-  if (metric !== 'awakenings' || Number.isInteger(difference)) return describeEffect(finding);
-  const wholeCount = Math.floor(Math.abs(difference));
-  const amount = wholeCount === 0 ? 'slightly' : `${wholeCount} or ${wholeCount + 1}`;
-  return `${amount} ${getDirectionWord(metric, difference)} awakenings`;
 }
 
 function formatTags(tags: readonly Tag[]): string {

@@ -41,7 +41,7 @@ export const NIGHT_TIPS: Record<TipTopic, Variants<TipTemplate>> = {
     createTimedTip('Swap screens for a book', 'from', 45),
   ],
   awakenings: [
-    createTimedTip('Have your last big drink', 'by', 2 * 60),
+    createTimedTip('Have your last glass of water', 'by', 2 * 60),
     { action: 'Make your bedroom as dark as you can' },
     createTimedTip('Finish your last meal', 'by', 3 * 60),
   ],

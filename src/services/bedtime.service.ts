@@ -13,8 +13,7 @@ import type { Clock } from '@/lib/device/types';
 import { getSettings, updateSettings, type Journal } from './journal/journal';
 import { getCurrentMinuteOfDay, getToday, type JournalView } from './journal/view';
 import { getManualNightInput, getUsualBedTimes, writeManualNight } from './nightEdit.service';
-
-const RECENT_NIGHT_COUNT = 5;
+import { getTrackingMethod } from './trackingMethod.service';
 
 /** "Going to bed" is offered this long before and after the usual bedtime, and 23:00. */
 const BEDTIME_MARGIN_MIN = 4 * 60;
@@ -32,22 +31,12 @@ export type BedtimeStatus = 'hidden' | 'offered' | 'inBed' | 'forgotten';
 /** What "I'm up" would do now. `alreadyAdded` means that the date has a manual night. */
 export type RiseOutcome = 'night' | 'tooShort' | 'alreadyAdded';
 
-/** True when the user entered most of their recent nights. */
-function isLoggingByHand({ journal, today }: JournalView): boolean {
-  const afterTonightId = shiftDate(today, 2);
-  const nights = journal.nights.listCountedNightsBefore(
-    afterTonightId,
-    'timeInBedMin',
-    RECENT_NIGHT_COUNT,
-  );
-  return nights.filter(({ origin }) => origin === 'manual').length * 2 > nights.length;
-}
-
 export function getBedtimeStatus(view: JournalView, clock: Clock): BedtimeStatus {
   const { journal } = view;
   const { inBedSince } = getSettings(journal);
   if (inBedSince === null) {
-    return isLoggingByHand(view) && isBedtimeNear(journal, clock) ? 'offered' : 'hidden';
+    const isOffered = getTrackingMethod(view) === 'manual' && isBedtimeNear(journal, clock);
+    return isOffered ? 'offered' : 'hidden';
   }
   const limitMin = Math.min(
     getUsualInBedMinutes(journal, clock) + FORGOTTEN_MARGIN_MIN,

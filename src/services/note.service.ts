@@ -1,7 +1,6 @@
 import { xor } from 'es-toolkit/array';
 import type { TaggedNight } from '@/domain/findings';
 import type { Night } from '@/domain/nights/types';
-import { getUsualWakeMinute } from '@/domain/noteNight';
 import { createEmptyNote, noteTextSchema, type NightNote, type Tag } from '@/domain/notes';
 import type { DateKey } from '@/domain/time';
 import type { Journal } from './journal/journal';
@@ -9,8 +8,6 @@ import { readNote, writeNote } from './journal/noteRows';
 import { getUpdateTime } from './journal/updateTime';
 import type { JournalView } from './journal/view';
 import { findOrCreateTag } from './tag.service';
-
-const WAKE_NIGHT_COUNT = 7;
 
 export type NoteChanges = Partial<Omit<NightNote, 'nightId' | 'updatedAt'>>;
 
@@ -36,12 +33,6 @@ export function findNote({ journal }: JournalView, nightId: DateKey): NoteWithTa
 export function getNoteDraft(journal: Journal, nightId: DateKey): NoteDraft {
   const note = getNote(journal, nightId);
   return { tagLabels: note?.tags.map(({ label }) => label) ?? [], text: note?.text ?? '' };
-}
-
-export function findUsualWakeMinute({ journal, tonightId }: JournalView): number | null {
-  return getUsualWakeMinute(
-    journal.nights.listCountedNightsBefore(tonightId, 'timeInBedMin', WAKE_NIGHT_COUNT),
-  );
 }
 
 export function attachTagIds({ tables }: Journal, nights: readonly Night[]): TaggedNight[] {

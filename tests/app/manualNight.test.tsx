@@ -88,6 +88,23 @@ describe('the usual times on Today', () => {
   });
 });
 
+describe('the access banner of a user who enters nights by hand', () => {
+  test('shows once access is revoked', async () => {
+    const { health } = await launchAsManualUser();
+    health.accessStatus = 'denied';
+    await app.returnToForeground();
+    app.expectText('New nights aren’t coming in');
+  });
+
+  test('does not show when access was never given', async () => {
+    const adapters = app.createOnboarded();
+    adapters.health.accessStatus = 'denied';
+    await app.launchApp(adapters);
+    await app.press(SAVE);
+    app.expectNoText('New nights aren’t coming in');
+  });
+});
+
 describe('"Going to bed"', () => {
   async function relaunchAfterBedtime(time: string) {
     const adapters = await launchAsManualUser('2026-03-09T23:20Z');
@@ -95,6 +112,12 @@ describe('"Going to bed"', () => {
     adapters.clock.time = Date.parse(time);
     await app.relaunchApp(adapters);
   }
+
+  test("replaces last night's card", async () => {
+    await relaunchAfterBedtime('2026-03-09T23:30Z');
+    app.expectText('In bed since 11:20 PM');
+    app.expectNoText('Try tonight');
+  });
 
   test('survives a relaunch, and "I’m up" saves the night', async () => {
     await relaunchAfterBedtime('2026-03-10T06:45Z');

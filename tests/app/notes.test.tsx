@@ -213,7 +213,7 @@ describe('the note card', () => {
   test('mentions in the morning what is noted for tonight', async () => {
     const notes = [{ nightId: TOMORROW, tagLabels: ['Alcohol'], text: 'Party' }];
     await app.launchApp(app.createOnboarded(app.createNights(10), notes));
-    app.expectText('Noted for tonight: Alcohol · Party');
+    app.expectText('Tonight’s note: Alcohol · Party');
   });
 
   test('tags tonight from 14:00', async () => {
@@ -239,6 +239,13 @@ describe('a rating', () => {
     expect(screen.getByRole('radio', { name: 'Good' })).toBeChecked();
   });
 
+  test('is asked in the past tense from 14:00', async () => {
+    const { clock } = await rateLastNight();
+    clock.time = Date.parse(`${TODAY}T14:00Z`);
+    await app.returnToForeground();
+    app.expectText('How did you feel on waking?');
+  });
+
   test('is removed by a second tap', async () => {
     await rateLastNight();
     await app.press('Good', 'radio');
@@ -252,5 +259,26 @@ describe('a rating', () => {
     await app.press('Delete note');
     app.expectNoText('Espresso');
     expect(screen.getByRole('radio', { name: 'Good' })).toBeChecked();
+  });
+});
+
+describe('the back button in the tag name dialog', () => {
+  beforeEach(async () => {
+    await app.launchApp(app.createOnboarded());
+    await app.openTab('Settings');
+    await app.press(/^Manage tags/);
+    await app.press('New tag');
+  });
+
+  test('closes it when nothing was typed', async () => {
+    await app.pressBackButton();
+    expect(screen.queryByLabelText('Tag name')).not.toBeOnTheScreen();
+  });
+
+  test('keeps a typed name unless the user discards it', async () => {
+    await app.typeText('Tag name', 'Sauna');
+    await app.pressBackButton();
+    await app.press('Keep editing');
+    expect(screen.getByLabelText('Tag name')).toHaveDisplayValue('Sauna');
   });
 });

@@ -170,15 +170,42 @@ describe('without a watch', () => {
   });
 });
 
-test("a day sleeper's morning says that today's sleep is still to come", async () => {
-  const createDaySleep = (nightId) =>
-    createWatchSleep(nightId, 420).map(({ start, end, ...sample }) => ({
+describe('a user who sleeps from 08:30 to 15:30', () => {
+  function createDaySleep(nightId) {
+    return createWatchSleep(nightId, 420).map(({ start, end, ...sample }) => ({
       ...sample,
       start: start + 9.5 * HOUR_MS,
       end: end + 9.5 * HOUR_MS,
     }));
-  await app.launchApp(app.createOnboarded(createEarlierNights(10, createDaySleep)));
-  app.expectText('Today’s sleep shows up here once it reaches Apple Health.');
+  }
+
+  function launchAt(time: string) {
+    const adapters = app.createOnboarded(createEarlierNights(10, createDaySleep));
+    adapters.clock.time = Date.parse(`${TODAY}T${time}Z`);
+    return app.launchApp(adapters);
+  }
+
+  test("still has yesterday's tip at bedtime", async () => {
+    await launchAt('08:00');
+    app.expectText('Try before your next sleep');
+  });
+
+  test('starts an experiment with the sleep that is about to begin', async () => {
+    await launchAt('08:00');
+    await app.press('Try it');
+    app.expectText('Have you done it since you woke?');
+  });
+
+  test('chooses between the latest and the next sleep in the note sheet', async () => {
+    await launchAt('08:00');
+    await app.press('Add note');
+    expect(screen.getByRole('radio', { name: 'Next sleep' })).toBeChecked();
+  });
+
+  test("is told in the afternoon that today's sleep is missing", async () => {
+    await launchAt('16:00');
+    app.expectText('No sleep recorded today.');
+  });
 });
 
 test('a month of short nights is only normal for these weeks', async () => {

@@ -16,7 +16,7 @@ import { Screen } from '@/layouts/Screen.layout';
 import type { RootScreenProps } from '@/navigation/routes';
 import { findExperiment, type ExperimentReview } from '@/services/experiment.service';
 import { stopExperiment } from '@/stores/experiments/experiment.actions';
-import { useNoteNight } from '@/stores/notes/useNoteNight';
+import { useNoteNightId } from '@/stores/notes/useNoteNightId';
 import { useDates, useLocale, useSession } from '@/stores/session/SessionContext';
 import { useJournalQuery } from '@/stores/session/useJournalQuery';
 import { AnswerBar, describeAnswers } from './components/AnswerBar';
@@ -98,7 +98,7 @@ export function ExperimentScreen({
 
 function Overview({ experiment }: { experiment: ExperimentReview }): ReactElement {
   const { label, metric, nights, avoidedTag, result } = experiment;
-  const { nightId } = useNoteNight();
+  const nightId = useNoteNightId();
   const answers = describeAnswers(nights);
   const method = `Answer yes for at least ${MIN_GROUP_NIGHTS} nights. At the end, you’ll see your ${METRICS[metric].noun} on those nights beside the ${EARLIER_NIGHT_COUNT} before you started.`;
   return (

@@ -10,37 +10,30 @@ import { Touchable } from '@/components/ui/Touchable';
 import { countAnswers } from '@/domain/experiment';
 import { describeResult } from '@/domain/experimentResult';
 import { formatCount } from '@/domain/format';
-import type { NoteNight } from '@/domain/noteNight';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { findCurrentExperiment, type ExperimentReview } from '@/services/experiment.service';
 import { markResultSeen } from '@/stores/experiments/experiment.actions';
-import { useNoteNight } from '@/stores/notes/useNoteNight';
-import { useSession } from '@/stores/session/SessionContext';
+import { useNightWording } from '@/stores/nights/useNightWording';
+import { useNoteNightId } from '@/stores/notes/useNoteNightId';
+import { useDates, useSession } from '@/stores/session/SessionContext';
 import { useJournalQuery } from '@/stores/session/useJournalQuery';
 import { AnswerBar } from './components/AnswerBar';
 import { AnswerRow } from './components/AnswerRow';
 import { ResultHeadline } from './components/ResultHeadline';
 import { describeProgress } from './experimentText';
 
-const QUESTIONS: Record<NoteNight['name'], string> = {
-  'last night': 'Did you last night?',
-  tonight: 'Did you today?',
-  'today’s sleep': 'Did you, for today’s sleep?',
-  'tomorrow’s sleep': 'Did you, for tomorrow’s sleep?',
-};
-
 /** Asks about the running experiment, and tells its result until the user has seen it. */
 export function ExperimentCard(): ReactElement | null {
   const session = useSession();
   const navigation = useRootNavigation();
-  const noteNight = useNoteNight();
+  const noteNightId = useNoteNightId();
   const experiment = useJournalQuery(findCurrentExperiment);
   if (!experiment) return null;
 
   const { id, label, nights, result } = experiment;
   const status = result
     ? 'Your experiment has ended'
-    : `You’re trying · ${describeProgress(experiment, noteNight.nightId)}`;
+    : `You’re trying · ${describeProgress(experiment, noteNightId)}`;
 
   function openExperiment(): void {
     navigation.navigate('Experiment', { id });
@@ -73,36 +66,33 @@ export function ExperimentCard(): ReactElement | null {
           <Button variant="tertiary" label="Got it" onPress={() => markResultSeen(session, id)} />
         </>
       ) : (
-        <DailyQuestion experiment={experiment} noteNight={noteNight} />
+        <DailyQuestion experiment={experiment} />
       )}
     </Card>
   );
 }
 
-interface DailyQuestionProps {
-  experiment: ExperimentReview;
-  noteNight: NoteNight;
-}
-
-function DailyQuestion({ experiment, noteNight }: DailyQuestionProps): ReactElement {
-  const nights = experiment.nights.filter(({ nightId }) => nightId <= noteNight.nightId);
+function DailyQuestion({ experiment }: { experiment: ExperimentReview }): ReactElement {
+  const noteNightId = useNoteNightId();
+  const { tonightId } = useDates();
+  const { lastNight, tonight } = useNightWording();
+  const nights = experiment.nights.filter(({ nightId }) => nightId <= noteNightId);
   const night = nights.at(-1);
   if (!night) {
     return (
       <AppText variant="detail" color="muted">
-        From this evening on, you’ll be asked here once a day whether you did it.
+        From later today, you’ll be asked here once a day whether you did it.
       </AppText>
     );
   }
-  // On the afternoon after the final night, the question stays with that night.
-  const question = QUESTIONS[night.nightId === noteNight.nightId ? noteNight.name : 'last night'];
-  const missedCount = countAnswers(nights.slice(0, -1), null);
+  const question = (night.nightId === tonightId ? tonight : lastNight).experimentQuestion;
+  const unansweredCount = countAnswers(nights.slice(0, -1), null);
   return (
     <>
       <AnswerRow experiment={experiment} night={night} question={question} />
-      {missedCount > 0 && (
+      {unansweredCount > 0 && (
         <AppText variant="caption" color="muted">
-          {`Open the experiment to answer ${formatCount(missedCount, 'earlier night')}.`}
+          {`Open the experiment to answer for ${formatCount(unansweredCount, 'earlier night')}.`}
         </AppText>
       )}
     </>

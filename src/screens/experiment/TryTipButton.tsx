@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { AppText } from '@/components/ui/AppText';
-import { Touchable } from '@/components/ui/Touchable';
+import { SkyButton } from '@/components/sky/SkyButton';
 import { EXPERIMENT_NIGHT_COUNT, type ExperimentPlan } from '@/domain/experiment';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { findRunningExperiment } from '@/services/experiment.service';
@@ -13,30 +12,22 @@ export function TryTipButton({ experiment }: { experiment: ExperimentPlan }): Re
   const session = useSession();
   const navigation = useRootNavigation();
   const running = useJournalQuery(findRunningExperiment);
-  if (running && running.label !== experiment.label) return null;
-
-  const label = running ? 'Trying it' : 'Try it';
+  if (!running) {
+    return (
+      <SkyButton
+        label="Try it"
+        accessibilityHint={`Starts an experiment of ${EXPERIMENT_NIGHT_COUNT} nights`}
+        onPress={() => startExperiment(session, experiment)}
+      />
+    );
+  }
+  if (running.label !== experiment.label) return null;
   return (
-    <Touchable
-      accessibilityLabel={label}
-      accessibilityHint={
-        running
-          ? 'Opens your experiment'
-          : `Starts an experiment of ${EXPERIMENT_NIGHT_COUNT} nights`
-      }
-      onPress={() =>
-        running
-          ? navigation.navigate('Experiment', { id: running.id })
-          : startExperiment(session, experiment)
-      }
-      className={`min-h-11 justify-center rounded-full px-4 ${running ? 'border border-white/60' : 'bg-white'}`}
-    >
-      <AppText
-        variant="detail"
-        className={`font-semibold ${running ? 'text-white' : 'text-black'}`}
-      >
-        {label}
-      </AppText>
-    </Touchable>
+    <SkyButton
+      isOutlined
+      label="Trying it"
+      accessibilityHint="Opens your experiment"
+      onPress={() => navigation.navigate('Experiment', { id: running.id })}
+    />
   );
 }

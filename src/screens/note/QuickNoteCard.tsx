@@ -4,13 +4,13 @@ import { useState, type ReactElement } from 'react';
 import { AppText, Heading } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import type { NoteNight } from '@/domain/noteNight';
 import { findTagByLabel, hasTagsOrText } from '@/domain/notes';
 import { shiftDate, type DateKey } from '@/domain/time';
 import { findNote, type NoteWithTags } from '@/services/note.service';
 import { listTagsByRecentUse } from '@/services/tag.service';
+import { useNightWording } from '@/stores/nights/useNightWording';
 import { toggleNightTag } from '@/stores/notes/note.actions';
-import { useNoteNight } from '@/stores/notes/useNoteNight';
+import { useNoteNightId } from '@/stores/notes/useNoteNightId';
 import { useDates, useSession } from '@/stores/session/SessionContext';
 import { useJournalQuery } from '@/stores/session/useJournalQuery';
 import { TagChips } from './components/TagChips';
@@ -18,16 +18,10 @@ import { TagSheet } from './Tag.sheet';
 
 const QUICK_TAG_COUNT = 5;
 
-const TITLES: Record<NoteNight['name'], string> = {
-  'last night': 'Last night’s note',
-  tonight: 'Tonight’s note',
-  'today’s sleep': 'Note for today’s sleep',
-  'tomorrow’s sleep': 'Note for tomorrow’s sleep',
-};
-
 export function QuickNoteCard(): ReactElement {
   const session = useSession();
-  const { nightId, name } = useNoteNight();
+  const nightId = useNoteNightId();
+  const { lastNight, tonight } = useNightWording();
   const note = useJournalQuery(findNote, nightId);
   const { tonightId } = useDates();
   const tonightNote = useJournalQuery(findNote, tonightId);
@@ -42,7 +36,7 @@ export function QuickNoteCard(): ReactElement {
 
   return (
     <Card className="gap-3">
-      <Heading>{TITLES[name]}</Heading>
+      <Heading>{(nightId === tonightId ? tonight : lastNight).noteTitle}</Heading>
       {tags.length > 0 && (
         <TagChips
           key={nightId}
@@ -55,7 +49,7 @@ export function QuickNoteCard(): ReactElement {
       {note?.text ? <AppText color="muted">{note.text}</AppText> : null}
       {nightId !== tonightId && tonightNote && hasTagsOrText(tonightNote) && (
         <AppText variant="caption" color="muted" numberOfLines={2}>
-          {`Noted for tonight: ${summarizeNote(tonightNote)}`}
+          {`${tonight.noteTitle}: ${summarizeNote(tonightNote)}`}
         </AppText>
       )}
       <Button

@@ -15,7 +15,8 @@ import { RATING_LABELS } from '@/domain/notes';
 import type { DateKey } from '@/domain/time';
 import { findNote } from '@/services/note.service';
 import { rateNight } from '@/stores/notes/note.actions';
-import { useDates, usePlayHaptic, useSession } from '@/stores/session/SessionContext';
+import { useNoteNightId } from '@/stores/notes/useNoteNightId';
+import { usePlayHaptic, useSession } from '@/stores/session/SessionContext';
 import { useJournalQuery } from '@/stores/session/useJournalQuery';
 
 const FACES: Record<(typeof RATING_LABELS)[number], LucideIcon> = {
@@ -31,7 +32,7 @@ export function RatingCard({ nightId }: { nightId: DateKey }): ReactElement {
   const session = useSession();
   const playHaptic = usePlayHaptic();
   const rating = useJournalQuery(findNote, nightId)?.rating;
-  const title = nightId === useDates().lastNightId ? 'How do you feel?' : 'How did you feel?';
+  const title = nightId === useNoteNightId() ? 'How do you feel?' : 'How did you feel on waking?';
 
   return (
     <Card className="gap-3">

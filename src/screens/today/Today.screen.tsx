@@ -9,6 +9,7 @@ import { Screen } from '@/layouts/Screen.layout';
 import { HistoryButton } from '@/navigation/HistoryButton';
 import { ChangeCard } from '@/screens/change/components/ChangeCard';
 import { ExperimentCard } from '@/screens/experiment/ExperimentCard';
+import { InBedCard } from '@/screens/manual-night/InBedCard';
 import { QuickNightCard } from '@/screens/manual-night/QuickNightCard';
 import { QuickNoteCard } from '@/screens/note/QuickNoteCard';
 import { RatingCard } from '@/screens/note/RatingCard';
@@ -19,6 +20,7 @@ import { useDates, useLocale, useSession, useSessionState } from '@/stores/sessi
 import { useJournalQuery } from '@/stores/session/useJournalQuery';
 import { AccessBanner, DataLossBanner } from './components/Banners';
 import { LastNight } from './components/LastNight';
+import { LatestNightRow } from './components/LatestNightRow';
 import { MetricChips } from './components/MetricChips';
 import { NoNight } from './components/NoNight';
 import { RecentDaysCard } from './components/RecentDaysCard';
@@ -31,14 +33,15 @@ export function TodayScreen(): ReactElement {
   const overview = useJournalQuery(getTodayOverview);
   const { problem, hasSyncedBefore } = useAccessState();
   const dataLossKinds = useSessionState((state) => state.dataLossKinds);
+  const inBedSince = useSessionState(({ settings }) => settings.inBedSince);
   const isBackfilling = useIsBackfilling();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   const { latest, isLastNight, trackingMethod } = overview;
-  const lastNight = isLastNight ? latest : undefined;
-  // Someone who enters nights by hand is not reminded of missing access every day.
-  const relevantProblem = trackingMethod === 'manual' ? null : problem;
-  const hasAccessBanner = relevantProblem !== null && hasSyncedBefore && latest !== undefined;
+  const lastNight = isLastNight && inBedSince === null ? latest : undefined;
+  const hasAccessBanner = problem !== null && hasSyncedBefore && latest !== undefined;
+  // A user who enters nights by hand and never gave access is not asked for it every day.
+  const noticeProblem = hasAccessBanner || trackingMethod === 'manual' ? null : problem;
 
   async function refreshNights(): Promise<void> {
     setIsRefreshing(true);
@@ -65,8 +68,8 @@ export function TodayScreen(): ReactElement {
           {lastNight && <RatingCard nightId={lastNight.night.id} />}
           <QuickNoteCard />
           <ExperimentCard />
-          <ExportReminderCard />
           {latest && <RecentDaysCard days={overview.recentDays} />}
+          <ExportReminderCard />
         </Deferred>
       }
       refreshControl={
@@ -80,14 +83,15 @@ export function TodayScreen(): ReactElement {
       }
     >
       {dataLossKinds.length > 0 && <DataLossBanner kinds={dataLossKinds} />}
-      {hasAccessBanner && <AccessBanner problem={relevantProblem} />}
-      {/* Before 05:00 the night that has just ended is missing while yesterday's still shows. */}
+      {hasAccessBanner && <AccessBanner problem={problem} />}
+      {/* For an early riser, the night that has just ended is missing while yesterday's still shows. */}
       {lastNight && trackingMethod !== 'watch' && <QuickNightCard />}
-      {lastNight ? (
-        <LastNight review={lastNight} />
-      ) : (
-        <NoNight overview={overview} accessProblem={hasAccessBanner ? null : relevantProblem} />
+      {lastNight && <LastNight review={lastNight} />}
+      {inBedSince !== null && <InBedCard inBedSince={inBedSince} />}
+      {inBedSince === null && !isLastNight && (
+        <NoNight trackingMethod={trackingMethod} accessProblem={noticeProblem} />
       )}
+      {latest && !lastNight && <LatestNightRow review={latest} />}
       {isBackfilling && <BackfillProgress />}
     </Screen>
   );

@@ -5,7 +5,7 @@ import { commitChange, commitWithConfirmation } from '../session/commitChange';
 import type { Session } from '../session/session';
 
 export function startExperiment(session: Session, plan: ExperimentPlan): boolean {
-  const confirmation = `Your ${EXPERIMENT_NIGHT_COUNT}-night experiment starts tonight`;
+  const confirmation = `Your ${EXPERIMENT_NIGHT_COUNT}-night experiment has started`;
   return commitWithConfirmation(session, confirmation, (_, now) =>
     experimentService.startExperiment(session.store.getState().view, plan, now),
   );

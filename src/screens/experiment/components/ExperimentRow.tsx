@@ -4,7 +4,7 @@ import { getResultHeadline, type ExperimentResult } from '@/domain/experimentRes
 import { STRENGTH_LABELS } from '@/domain/findings';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { findExperiment } from '@/services/experiment.service';
-import { useNoteNight } from '@/stores/notes/useNoteNight';
+import { useNoteNightId } from '@/stores/notes/useNoteNightId';
 import { useLocale } from '@/stores/session/SessionContext';
 import { useJournalQuery } from '@/stores/session/useJournalQuery';
 import { describeDates, describeProgress } from '../experimentText';
@@ -12,7 +12,7 @@ import { describeDates, describeProgress } from '../experimentText';
 export function ExperimentRow({ id }: { id: string }): ReactElement | null {
   const navigation = useRootNavigation();
   const locale = useLocale();
-  const { nightId } = useNoteNight();
+  const nightId = useNoteNightId();
   const experiment = useJournalQuery(findExperiment, id);
   if (!experiment) return null;
   return (

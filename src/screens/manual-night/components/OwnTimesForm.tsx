@@ -89,7 +89,7 @@ export function OwnTimesForm(props: OwnTimesFormProps): ReactElement {
       {isConfirming && (
         <AppDialog
           title={`${durationText}?`}
-          message="That is a very long night. Check that both times are the ones you meant."
+          message="That’s a very long night. Check that both times are the ones you meant."
           onDismiss={() => setIsConfirming(false)}
         >
           <DialogButtons>

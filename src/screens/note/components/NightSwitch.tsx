@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { SegmentedControl } from '@/components/ui/forms/SegmentedControl';
 import { ConfirmDialog } from '@/components/ui/overlays/ConfirmDialog';
 import type { DateKey } from '@/domain/time';
+import { useNightWording } from '@/stores/nights/useNightWording';
 import { useDates } from '@/stores/session/SessionContext';
 import type { NoteForm } from '../hooks/useNoteForm';
 
@@ -9,6 +10,7 @@ import type { NoteForm } from '../hooks/useNoteForm';
 export function NightSwitch({ form }: { form: NoteForm }): ReactElement {
   // The nights stay fixed if the date rolls over while the sheet is open.
   const [{ lastNightId, tonightId }] = useState(useDates());
+  const { lastNight, tonight } = useNightWording();
   const [requestedId, setRequestedId] = useState<DateKey | null>(null);
 
   function requestNight(nightId: DateKey): void {
@@ -22,8 +24,8 @@ export function NightSwitch({ form }: { form: NoteForm }): ReactElement {
       <SegmentedControl
         accessibilityLabel="Night"
         options={[
-          { value: lastNightId, label: 'Last night' },
-          { value: tonightId, label: 'Tonight' },
+          { value: lastNightId, label: lastNight.name },
+          { value: tonightId, label: tonight.name },
         ]}
         value={form.nightId}
         onChange={requestNight}

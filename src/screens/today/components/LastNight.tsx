@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ReadingCard } from '@/components/nights/ReadingCard';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { PartialNightActions } from '@/screens/fix-night/PartialNightActions';
-import { BedtimeControl } from '@/screens/manual-night/BedtimeControl';
+import { BedtimeButton } from '@/screens/manual-night/BedtimeButton';
 import type { NightReview } from '@/services/night.service';
 import { NightCard } from './NightCard';
 import { PartialNightQuestion } from './PartialNightQuestion';
@@ -15,14 +15,14 @@ export function LastNight({ review }: { review: NightReview }): ReactElement {
       <View className="gap-4">
         <PartialNightQuestion review={review} />
         <PartialNightActions nightId={review.night.id} />
-        <BedtimeControl />
+        <BedtimeButton />
       </View>
     );
   }
   return (
     <View className="gap-4">
       <NightCard review={review} />
-      <BedtimeControl />
+      <BedtimeButton />
       <ReadingCard review={review} onOpenTag={(tagId) => navigation.navigate('Tag', { tagId })} />
     </View>
   );

@@ -8,6 +8,7 @@ import { MAX_RESTORE_MEGABYTES, RestoreFileError } from './restoreProblem';
 
 /** Twice the arrays and objects of the largest export. It bounds the memory of `JSON.parse`. */
 const MAX_CONTAINER_COUNT = 3_000_000;
+const CONTAINER_BATCH_SIZE = 100_000;
 const BATCH_SIZES: Partial<Record<TableName, number>> = { segments: 2000, heart: 3000 };
 const DEFAULT_BATCH_SIZE = 100;
 
@@ -50,7 +51,7 @@ async function readContent(file: PickedFile): Promise<Record<string, unknown>> {
   if (text.includes('\uFFFD') && new TextEncoder().encode(text).length !== file.sizeBytes) {
     throw new RestoreFileError({ kind: 'notJson' });
   }
-  if (hasTooManyContainers(text)) throw new RestoreFileError({ kind: 'notAnExport' });
+  if (await hasTooManyContainers(text)) throw new RestoreFileError({ kind: 'notAnExport' });
   await yieldToUi();
 
   // `trim` removes a byte order mark too.
@@ -66,11 +67,12 @@ async function readContent(file: PickedFile): Promise<Record<string, unknown>> {
   return content;
 }
 
-function hasTooManyContainers(text: string): boolean {
+async function hasTooManyContainers(text: string): Promise<boolean> {
   let containerCount = 0;
   for (const bracket of ['[', '{']) {
     for (let index = text.indexOf(bracket); index >= 0; index = text.indexOf(bracket, index + 1)) {
       if (++containerCount > MAX_CONTAINER_COUNT) return true;
+      if (containerCount % CONTAINER_BATCH_SIZE === 0) await yieldToUi();
     }
   }
   return false;

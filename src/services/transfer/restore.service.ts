@@ -6,7 +6,8 @@ import { assembleBackup, type Backup } from './backup';
 import { parseExportFile } from './parseExportFile';
 import { listRestoreSteps, type RestoreEffect } from './restoreSteps';
 
-const STEP_BATCH_SIZE = 80;
+/** Sized for the slowest step, which merges a night that is on both sides. */
+const STEP_BATCH_SIZE = 25;
 
 /** How often a restore would have each effect. */
 export type RestorePreview = Partial<Record<RestoreEffect, number>>;

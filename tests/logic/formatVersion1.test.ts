@@ -1,27 +1,13 @@
 import { getCachedEntitlement } from '@/services/entitlement.service';
 import { getSettings } from '@/services/journal/journal';
 import { getLastSyncTime } from '@/services/sync/sync.service';
-import { MemoryStorage } from '../../dev/MemoryStorage';
 // Every release has to open this journal. Write a migration instead of changing the file.
 import storedJournal from './fixtures/journal-v1.json';
 import { readJournal } from './journalContent';
-import { TestPhone } from './TestPhone';
-
-function launchOnFixture() {
-  const storage = new MemoryStorage();
-  for (const [fileId, values] of Object.entries(storedJournal)) {
-    storage.files.set(fileId, new Map(Object.entries(values)));
-  }
-  return new TestPhone(storage);
-}
+import { countReadableRows, launchOnFixture } from './storedJournal';
 
 test('every row of every table is readable', () => {
-  const { tables } = launchOnFixture().journal;
-  const readableCounts = Object.entries(tables).map(([name, table]) => [
-    name,
-    table.listIds().filter((id) => table.getRow(id)).length,
-  ]);
-  expect(Object.fromEntries(readableCounts)).toMatchObject({
+  expect(countReadableRows(launchOnFixture(storedJournal))).toMatchObject({
     settings: 1,
     entitlement: 1,
     tags: 3,
@@ -37,7 +23,7 @@ test('every row of every table is readable', () => {
 });
 
 test('the nights keep their figures, timelines and heart rate', () => {
-  expect(readJournal(launchOnFixture()).nights).toMatchObject([
+  expect(readJournal(launchOnFixture(storedJournal)).nights).toMatchObject([
     {
       id: '2026-02-27',
       source: 'watch',
@@ -58,7 +44,7 @@ test('the nights keep their figures, timelines and heart rate', () => {
 });
 
 test('the notes keep their tags and text, the tag of a tried tip too', () => {
-  expect(readJournal(launchOnFixture()).notes).toMatchObject([
+  expect(readJournal(launchOnFixture(storedJournal)).notes).toMatchObject([
     { nightId: '2026-03-09', tags: [{ label: 'Coffee' }], text: 'Neighbours had a party' },
     { nightId: '2026-03-10', tags: [{ label: 'Coffee' }, { label: 'Café ☕️' }] },
     { nightId: '2026-03-11', tags: [{ label: 'Cool bedroom' }] },
@@ -66,7 +52,7 @@ test('the notes keep their tags and text, the tag of a tried tip too', () => {
 });
 
 test('the settings, the purchase and the time of the last sync are kept', () => {
-  const { journal } = launchOnFixture();
+  const { journal } = launchOnFixture(storedJournal);
   expect(getSettings(journal)).toMatchObject({
     onboarded: true,
     theme: 'dark',

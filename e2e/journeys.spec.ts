@@ -14,7 +14,7 @@ function findHeading(page: Page, name: string | RegExp) {
 async function openNoteSheet(page: Page) {
   await pressControl(page, 'Add note');
   await findControl(page, 'Close').hover();
-  const box = (await findHeading(page, 'Add note').boundingBox())!;
+  const box = (await findHeading(page, 'Your note').boundingBox())!;
   return { x: 195, y: box.y - 12 };
 }
 
@@ -76,7 +76,7 @@ test("a tap on a year's line selects the week under it, whose nights open", asyn
 test('a swipe closes a sheet without changes', async ({ page }) => {
   await openApp(page, { scenario: 'overlappingSources' });
   await swipeDown(page, await openNoteSheet(page));
-  await expect(findHeading(page, 'Add note')).toBeHidden();
+  await expect(findHeading(page, 'Your note')).toBeHidden();
 });
 
 test('a swipe leaves a draft in its sheet', async ({ page }) => {

@@ -1,33 +1,19 @@
+import {
+  createManualPhone,
+  DAY_SLEEPER,
+  NIGHT_SLEEPER,
+  parseUtcTime,
+} from '../../tests/logic/manualPhone';
 import { getPastDate, TestPhone, TODAY } from '../../tests/logic/TestPhone';
 import {
-  findMissingNight,
   finishBedtime,
   getBedtimeStatus,
   getRiseOutcome,
   startBedtime,
-  suggestNewNight,
   suggestRise,
 } from './bedtime.service';
 import { getSettings } from './journal/journal';
 import { saveManualNight } from './nightEdit.service';
-
-const NIGHT_SLEEPER = { bedMinute: 23 * 60, wakeMinute: 7 * 60 };
-const DAY_SLEEPER = { bedMinute: 9 * 60, wakeMinute: 16 * 60 };
-
-/** Parses "09 23:10": that day of March 2026, in UTC. */
-function parseUtcTime(text) {
-  return Date.parse(`2026-03-${text.replace(' ', 'T')}Z`);
-}
-
-/** Returns a phone with manual nights up to 9 March, whose clock shows `time`. */
-function createPhone(times, time) {
-  const phone = new TestPhone();
-  for (const nightId of [3, 2, 1].map(getPastDate)) {
-    saveManualNight(phone.journal, { nightId, ...times }, phone.clock);
-  }
-  phone.clock.time = parseUtcTime(time);
-  return phone;
-}
 
 describe('"Going to bed"', () => {
   test.each([
@@ -38,7 +24,7 @@ describe('"Going to bed"', () => {
     ['a day sleeper', '09 17:00', 'hidden', DAY_SLEEPER],
     ['a day sleeper who has slept that day', '09 12:30', 'hidden', DAY_SLEEPER],
   ])('for %s at %s is %s', (_, time, status, times) => {
-    const { view, clock } = createPhone(times, time);
+    const { view, clock } = createManualPhone(times, time);
     expect(getBedtimeStatus(view, clock)).toBe(status);
   });
 
@@ -52,13 +38,13 @@ describe('"Going to bed"', () => {
     ['10 10:00', 'inBed'],
     ['10 10:01', 'forgotten'],
   ])('at 23:00, with a usual 8 hours, is at %s %s', (time, status) => {
-    const { journal, view, clock } = createPhone(NIGHT_SLEEPER, time);
+    const { journal, view, clock } = createManualPhone(NIGHT_SLEEPER, time);
     startBedtime(journal, parseUtcTime('09 23:00'));
     expect(getBedtimeStatus(view, clock)).toBe(status);
   });
 
   test('that was forgotten for days suggests the usual time in bed on its own date', () => {
-    const { journal, clock } = createPhone(NIGHT_SLEEPER, '13 12:00');
+    const { journal, clock } = createManualPhone(NIGHT_SLEEPER, '13 12:00');
     expect(suggestRise(journal, parseUtcTime('09 23:20'), clock)).toEqual({
       nightId: TODAY,
       bedMinute: 23 * 60 + 20,
@@ -67,7 +53,7 @@ describe('"Going to bed"', () => {
   });
 
   test('stays open when an earlier night is entered', () => {
-    const { journal, clock, now } = createPhone(NIGHT_SLEEPER, '09 23:00');
+    const { journal, clock, now } = createManualPhone(NIGHT_SLEEPER, '09 23:00');
     startBedtime(journal, now);
     saveManualNight(journal, { nightId: getPastDate(5), ...NIGHT_SLEEPER }, clock);
     expect(getSettings(journal).inBedSince).toBe(now);
@@ -76,7 +62,7 @@ describe('"Going to bed"', () => {
 
 describe('"I’m up"', () => {
   test("saves a day sleeper's sleep under the date of waking", () => {
-    const phone = createPhone(DAY_SLEEPER, '10 19:30');
+    const phone = createManualPhone(DAY_SLEEPER, '10 19:30');
     finishBedtime(phone.journal, parseUtcTime('10 12:30'), phone.clock);
     expect(phone.getNight(TODAY).metrics.timeInBedMin).toBe(420);
   });
@@ -92,35 +78,7 @@ describe('"I’m up"', () => {
     ['09 20:00', '09 21:30', 'tooShort'],
     ['09 08:00', '09 13:00', 'alreadyAdded'],
   ])('from %s to %s is %s', (start, end, outcome) => {
-    const { journal, clock } = createPhone(NIGHT_SLEEPER, end);
+    const { journal, clock } = createManualPhone(NIGHT_SLEEPER, end);
     expect(getRiseOutcome(journal, parseUtcTime(start), clock)).toBe(outcome);
   });
-});
-
-describe('the missing night', () => {
-  test.each([
-    ['a night sleeper', '10 08:00', NIGHT_SLEEPER, { nightId: TODAY, wakeMinute: 420 }],
-    ['an early riser', '10 04:47', NIGHT_SLEEPER, { nightId: TODAY, wakeMinute: 285 }],
-    ['a day sleeper', '10 17:00', DAY_SLEEPER, { nightId: TODAY, wakeMinute: 960 }],
-  ])('of %s at %s has the usual times, up to now', (_, time, times, expected) => {
-    const { view, clock } = createPhone(times, time);
-    expect(findMissingNight(view, clock)).toEqual({ ...times, ...expected });
-  });
-
-  test.each([
-    ['a night sleeper', '10 02:30', NIGHT_SLEEPER],
-    ['a day sleeper', '10 08:00', DAY_SLEEPER],
-  ])('is not asked of %s at %s', (_, time, times) => {
-    const { view, clock } = createPhone(times, time);
-    expect(findMissingNight(view, clock)).toBeNull();
-  });
-});
-
-test.each([
-  ['last night', getPastDate(1), TODAY],
-  ['an earlier night', getPastDate(5), getPastDate(5)],
-])('a new entry at 04:45 for %s, %s, is dated %s', (_, nightId, expectedId) => {
-  const phone = new TestPhone();
-  phone.clock.time = parseUtcTime('10 04:45');
-  expect(suggestNewNight(phone.view, nightId, phone.clock).nightId).toBe(expectedId);
 });

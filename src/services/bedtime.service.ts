@@ -1,5 +1,4 @@
 import {
-  createManualNight,
   createTimedNight,
   findManualNightError,
   MAX_PLAUSIBLE_IN_BED_MIN,
@@ -7,12 +6,11 @@ import {
   type ManualNight,
   type ManualNightInput,
 } from '@/domain/nights/manualNight';
-import { MIN_WHOLE_NIGHT_MIN } from '@/domain/nights/measureNight';
-import { MINUTE_MS, shiftDate, toMinuteOfDay, wrapClockMinutes, type DateKey } from '@/domain/time';
+import { MINUTE_MS, toMinuteOfDay, wrapClockMinutes } from '@/domain/time';
 import type { Clock } from '@/lib/device/types';
 import { getSettings, updateSettings, type Journal } from './journal/journal';
 import { getCurrentMinuteOfDay, getToday, type JournalView } from './journal/view';
-import { getManualNightInput, getUsualBedTimes, writeManualNight } from './nightEdit.service';
+import { getUsualBedTimes, writeManualNight } from './nightEdit.service';
 import { getTrackingMethod } from './trackingMethod.service';
 
 /** "Going to bed" is offered this long before and after the usual bedtime, and 23:00. */
@@ -21,10 +19,6 @@ const EVENING_BEDTIME_MINUTE = 23 * 60;
 
 /** "I'm up" counts as forgotten once the time in bed exceeds the usual by this much. */
 const FORGOTTEN_MARGIN_MIN = 3 * 60;
-
-/** Before this time of day, a user who opens the app has not gone to bed yet. */
-const EARLIEST_RISE_MINUTE = 3 * 60;
-const RISE_STEP_MIN = 5;
 
 export type BedtimeStatus = 'hidden' | 'offered' | 'inBed' | 'forgotten';
 
@@ -71,44 +65,6 @@ export function suggestRise(journal: Journal, inBedSince: number, clock: Clock):
   return toManualNightInput(
     createTimedNight({ start: inBedSince, end }, now, clock.getUtcOffsetMin),
   );
-}
-
-/** Returns the usual times for the sleep just past, or null when it is stored or still going on. */
-export function findMissingNight({ journal }: JournalView, clock: Clock): ManualNightInput | null {
-  if (getSettings(journal).inBedSince !== null) return null;
-  const suggestion = suggestLastNight(journal, clock);
-  return journal.nights.getNight(suggestion.nightId) ? null : suggestion;
-}
-
-/** Returns the usual times for `nightId`. In the early morning, last night is the one just ended. */
-export function suggestNewNight(
-  { journal, lastNightId }: JournalView,
-  nightId: DateKey,
-  clock: Clock,
-): ManualNightInput {
-  const suggestion = suggestLastNight(journal, clock);
-  return nightId === lastNightId && suggestion.nightId >= nightId
-    ? suggestion
-    : getManualNightInput(journal, nightId);
-}
-
-/**
- * Returns the usual times on the date of the sleep that the user has most likely just finished.
- * For a user who is up earlier than usual, it ends now.
- */
-function suggestLastNight(journal: Journal, clock: Clock): ManualNightInput {
-  const now = clock.getTime();
-  const today = getToday(clock);
-  const minuteOfDay = getCurrentMinuteOfDay(clock);
-  const usual = { nightId: today, ...getUsualBedTimes(journal, today) };
-  const { start, end } = createManualNight(usual, now, clock.getUtcOffsetMin);
-  if (end <= now) return usual;
-
-  const hasSlept =
-    minuteOfDay >= EARLIEST_RISE_MINUTE && now - start >= MIN_WHOLE_NIGHT_MIN * MINUTE_MS;
-  return hasSlept
-    ? { ...usual, wakeMinute: Math.floor(minuteOfDay / RISE_STEP_MIN) * RISE_STEP_MIN }
-    : { ...usual, nightId: shiftDate(today, -1) };
 }
 
 /** False once the night that would start now is already in the journal. */

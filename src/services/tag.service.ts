@@ -42,14 +42,9 @@ export function findOrCreateTag(journal: Journal, label: string, now: number): T
   if (existing) return existing;
   // Strictly increasing times keep tags of the same millisecond in order.
   const createdAt = Math.max(now, ...tags.map((tag) => tag.createdAt + 1));
-  return createTag(journal, newLabelSchema.parse(label), createdAt);
-}
-
-/** The caller has validated `label`, and checked that no tag has it. */
-export function createTag({ tables }: Journal, label: string, createdAt: number): Tag {
   const id = `${createdAt.toString(36)}-${Math.random().toString(36).slice(2, 10)}`;
-  const tag = { id, label, createdAt };
-  tables.tags.setRow(id, tag);
+  const tag = { id, label: newLabelSchema.parse(label), createdAt };
+  journal.tables.tags.setRow(id, tag);
   return tag;
 }
 

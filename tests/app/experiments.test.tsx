@@ -1,7 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { DAY_MS, HOUR_MS } from '@/domain/time';
+import { DAY_MS, HOUR_MS, listDates, shiftDate } from '@/domain/time';
 import { saveExperimentFixture } from '../../dev/fixtures/saveExperimentFixture';
 import { openSupportedJournal } from '../../dev/openSupportedJournal';
+import { createWatchSleep } from '../logic/samples';
 import { TODAY } from '../logic/TestPhone';
 import * as app from './driver';
 
@@ -48,7 +49,7 @@ describe('"Try it" on a tip', () => {
     app.expectText('Did you today?');
   });
 
-  test('can be taken back before the first night', async () => {
+  test('can be stopped before the first night', async () => {
     await launchWithExperiment('none');
     await app.press('Try it');
     await app.press('Trying it');
@@ -70,7 +71,7 @@ describe('a running experiment', () => {
   test('counts a night with the avoided tag as no', async () => {
     await launchWithExperiment('running');
     await app.press('Coffee', 'checkbox');
-    app.expectText('No · tagged Coffee');
+    app.expectText('No, tagged Coffee');
   });
 
   test('takes the answer for an earlier night', async () => {
@@ -118,6 +119,22 @@ describe('a finished experiment', () => {
     await app.press(/^No coffee after 2:00.PM, No clear difference/);
     app.expectText(/14 nights when you did it/);
   });
+});
+
+test('an experiment with an hour more sleep on every night is a clear pattern', async () => {
+  const adapters = await launchWithExperiment('none');
+  await app.press('Try it');
+  for (let dayCount = 1; dayCount <= 14; dayCount++) {
+    const nights = listDates({ start: shiftDate(TODAY, 1), end: shiftDate(TODAY, dayCount) });
+    const sleepSamples = [
+      ...app.createNights(30),
+      ...nights.flatMap((id) => createWatchSleep(id, 480)),
+    ];
+    adapters.health.setData({ sleepSamples, heartSamples: [] });
+    await advanceClock(adapters, DAY_MS);
+    await app.press('Yes', 'radio');
+  }
+  app.expectText('Clear pattern');
 });
 
 test('the empty list says how to start an experiment', async () => {

@@ -71,7 +71,7 @@ export function getWindDownMinute(usualOnset: number): number {
   return getLeadMinute(usualOnset, WIND_DOWN_LEAD_MIN);
 }
 
-export function isDaySleep(onset: number): boolean {
+function isDaySleep(onset: number): boolean {
   const minuteOfDay = toMinuteOfDay(onset);
   return minuteOfDay >= DAY_SLEEP_START_MINUTE && minuteOfDay < DAY_SLEEP_END_MINUTE;
 }

@@ -100,7 +100,7 @@ function Overview({ experiment }: { experiment: ExperimentReview }): ReactElemen
   const { label, metric, nights, avoidedTag, result } = experiment;
   const nightId = useNoteNightId();
   const answers = describeAnswers(nights);
-  const method = `Answer yes for at least ${MIN_GROUP_NIGHTS} nights. At the end, you’ll see your ${METRICS[metric].noun} on those nights beside the ${EARLIER_NIGHT_COUNT} before you started.`;
+  const method = `Do it on at least ${MIN_GROUP_NIGHTS} nights. At the end, you’ll see your ${METRICS[metric].noun} on those nights beside the ${EARLIER_NIGHT_COUNT} before you started.`;
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">

@@ -92,7 +92,7 @@ function DailyQuestion({ experiment }: { experiment: ExperimentReview }): ReactE
       <AnswerRow experiment={experiment} night={night} question={question} />
       {unansweredCount > 0 && (
         <AppText variant="caption" color="muted">
-          {`Open the experiment to answer for ${formatCount(unansweredCount, 'earlier night')}.`}
+          {`${formatCount(unansweredCount, 'earlier night')} still to answer`}
         </AppText>
       )}
     </>

@@ -4,7 +4,7 @@ import { Sheet, SheetPortal } from '@/components/ui/overlays/Sheet';
 import { formatNightDates } from '@/domain/dateFormat';
 import type { ManualNightInput } from '@/domain/nights/manualNight';
 import type { DateKey } from '@/domain/time';
-import { suggestNewNight } from '@/services/bedtime.service';
+import { suggestNewNight } from '@/services/nightSuggestion.service';
 import { getManualNightInput } from '@/services/nightEdit.service';
 import { useClockQuery } from '@/stores/nights/useClockQuery';
 import { useLocale } from '@/stores/session/SessionContext';

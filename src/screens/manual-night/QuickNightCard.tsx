@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { formatNightDates } from '@/domain/dateFormat';
 import type { ManualNightInput } from '@/domain/nights/manualNight';
-import { findMissingNight } from '@/services/bedtime.service';
+import { findMissingNight } from '@/services/nightSuggestion.service';
 import { useClockQuery } from '@/stores/nights/useClockQuery';
 import { useLocale } from '@/stores/session/SessionContext';
 import { OwnTimesForm } from './components/OwnTimesForm';

@@ -42,7 +42,7 @@ function NoteEditor({ nightId, offersTonight, onClose }: TagSheetProps): ReactEl
 
   return (
     <Sheet
-      title={form.hasSavedNote ? 'Edit note' : 'Add note'}
+      title="Your note"
       subtitle={formatNightDates(form.nightId, locale)}
       hasUnsavedChanges={form.hasChanges}
       onClose={onClose}

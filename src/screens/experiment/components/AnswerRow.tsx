@@ -18,12 +18,10 @@ export function AnswerRow({ experiment, night, question }: AnswerRowProps): Reac
   const session = useSession();
   return (
     <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-1">
-      <AppText variant="detail" className="grow basis-2/5">
-        {question}
-      </AppText>
+      <AppText variant="detail">{question}</AppText>
       {night.hasAvoidedTag && experiment.avoidedTag ? (
         <AppText variant="detail" color="muted" className="shrink">
-          {`No · tagged ${experiment.avoidedTag.label}`}
+          {`No, tagged ${experiment.avoidedTag.label}`}
         </AppText>
       ) : (
         <View role="radiogroup" accessibilityLabel={question} className="flex-row gap-1.5">

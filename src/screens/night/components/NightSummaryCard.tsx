@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit/array';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { getNightStatus } from '@/components/nights/nightStatus';
 import { formatNightDuration } from '@/components/nights/nightText';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -22,7 +23,7 @@ export function NightSummaryCard({ detail }: { detail: NightDetail }): ReactElem
   const locale = useLocale();
   const { night } = detail;
   const duration = formatNightDuration(night);
-  const status = describeStatus(detail);
+  const status = getNightStatus(night);
   const caption = status ?? describeNaps(detail, locale) ?? detail.reading.headline;
   const figures = listFigures(detail, locale);
 
@@ -57,11 +58,6 @@ export function NightSummaryCard({ detail }: { detail: NightDetail }): ReactElem
       )}
     </Card>
   );
-}
-
-function describeStatus({ night }: NightDetail): string | null {
-  if (night.isExcluded) return 'Left out';
-  return night.isPartial ? 'Partial night' : null;
 }
 
 function describeNaps({ night, timeline: { naps } }: NightDetail, locale: Locale): string | null {

@@ -9,7 +9,8 @@ import { TryTipButton } from '@/screens/experiment/TryTipButton';
 export function TipPanel({ tip }: { tip: Tip }): ReactElement {
   return (
     <View className={cn(SKY_PANEL_CLASSES, 'flex-row flex-wrap items-center gap-3 px-3.5 py-2.5')}>
-      <View accessible className="grow basis-3/5">
+      {/* With large text, this basis moves the button to its own line. */}
+      <View accessible className="grow basis-[62%]">
         <AppText variant="caption" color="white">
           {tip.title}
         </AppText>

@@ -1,45 +1,18 @@
-import HeartOff from 'lucide-react-native/icons/heart-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import type { DataLossKind } from '@/lib/storage/createTables';
-import {
-  describeAccessProblem,
-  useHealthWording,
-  type AccessProblem,
-} from '@/stores/health/healthWording';
+import { readAllHistory } from '@/stores/health/sync.actions';
 import { dismissDataLoss } from '@/stores/session/session';
 import { useSession } from '@/stores/session/SessionContext';
-import { readAllHistory } from '@/stores/health/sync.actions';
-import { resolveAccessProblem } from '@/stores/health/healthAccess.actions';
 
 const DATA_LOSS_MESSAGES: Record<DataLossKind, string> = {
   nights: 'A saved night is damaged.',
   entries: 'A note or tag is damaged, and an export can restore it.',
   settings: 'Your settings were damaged and are back to their defaults.',
 };
-
-export function AccessBanner({ problem }: { problem: AccessProblem }): ReactElement {
-  const session = useSession();
-  const { message, actionLabel } = describeAccessProblem(problem, useHealthWording());
-  return (
-    <Banner
-      icon={HeartOff}
-      title="New nights aren’t coming in"
-      message={`${message} Saved nights are kept.`}
-    >
-      {actionLabel && (
-        <Button
-          variant="tertiary"
-          label={actionLabel}
-          onPress={() => resolveAccessProblem(session)}
-        />
-      )}
-    </Banner>
-  );
-}
 
 export function DataLossBanner({ kinds }: { kinds: DataLossKind[] }): ReactElement {
   const session = useSession();

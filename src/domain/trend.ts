@@ -1,11 +1,15 @@
 import { maxBy, minBy, partition, uniq } from 'es-toolkit/array';
 import { getDifference, getMetricValue, type MetricField } from './metrics';
 import { isCounted, type Night } from './nights/types';
-import { getMedian, getQuartiles, type Quartiles } from './statistics';
+import { summarizeMetric } from './reports/periodSummary';
+import { getQuartiles, type Quartiles } from './statistics';
 import { isWeekend, type DateRange } from './time';
 import type { NightSource } from './trendFields';
 import type { TrendPeriod } from './trendPeriods';
 import { getClockSpan, getMedianSpan, SPAN_START_FIELDS, type ClockSpan } from './trendSchedule';
+
+/** One night does not describe weekdays or weekends. */
+const MIN_DAY_TYPE_NIGHTS = 2;
 
 /** A night that has the metric. */
 export interface TrendPoint {
@@ -27,6 +31,8 @@ export interface TrendWeek extends DateRange {
 export interface TrendSummary {
   nightCount: number;
   median: number;
+  /** True for clock times that spread too widely for their median to be typical. */
+  isScattered: boolean;
   medianSpan: ClockSpan | null;
 }
 
@@ -46,8 +52,8 @@ export interface Trend {
 }
 
 export interface DayTypeSummaries {
-  weekdays: TrendSummary | null;
-  weekends: TrendSummary | null;
+  weekdays: TrendSummary;
+  weekends: TrendSummary;
 }
 
 export function buildTrendWeek(
@@ -71,7 +77,7 @@ export function buildTrend(weeks: TrendWeek[], field: MetricField, period: Trend
   const points = weeks.flatMap((week) => week.points);
   const sources = weeks.flatMap((week) => week.sources);
   const countedPoints = listCountedPoints(points);
-  const summary = summarizePoints(countedPoints, field);
+  const summary = summarizePoints(countedPoints, field, 1);
   return {
     field,
     period,
@@ -84,13 +90,18 @@ export function buildTrend(weeks: TrendWeek[], field: MetricField, period: Trend
   };
 }
 
-/** Groups the nights by the date of waking. Returns null for a metric without a clock axis. */
+/**
+ * Groups the nights by the date of waking. Returns null for a metric without a clock axis, and
+ * when a day type has too few nights.
+ */
 export function summarizeDayTypes({ points, field }: Trend): DayTypeSummaries | null {
   if (!SPAN_START_FIELDS[field]) return null;
-  const [weekends, weekdays] = partition(listCountedPoints(points), ({ night }) =>
+  const [weekendPoints, weekdayPoints] = partition(listCountedPoints(points), ({ night }) =>
     isWeekend(night.id),
   );
-  return { weekdays: summarizePoints(weekdays, field), weekends: summarizePoints(weekends, field) };
+  const weekdays = summarizePoints(weekdayPoints, field, MIN_DAY_TYPE_NIGHTS);
+  const weekends = summarizePoints(weekendPoints, field, MIN_DAY_TYPE_NIGHTS);
+  return weekdays && weekends && { weekdays, weekends };
 }
 
 /** Returns null when none of `points` counts. */
@@ -106,12 +117,16 @@ function listCountedPoints(points: readonly TrendPoint[]): TrendPoint[] {
   return points.filter(({ night }) => isCounted(night));
 }
 
-function summarizePoints(points: readonly TrendPoint[], field: MetricField): TrendSummary | null {
-  const values = points.map(({ value }) => value);
-  const median = getMedian(field, values);
+function summarizePoints(
+  points: readonly TrendPoint[],
+  field: MetricField,
+  minNightCount: number,
+): TrendSummary | null {
+  const nights = points.map(({ night }) => night);
+  const { nightCount, median, isScattered } = summarizeMetric(nights, field, minNightCount);
   if (median === null) return null;
   const spans = points.map(({ span }) => span).filter((span) => span !== null);
-  return { nightCount: points.length, median, medianSpan: getMedianSpan(spans) };
+  return { nightCount, median, isScattered, medianSpan: getMedianSpan(spans) };
 }
 
 /** Ranks `points` by their difference from `median`, because clock times are circular. */

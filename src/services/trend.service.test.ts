@@ -1,4 +1,4 @@
-import { listDates, shiftDate } from '@/domain/time';
+import { HOUR_MS, listDates, shiftDate } from '@/domain/time';
 import { getRecentPeriod } from '@/domain/trendPeriods';
 import { createPhoneSleep, createWatchSleep } from '../../tests/logic/samples';
 import { listRecentDates, TestPhone, TODAY } from '../../tests/logic/TestPhone';
@@ -49,6 +49,25 @@ test('a month has the median and the night count of its report', async () => {
   const expected = { median: 330, nightCount: 16 };
   expect(getTrend(phone.view, 'totalSleepMin', FEBRUARY).summary).toMatchObject(expected);
   expect(getReport(phone.view, FEBRUARY).metrics.totalSleepMin).toMatchObject(expected);
+});
+
+test('rotating shifts have no change in sleep onset, as in their report', async () => {
+  const phone = new TestPhone();
+  phone.setSamples(
+    createNights('2026-01-01', 59, (id, index) => {
+      const delayMs = (index % 2) * 8 * HOUR_MS;
+      return createWatchSleep(id).map((sample) => ({
+        ...sample,
+        start: sample.start + delayMs,
+        end: sample.end + delayMs,
+      }));
+    }),
+  );
+  await phone.sync();
+  expect(getTrend(phone.view, 'onsetMinutesFromMidnight', FEBRUARY)).toMatchObject({
+    summary: { isScattered: true },
+    change: null,
+  });
 });
 
 test('a night dated after today is not in a trend', async () => {

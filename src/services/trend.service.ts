@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit/array';
 import { getDisplayedDifference, type MetricField } from '@/domain/metrics';
 import { hasTagsOrText } from '@/domain/notes';
-import { getMedian, listValues } from '@/domain/statistics';
+import { summarizeMetric } from '@/domain/reports/periodSummary';
 import { countDates, getEarlierDate, type DateKey, type DateRange } from '@/domain/time';
 import { buildTrend, buildTrendWeek, summarizeDayTypes } from '@/domain/trend';
 import type { DayTypeSummaries, Trend, TrendWeek } from '@/domain/trend';
@@ -25,7 +25,7 @@ export interface TrendChange {
 export interface TrendOverview extends Trend {
   bands: Band[];
   dayTypes: DayTypeSummaries | null;
-  /** Null unless both this period and the one before have enough nights with the metric. */
+  /** Null unless both this period and the one before have enough nights and a typical value. */
   change: TrendChange | null;
 }
 
@@ -101,11 +101,11 @@ function getOverview(view: JournalView, trend: Trend, bands: Band[]): TrendOverv
 function findChange(view: JournalView, { field, period, summary }: Trend): TrendChange | null {
   const previous = getComparisonPeriod(period, view.locale);
   if (!previous || !summary || summary.nightCount < previous.minNightCount) return null;
-  const previousValues = listValues(view.journal.nights.listCountedNights(previous), field);
-  const previousMedian = getMedian(field, previousValues);
-  if (previousMedian === null || previousValues.length < previous.minNightCount) return null;
+  const previousNights = view.journal.nights.listCountedNights(previous);
+  const { median, isScattered } = summarizeMetric(previousNights, field, previous.minNightCount);
+  if (median === null || isScattered || summary.isScattered) return null;
   return {
-    difference: getDisplayedDifference(field, summary.median, previousMedian),
+    difference: getDisplayedDifference(field, summary.median, median),
     periodName: previous.name,
   };
 }

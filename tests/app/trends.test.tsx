@@ -123,6 +123,7 @@ describe('the chart of nights', () => {
     await openTrends([...createWatchSleep(getPastDate(4), 90), ...app.createNights(2)]);
     app.expectLabel('Fri, Mar 6 · 1h 30m · Partial');
     app.expectText('Median of 2 nights');
+    app.expectText('Not counted: 1 partial night.');
   });
 
   test('compares with the nights before', async () => {
@@ -144,6 +145,12 @@ describe('the chart of nights', () => {
     await select('Fell asleep');
     app.expectLabel('Weekends, 9:00 AM, Woke up 4:00 PM, 2 nights');
   });
+});
+
+test('one weekend night gives no figure for weekends', async () => {
+  await openTrends(app.createNights(3));
+  await select('Fell asleep');
+  app.expectNoText('Weekends');
 });
 
 describe('the chart of weeks', () => {
@@ -202,6 +209,8 @@ describe('the metrics', () => {
   test('say why no night has one', async () => {
     await openTrends(app.createNights(3));
     await select('Lowest heart rate');
-    app.expectText(/It needs a watch worn to bed, and access to heart rate\./);
+    app.expectText(
+      'To see lowest heart rate, you need a watch worn to bed, and access to heart rate.',
+    );
   });
 });

@@ -15,7 +15,7 @@ export interface LegendItem {
 const SHAPE_CLASSES = {
   dot: 'size-2.5 rounded-full',
   smallDot: 'size-1.5 rounded-full',
-  square: 'size-3.5 rounded',
+  square: 'size-3.5 rounded-[4px]',
 };
 
 /** Names the colours of a chart. It is hidden from screen readers, which get each mark's text. */

@@ -11,12 +11,13 @@ type CsvCell = string | number | null;
 export function createCsvRow(entry: MeasuredEntry, score: number | null): Record<string, CsvCell> {
   const { night, timeline } = entry;
   const figures = getNightFigures(entry);
+  const isInBedKnown = figures.timeInBedMin !== null;
   return {
     Date: entry.date,
-    Bedtime: formatLocalTime(figures.bedMinute === null ? null : night.inBedStart, night),
+    Bedtime: formatLocalTime(isInBedKnown ? night.inBedStart : null, night),
     'Fell asleep': formatLocalTime(night.sleepOnset, night),
     'Woke up': formatLocalTime(night.finalWake, night),
-    Up: formatLocalTime(night.inBedEnd, night),
+    'Got up': formatLocalTime(isInBedKnown ? night.inBedEnd : null, night),
     'UTC offset (min)': night.utcOffsetMin,
     'Time in bed (min)': roundFigure(figures.timeInBedMin),
     'Total sleep (min)': roundFigure(figures.totalSleepMin),

@@ -16,7 +16,7 @@ export const FIGURES: Record<FigureField, FigureDefinition> = {
   timeInBedMin: { label: 'Time in bed', format: formatDuration },
   bedMinute: { label: 'Bedtime', format: formatClockTime },
   onsetMinute: { label: 'Fell asleep', format: formatClockTime },
-  upMinute: { label: 'Up', format: formatClockTime },
+  upMinute: { label: 'Got up', format: formatClockTime },
   latencyMin: { label: 'To fall asleep', format: formatDuration },
   awakenings: { label: 'Awakenings', format: String },
   awakeMin: { label: 'Time awake', format: formatDuration },

@@ -1,10 +1,7 @@
 import { METRICS, type MetricField } from '../metrics';
 import type { NightSummary } from '../nights/types';
-import { getQuartiles, listValues } from '../statistics';
+import { areTimesScattered, getQuartiles, listValues } from '../statistics';
 import { wrapClockMinutes } from '../time';
-
-/** Clock times with a wider interquartile range have no typical value. */
-const MAX_TYPICAL_RANGE_MIN = 180;
 
 export interface MetricSummary {
   /** The number of nights that have the metric. */
@@ -54,10 +51,14 @@ export function summarizeMetric(
   const values = listValues(nights, field);
   const nightCount = values.length;
   if (nightCount < minNightCount) return { nightCount, median: null, isScattered: false };
-  const { lowerQuartile, median, upperQuartile } = getQuartiles(field, values);
+  const quartiles = getQuartiles(field, values);
+  const { median } = quartiles;
   if (METRICS[field].unit !== 'clock') return { nightCount, median, isScattered: false };
-  const isScattered = upperQuartile - lowerQuartile > MAX_TYPICAL_RANGE_MIN;
-  return { nightCount, median: wrapClockMinutes(median), isScattered };
+  return {
+    nightCount,
+    median: wrapClockMinutes(median),
+    isScattered: areTimesScattered(quartiles),
+  };
 }
 
 /** Returns the watch pair when each of `groups` has `minNightCount` nights from a watch. */

@@ -34,7 +34,6 @@ export function DiaryScreen(): ReactElement {
   const preview = useJournalQuery(getDiaryPreview, range);
   const isBackfilling = useIsBackfilling();
   const exportControl = useExport();
-  const hasNights = preview.nightCount > 0;
 
   function selectRangeKind(kind: RangeKind): void {
     setRangeKind(kind);
@@ -55,45 +54,41 @@ export function DiaryScreen(): ReactElement {
       />
       {rangeKind === 'custom' && <DiaryRangeFields range={range} onChange={setRange} />}
       {isBackfilling && <BackfillProgress />}
-      {hasNights ? (
-        <DiaryPreviewCard range={range} preview={preview} />
-      ) : (
+      {preview.nightCount === 0 ? (
         <Card className="py-0">
           <EmptyState
             icon={FileText}
             title="No nights in this range."
-            message="Choose other dates, or add a night on Today."
+            message="Try another range, or add a night from History."
           />
         </Card>
-      )}
-      {hasNights && (
-        <ListSection>
-          <ListRow
-            title="Include note text"
-            description="Tags and how you felt are always included"
-            suffix={
-              <Toggle
-                accessibilityLabel="Include note text"
-                isOn={includesNoteText}
-                onChange={setIncludesNoteText}
-              />
+      ) : (
+        <>
+          <DiaryPreviewCard range={range} preview={preview} />
+          <ListSection>
+            <ListRow
+              title="Include note text"
+              description="Tags and how you felt are always included"
+              suffix={
+                <Toggle
+                  accessibilityLabel="Include note text"
+                  isOn={includesNoteText}
+                  onChange={setIncludesNoteText}
+                />
+              }
+            />
+          </ListSection>
+          <Button
+            icon={Share}
+            label="Share PDF"
+            onPress={() =>
+              exportControl.startExport({ format: 'pdf', options: { range, includesNoteText } })
             }
           />
-        </ListSection>
-      )}
-      {hasNights && (
-        <Button
-          icon={Share}
-          label="Share PDF"
-          onPress={() =>
-            exportControl.startExport({ format: 'pdf', options: { range, includesNoteText } })
-          }
-        />
-      )}
-      {hasNights && (
-        <AppText variant="caption" color="muted" className="px-2 text-center">
-          The PDF adds each night’s times, sleep and awakenings. Anyone who has it can read it.
-        </AppText>
+          <AppText variant="caption" color="muted" className="px-2 text-center">
+            The PDF adds each night’s times, sleep and awakenings. Anyone who has it can read it.
+          </AppText>
+        </>
       )}
     </Screen>
   );

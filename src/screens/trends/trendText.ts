@@ -1,9 +1,8 @@
 import { getNightStatus } from '@/components/nights/nightStatus';
 import { formatFullDate, formatShortDate, isSameYear } from '@/domain/dateFormat';
-import { formatClockTime, formatCount } from '@/domain/format';
+import { formatClockTime, formatCount, formatList } from '@/domain/format';
 import type { Locale } from '@/domain/locale';
 import { formatMetric, METRICS, type MetricField } from '@/domain/metrics';
-import { isCounted } from '@/domain/nights/types';
 import { countDates, type DateKey } from '@/domain/time';
 import type { Trend, TrendPoint, TrendSummary } from '@/domain/trend';
 import type { TrendPeriod } from '@/domain/trendPeriods';
@@ -52,12 +51,16 @@ export function describeTrend({ field, points, summary, extremes }: Trend, local
 
 /** Accounts for the nights that the median omits. Returns null when it omits none. */
 export function describeOmittedNights({ points, nightCount }: Trend): string | null {
-  const uncountedCount = points.filter(({ night }) => !isCounted(night)).length;
+  const partialCount = points.filter(({ night }) => night.isPartial).length;
+  const excludedCount = points.filter(({ night }) => night.isExcluded && !night.isPartial).length;
+  const uncountedTexts = [
+    ...(partialCount > 0 ? [formatCount(partialCount, 'partial night')] : []),
+    ...(excludedCount > 0 ? [formatCount(excludedCount, 'left-out night')] : []),
+  ];
   const unmeasuredCount = nightCount - points.length;
   const sentences = [
     unmeasuredCount > 0 && `Not measured on ${formatCount(unmeasuredCount, 'night')}.`,
-    uncountedCount > 0 &&
-      `Not counted: ${formatCount(uncountedCount, 'partial or left-out night')}.`,
+    uncountedTexts.length > 0 && `Not counted: ${formatList(uncountedTexts)}.`,
   ];
   return sentences.filter(Boolean).join(' ') || null;
 }

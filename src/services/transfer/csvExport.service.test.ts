@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { createPhoneSleep } from '../../../tests/logic/samples';
+import { createPhoneSleep, createWatchSample } from '../../../tests/logic/samples';
 import { listRecentDates, TestPhone, TODAY } from '../../../tests/logic/TestPhone';
 import { exportCsv } from './csvExport.service';
 
@@ -45,6 +45,13 @@ test('a figure that was not measured is empty', async () => {
   expect(await exportRows(phone)).toMatchObject([
     { Bedtime: '2026-03-09 22:30', 'Total sleep (min)': '', Awakenings: '' },
   ]);
+});
+
+test('a watch night without recorded time in bed has no time of getting up', async () => {
+  const phone = new TestPhone();
+  phone.setSamples([createWatchSample('core', '09 23:00', '10 07:00')]);
+  await phone.sync();
+  expect(await exportRows(phone)).toMatchObject([{ 'Woke up': '2026-03-10 07:00', 'Got up': '' }]);
 });
 
 test('a note with commas, quotes, line breaks and emoji is unchanged', async () => {

@@ -1,7 +1,9 @@
+import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { describeCalendarDay, formatDayScore } from '@/components/nights/nightText';
 import { AppText, FIXED_SHAPE_FONT_SCALE } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
 import { PlainPressable } from '@/components/ui/PlainPressable';
 import type { Locale } from '@/domain/locale';
 import { hasTagsOrText } from '@/domain/notes';
@@ -18,6 +20,8 @@ interface DayCellProps {
 export function DayCell({ day, isFuture, locale, onOpenDay }: DayCellProps): ReactElement {
   const { className, textColor } = getDayShade(day);
   const hasNote = hasTagsOrText(day.note);
+  // A dot in place of the score would read as the mark of a note.
+  const isUnscored = day.scoredNight?.score === null && !day.scoredNight.night.isPartial;
   const dotClassName = textColor === 'accent-foreground' ? 'bg-accent-foreground' : 'bg-foreground';
   return (
     <PlainPressable
@@ -29,9 +33,15 @@ export function DayCell({ day, isFuture, locale, onOpenDay }: DayCellProps): Rea
       <AppText variant="axis" color={textColor}>
         {Number(day.date.slice(8))}
       </AppText>
-      <AppText variant="strong" color={textColor} maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
-        {isFuture ? ' ' : formatDayScore(day)}
-      </AppText>
+      {isUnscored ? (
+        <View className="py-1">
+          <Icon icon={Moon} color="muted" size={14} />
+        </View>
+      ) : (
+        <AppText variant="strong" color={textColor} maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
+          {isFuture ? ' ' : formatDayScore(day)}
+        </AppText>
+      )}
       {hasNote && (
         <View className={`absolute top-1.5 right-1 size-[5px] rounded-full ${dotClassName}`} />
       )}

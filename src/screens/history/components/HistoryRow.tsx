@@ -1,34 +1,30 @@
-import { cn } from 'heroui-native/utils';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { describeRatingAndTags, NightRow } from '@/components/nights/NightRow';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/List';
+import { VirtualListItem, type ListPosition } from '@/components/ui/VirtualListItem';
 import { formatNightDates } from '@/domain/dateFormat';
 import type { HistoryDay } from '@/services/history.service';
 import type { NoteWithTags } from '@/services/note.service';
 import { useDates, useLocale } from '@/stores/session/SessionContext';
 
-interface HistoryRowProps {
+interface HistoryRowProps extends ListPosition {
   day: HistoryDay;
-  isFirst: boolean;
-  isLast: boolean;
   onOpenDay: (day: HistoryDay) => void;
 }
 
-/** A night, or the note of a date without one. Together the rows look like one card. */
+/** A night, or the note of a date without one. */
 export function HistoryRow({ day, isFirst, isLast, onOpenDay }: HistoryRowProps): ReactElement {
   const { scoredNight, note } = day;
   return (
-    <View className={cn('bg-surface', isFirst && 'rounded-t-3xl', isLast && 'rounded-b-3xl')}>
-      {!isFirst && <View className="mx-4 h-px bg-separator" />}
+    <VirtualListItem isFirst={isFirst} isLast={isLast}>
       {scoredNight ? (
         <NightRow {...scoredNight} note={note} onOpenNight={() => onOpenDay(day)} />
       ) : (
         note && <NoteRow note={note} onPress={() => onOpenDay(day)} />
       )}
-    </View>
+    </VirtualListItem>
   );
 }
 

@@ -2,7 +2,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Watch from 'lucide-react-native/icons/watch';
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { METRICS } from '@/domain/metrics';
+import { listMetricNames, METRICS } from '@/domain/metrics';
 import type { TrendOverview } from '@/services/trend.service';
 import { TrendChart } from './TrendChart';
 import { TrendHeadline } from './TrendHeadline';
@@ -13,8 +13,6 @@ export function TrendBody({
   trend,
   ...selection
 }: { trend: TrendOverview } & WeekSelection): ReactElement {
-  const { label, requirement } = METRICS[trend.field];
-
   if (trend.nightCount === 0) {
     return (
       <EmptyState
@@ -28,8 +26,8 @@ export function TrendBody({
     return (
       <EmptyState
         icon={Watch}
-        title={`${label} wasn’t measured`}
-        message={`No night in this range has it. It needs ${requirement}.`}
+        title="Not measured in this range"
+        message={`To see ${listMetricNames([trend.field])}, you need ${METRICS[trend.field].requirement}.`}
       />
     );
   }

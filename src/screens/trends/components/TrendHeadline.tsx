@@ -14,17 +14,19 @@ export function TrendHeadline({ trend }: { trend: TrendOverview }): ReactElement
   if (!summary) {
     return (
       <AppText variant="detail" color="muted">
-        No median, because no night here counts.
+        No median, because these nights are partial or left out.
       </AppText>
     );
   }
 
-  const spanText = describeMedianSpan(summary, field, locale);
+  const timesText = summary.isScattered
+    ? 'Your times varied too widely for one to be typical'
+    : describeMedianSpan(summary, field, locale);
   return (
     <View accessible>
       <AppText variant="hero">{formatMetric(field, summary.median, locale)}</AppText>
       <AppText variant="detail" color="muted">
-        {[formatMedianBasis(summary), spanText].filter(Boolean).join(' · ')}
+        {[formatMedianBasis(summary), timesText].filter(Boolean).join('\n')}
       </AppText>
       {change && (
         <AppText variant="detail" color={TONE_COLORS[getChangeTone(field, change.difference)]}>

@@ -31,27 +31,23 @@ export function TrendTiles({ trend }: { trend: TrendOverview }): ReactElement | 
   const locale = useLocale();
   const openNight = useOpenNight();
   const { field, period, dayTypes, extremes } = trend;
-  const hasBothDayTypes = dayTypes?.weekdays && dayTypes.weekends;
-  if (!hasBothDayTypes && !extremes) return null;
+  if (!dayTypes && !extremes) return null;
 
   return (
     <TileGrid>
-      {(['weekdays', 'weekends'] as const).map((dayType) => {
-        const summary = hasBothDayTypes && dayTypes[dayType];
-        if (!summary) return null;
-        return (
+      {dayTypes &&
+        (['weekdays', 'weekends'] as const).map((dayType) => (
           <FigureTile
             key={dayType}
             icon={ICONS[dayType]}
             title={capitalize(dayType)}
-            figure={formatMetric(field, summary.median, locale)}
+            figure={formatMetric(field, dayTypes[dayType].median, locale)}
             captions={[
-              describeMedianSpan(summary, field, locale),
-              formatCount(summary.nightCount, 'night'),
+              describeMedianSpan(dayTypes[dayType], field, locale),
+              formatCount(dayTypes[dayType].nightCount, 'night'),
             ]}
           />
-        );
-      })}
+        ))}
       {extremes &&
         (['highest', 'lowest'] as const).map((extreme) => (
           <FigureTile

@@ -69,7 +69,7 @@ export function WeekCard({ trend, week, onSelectWeek }: WeekCardProps): ReactEle
   );
 }
 
-/** "7h05m", or "11:38" above "PM", because a column is 40 points wide on a small phone. */
+/** "7h05", or "11:38" above "PM", because a column is 40 points wide on a small phone. */
 function DayValue({ trend, point }: { trend: Trend; point?: TrendPoint }): ReactElement {
   const locale = useLocale();
   if (!point) return <View className="flex-1" />;
@@ -81,7 +81,7 @@ function DayValue({ trend, point }: { trend: Trend; point?: TrendPoint }): React
       accessibilityLabel={describePoint(point, trend, locale)}
       className="flex-1 text-center"
     >
-      {text.replace('h ', 'h').replace(' ', '\n')}
+      {text.replace(/h (\d+)m/, 'h$1').replace(' ', '\n')}
     </AppText>
   );
 }

@@ -1,9 +1,9 @@
-import { cn } from 'heroui-native/utils';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { MiniBarChart } from '@/components/charts/MiniBarChart';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/List';
+import { VirtualListItem, type ListPosition } from '@/components/ui/VirtualListItem';
 import { formatCount } from '@/domain/format';
 import type { CalendarPeriod } from '@/domain/periods';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
@@ -18,13 +18,13 @@ const SHORTEST_BAR_MIN = 60;
 /** With less window width for each unit of font scale, the text needs the chart's space. */
 const MIN_SCALED_WIDTH = 190;
 
-interface ReportRowProps extends CalendarPeriod {
-  isFirst: boolean;
-  isLast: boolean;
-}
-
-/** One row of a virtualised group. The first and the last row round the group's corners. */
-export function ReportRow({ kind, start, end, isFirst, isLast }: ReportRowProps): ReactElement {
+export function ReportRow({
+  kind,
+  start,
+  end,
+  isFirst,
+  isLast,
+}: CalendarPeriod & ListPosition): ReactElement {
   const period = { kind, start, end };
   const navigation = useRootNavigation();
   const { width, fontScale } = useWindowDimensions();
@@ -34,8 +34,7 @@ export function ReportRow({ kind, start, end, isFirst, isLast }: ReportRowProps)
   const hasChart = nightCount > 0 && width / fontScale >= MIN_SCALED_WIDTH;
 
   return (
-    <View className={cn('bg-surface', isFirst && 'rounded-t-3xl', isLast && 'rounded-b-3xl')}>
-      {!isFirst && <View className="mx-4 h-px bg-separator" />}
+    <VirtualListItem isFirst={isFirst} isLast={isLast}>
       <ListRow
         hasChevron
         title={title}
@@ -57,7 +56,7 @@ export function ReportRow({ kind, start, end, isFirst, isLast }: ReportRowProps)
           </View>
         }
       />
-    </View>
+    </VirtualListItem>
   );
 }
 

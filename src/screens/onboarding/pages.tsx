@@ -13,7 +13,7 @@ export function createPages(wording: HealthWording): PageContent[] {
   return [
     {
       picture: <CrescentPicture />,
-      caption: 'You fell asleep 20 minutes earlier than usual and slept right through.',
+      caption: '“You fell asleep 20 minutes earlier than usual and slept right through.”',
       title: 'Every night, explained',
       message:
         'Your watch records the night. Each morning you get a plain reading and one thing to try.',
@@ -27,7 +27,7 @@ export function createPages(wording: HealthWording): PageContent[] {
     },
     {
       picture: <WatchPicture />,
-      caption: 'No watch? You can still follow your bedtime and time in bed.',
+      caption: 'No watch? Add nights yourself, and follow your bedtime and time in bed.',
       title: wording.sleepFocusTitle,
       message: wording.sleepFocusSteps,
     },

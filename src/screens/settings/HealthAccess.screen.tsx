@@ -28,7 +28,7 @@ export function HealthAccessScreen(): ReactElement {
   const wording = useHealthWording();
   const { problem } = useAccessState();
   const { statusLabel, lastReadText } = useAccessSummary();
-  const isReadingHistory = useIsBackfilling();
+  const isBackfilling = useIsBackfilling();
   const access = problem && describeAccessProblem(problem, wording);
 
   return (
@@ -51,7 +51,7 @@ export function HealthAccessScreen(): ReactElement {
           <Button label={access.actionLabel} onPress={() => resolveAccessProblem(session)} />
         )}
       </Card>
-      {isReadingHistory && <BackfillProgress />}
+      {isBackfilling && <BackfillProgress />}
       {!problem && (
         <ListSection>
           <ListRow
@@ -63,7 +63,7 @@ export function HealthAccessScreen(): ReactElement {
           <ListRow
             icon={RotateCw}
             title="Read all history again"
-            description="Your notes and the nights you added stay."
+            description="Your notes, fixes and own times stay"
             onPress={() => readAllHistory(session)}
           />
         </ListSection>

@@ -44,8 +44,8 @@ export function RemindersScreen(): ReactElement {
       {isBlocked && (
         <Banner
           icon={BellOff}
-          title="Notifications are off"
-          message="Allow notifications for Sleep Journal in Settings, then come back."
+          title="Notifications are blocked"
+          message="Allow notifications for Sleep Journal in your phone’s settings, then come back."
         >
           <Button
             variant="tertiary"

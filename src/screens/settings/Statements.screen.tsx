@@ -44,16 +44,16 @@ export function PrivacyScreen(): ReactElement {
         There is no account, server or analytics. Every calculation happens on this phone, and only
         purchases use the network.
       </Statement>
-      <Statement icon={HeartPulse} title="What is read">
-        {`Sleep and heart rate are read from ${healthStoreName} to explain your nights. Nothing is written there.`}
+      <Statement icon={HeartPulse} title="What is read and kept">
+        {`Sleep and heart rate are read from ${healthStoreName} to explain your nights. Nothing is written there. Your journal also keeps what you add: notes, tags, how you felt, your own times and experiments.`}
       </Statement>
       <Statement icon={CloudOff} title="Not in cloud backups">
-        Your journal is kept out of cloud backups. To keep your notes safe, or before you move to a
-        new phone, save an export.
+        Your journal is kept out of cloud backups. Only a direct transfer from one Android phone to
+        another can carry it along. To keep it safe, or before you change phones, save an export.
       </Statement>
       <Statement icon={Share} title="Yours to take or erase">
-        Data leaves the app only when you share an export or a sleep diary, which anyone who has the
-        file can read. You can erase everything in Settings.
+        The app sends nothing by itself. When you share an export or a sleep diary, anyone who has
+        the file can read it. You can erase everything in Settings.
       </Statement>
     </Screen>
   );
@@ -64,8 +64,9 @@ export function TermsScreen(): ReactElement {
   return (
     <Screen title="Terms of use">
       <Statement icon={BadgeCheck} title="What you pay for">
-        A purchase unlocks Reports. Your nights, scores, charts, readings and exports are free, and
-        stay yours when a plan ends.
+        A purchase unlocks Reports and the comparison on each tag’s page. Your nights, scores,
+        charts, readings, experiments, sleep diary and exports are free, and stay yours when a plan
+        ends.
       </Statement>
       <Statement icon={CalendarSync} title="The yearly plan renews">
         {`You are charged when the free trial ends, and then once a year. To stop that, cancel at least 24 hours earlier in ${subscriptionsPath}. Deleting the app does not cancel it. Lifetime is paid once.`}

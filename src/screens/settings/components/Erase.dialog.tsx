@@ -16,7 +16,7 @@ export function EraseDialog({ onClose }: { onClose: () => void }): ReactElement 
   return (
     <AppDialog
       title="Erase all data?"
-      message={`This removes every night, note, tag and reminder from Sleep Journal, and can’t be undone. ${healthStoreName} and your purchases are untouched, but unlocking Reports again needs a connection.`}
+      message={`This removes every night, note, tag, experiment and reminder from Sleep Journal, and can’t be undone. ${healthStoreName} and your purchases are untouched, but unlocking Reports again needs a connection.`}
       onDismiss={onClose}
     >
       <EraseForm onClose={onClose} />

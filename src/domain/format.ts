@@ -9,6 +9,11 @@ export function formatCount(count: number, noun: string): string {
   return `${COUNT_FORMAT.format(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** "12 of 14 nights", or "14 nights" when `count` is all of them. */
+export function formatNightShare(count: number, totalCount: number): string {
+  return `${count < totalCount ? `${count} of ` : ''}${formatCount(totalCount, 'night')}`;
+}
+
 /** "7h 05m", "51m". */
 export function formatDuration(minutes: number): string {
   const rounded = Math.round(minutes);

@@ -11,7 +11,7 @@ function compareCoffee(tagged, untagged) {
 }
 
 test.each([
-  [4, 20, 'Too few to compare', '4 of 5 nights needed'],
+  [4, 20, 'Too few to compare', 'Needs 1 more night with it'],
   [20, 2, 'Too few nights without it to compare', 'Needs 3 more nights without it'],
 ])(
   '%d tagged and %d untagged nights ask for more only in a live comparison',

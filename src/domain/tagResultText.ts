@@ -1,7 +1,7 @@
 import { describeNightCounts, describeShortEffect, type TagResult } from './findings';
 import { formatCount, formatList } from './format';
 import { MIN_FINDING_NIGHTS } from './groupComparison';
-import { METRICS } from './metrics';
+import { listMetricNames } from './metrics';
 
 /** The state of a live comparison in a line: its leading finding, or why it has none. */
 export function describeLiveResult(result: TagResult): string {
@@ -10,7 +10,7 @@ export function describeLiveResult(result: TagResult): string {
   if (finding) return `${describeShortEffect(finding)} · ${describeNightCounts(finding)}`;
   if (taggedNightCount === 0) return 'No tagged nights';
   if (taggedNightCount < MIN_FINDING_NIGHTS) {
-    return `${taggedNightCount} of ${MIN_FINDING_NIGHTS} nights needed`;
+    return `Needs ${formatCount(MIN_FINDING_NIGHTS - taggedNightCount, 'more night')} with it`;
   }
   if (untaggedNightCount < MIN_FINDING_NIGHTS) {
     return `Needs ${formatCount(MIN_FINDING_NIGHTS - untaggedNightCount, 'more night')} without it`;
@@ -38,6 +38,5 @@ export function describeNeededNights(result: TagResult): string | null {
 
 /** Names only the metrics that had enough nights to be compared. */
 function describeSimilarMetrics({ similarMetrics }: TagResult): string {
-  const names = similarMetrics.map(({ metric }) => METRICS[metric].label.toLowerCase());
-  return `No clear difference in ${formatList(names)}`;
+  return `No clear difference in ${listMetricNames(similarMetrics.map(({ metric }) => metric))}`;
 }

@@ -11,7 +11,7 @@ import { getReportInsights } from './reportInsights.service';
 const FEBRUARY = { kind: 'month', start: '2026-02-01', end: '2026-02-28' };
 const YEAR = { kind: 'year', start: '2025-01-01', end: '2025-12-31' };
 const TWO_MONTHS = { start: '2026-01-01', end: '2026-02-28' };
-const COFFEE_DATES = listDates(FEBRUARY).filter((_, index) => index % 3 === 0);
+const TAGGED_DATES = listDates(FEBRUARY).filter((_, index) => index % 3 === 0);
 
 function createSleep(date, sleepMin = 420, delayMin = 0) {
   return createWatchSleep(date, sleepMin).map((sample) => ({
@@ -34,9 +34,9 @@ async function loadFebruary(createSamples) {
 
 async function createCoffeePhone() {
   const phone = await createPhone((date) =>
-    createSleep(date, COFFEE_DATES.includes(date) ? 340 : 420, (toDayNumber(date) % 7) * 4),
+    createSleep(date, TAGGED_DATES.includes(date) ? 340 : 420, (toDayNumber(date) % 7) * 4),
   );
-  for (const date of COFFEE_DATES) phone.saveNote(date, ['Coffee']);
+  for (const date of TAGGED_DATES) phone.saveNote(date, ['Coffee']);
   return phone;
 }
 
@@ -82,7 +82,7 @@ test('regularity counts the nights within 30 minutes of the median', async () =>
 test('ratings compare the nights before good mornings with the other rated ones', async () => {
   const phone = await createCoffeePhone();
   for (const date of listDates({ start: '2026-02-01', end: '2026-02-15' })) {
-    saveNote(phone.journal, date, { rating: COFFEE_DATES.includes(date) ? 2 : 4 }, phone.now);
+    saveNote(phone.journal, date, { rating: TAGGED_DATES.includes(date) ? 2 : 4 }, phone.now);
   }
   expect(describeRatings((await getReportInsights(phone.view, FEBRUARY)).ratings)).toBe(
     'You typically slept 7h 00m before 10 Good or Great mornings, and 5h 40m before 5 that you rated lower.',
@@ -132,6 +132,15 @@ describe('the focus', () => {
   test('is a tag with a clear adverse pattern', async () => {
     const { focus } = await getReportInsights((await createCoffeePhone()).view, FEBRUARY);
     expect(focus.action).toBe('Try fewer “Coffee” nights, if you can');
+  });
+
+  test('is never more nights with a tag', async () => {
+    const phone = await createPhone((date) =>
+      createSleep(date, TAGGED_DATES.includes(date) ? 500 : 420),
+    );
+    for (const date of TAGGED_DATES) phone.saveNote(date, ['Alcohol']);
+    const { focus } = await getReportInsights(phone.view, FEBRUARY);
+    expect(focus.action).toBe('Keep to your regular bedtime');
   });
 
   test.each([

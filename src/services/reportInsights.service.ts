@@ -1,7 +1,7 @@
 import type { SustainedChange } from '@/domain/change/sustainedChange';
 import { compareTag, sortFindings, sortTagResults } from '@/domain/findings';
 import type { TaggedNight, TagResult } from '@/domain/findings';
-import { getNextPeriod, getPeriod, type CalendarPeriod } from '@/domain/periods';
+import { listPeriods, type CalendarPeriod } from '@/domain/periods';
 import { describeBestNights, type BestNights } from '@/domain/reports/bestNights';
 import { compareDayTypes, type DayTypeComparison } from '@/domain/reports/dayTypes';
 import { suggestFocus, type Focus } from '@/domain/reports/focus';
@@ -122,8 +122,7 @@ async function findChanges(
   const previousEnd = shiftDate(period.start, -1);
   // A change that starts before the last date that showed one is the same change, seen later.
   let lastChangeDate: DateKey | null = findChange(journal, previousEnd) && previousEnd;
-  let month = getPeriod('month', period.start, locale);
-  for (; month.end <= period.end; month = getNextPeriod(month, locale)) {
+  for (const month of listPeriods('month', period, locale)) {
     await yieldToUi();
     const change = findChange(journal, month.end);
     if (!change) continue;

@@ -29,6 +29,7 @@ test('a row has a bar for each date, with a gap for a missing night', async () =
   const { view } = await TestPhone.createWithNights(['2026-03-02', '2026-03-04']);
   expect(getReportPreview(view, week)).toEqual({
     nightCount: 2,
+    measuredNightCount: 2,
     description: 'Not enough nights',
     bars: [480, null, 480, null, null, null, null],
   });
@@ -37,6 +38,18 @@ test('a row has a bar for each date, with a gap for a missing night', async () =
 test('the row of a phone-only month names time in bed', async () => {
   const view = await createView(listDates(FEBRUARY).flatMap((date) => createPhoneSleep(date)));
   expect(getReportPreview(view, FEBRUARY).description).toBe('8h 00m in bed');
+});
+
+test('the row of a mixed month counts all its nights, and those behind its figure', async () => {
+  const view = await createView(
+    listDates(FEBRUARY).flatMap((date, index) =>
+      index < 20 ? createWatchSleep(date) : createPhoneSleep(date),
+    ),
+  );
+  expect(getReportPreview(view, FEBRUARY)).toMatchObject({
+    nightCount: 28,
+    measuredNightCount: 20,
+  });
 });
 
 test('the row of a year names its best month', async () => {

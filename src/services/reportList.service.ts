@@ -25,6 +25,8 @@ const PERIOD_BATCH_SIZE = 25;
 /** What a report's row shows. */
 export interface ReportPreview {
   nightCount: number;
+  /** The nights behind the row's figure and bars. */
+  measuredNightCount: number;
   description: string;
   bars: (number | null)[];
 }
@@ -42,13 +44,15 @@ export function getReportPreview(view: JournalView, period: CalendarPeriod): Rep
   const minNightCount = MIN_REPORT_NIGHTS[period.kind];
   const report = findUnbatchedReport(view, period);
   const field = (report?.fieldPair ?? selectFieldPair([nights], minNightCount)).durationField;
-  const { median, nightCount } = summarizeMetric(nights, field, minNightCount);
+  const nightCount = nights.length;
+  const { median, nightCount: measuredNightCount } = summarizeMetric(nights, field, minNightCount);
   const bars = listPeriodBars(period, nights, field);
-  if (median === null) return { nightCount, description: 'Not enough nights', bars };
+  const preview = { nightCount, measuredNightCount, bars };
+  if (median === null) return { ...preview, description: 'Not enough nights' };
 
   const headline = report ? report.shortHeadline : describeBestMonth(nights, field);
   const duration = formatLabelledDuration(field, median);
-  return { nightCount, description: headline ? `${headline} · ${duration}` : duration, bars };
+  return { ...preview, description: headline ? `${headline} · ${duration}` : duration };
 }
 
 /**

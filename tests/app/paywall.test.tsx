@@ -25,7 +25,7 @@ function expectLocked() {
 describe('paywall', () => {
   test('shows the latest headline and the number of reports that wait', async () => {
     await openReports();
-    app.expectText('Last week · Mar 1 – Mar 7');
+    app.expectText('Last week · Mar 1 – 7');
     app.expectText('A steady week');
     app.expectText('7 reports from your nights are waiting');
   });

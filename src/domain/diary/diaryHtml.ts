@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit/array';
 import { escape } from 'es-toolkit/string';
 import { formatDate, formatDateRange, formatMonthDay } from '../dateFormat';
-import { formatCount, formatShortClockTime } from '../format';
+import { formatCount, formatNightShare, formatShortClockTime } from '../format';
 import type { Locale } from '../locale';
 import { RATING_LABELS } from '../notes';
 import { MINUTES_PER_DAY, type DateRange } from '../time';
@@ -52,16 +52,11 @@ ${FOOTER}
 </html>`;
 }
 
-/** "14 nights", or "12 of 14 nights". */
-export function formatRecordedCount(nightCount: number, dateCount: number): string {
-  return `${nightCount < dateCount ? `${nightCount} of ` : ''}${formatCount(dateCount, 'night')}`;
-}
-
 function describeDiary(rows: DiaryRow[], range: DateRange, locale: Locale): string {
   const nights = rows.flatMap(({ night }) => night ?? []);
   const recordedNights = nights.filter(({ origin }) => origin !== 'manual');
   const sourceNames = uniq(recordedNights.map(({ sourceName }) => sourceName)).join(', ');
-  const countText = formatRecordedCount(nights.length, rows.length);
+  const countText = formatNightShare(nights.length, rows.length);
   return [formatDateRange(range, locale), countText, sourceNames].filter(Boolean).join(' · ');
 }
 

@@ -70,14 +70,16 @@ function describeTagTrait(
   if (Math.min(tagged.length, untagged.length) < MIN_FINDING_NIGHTS) return null;
   const bestCount = best.filter(hasTag).length;
   const otherCount = tagged.length - bestCount;
-  const shares = [bestCount / best.length, otherCount / others.length];
-  if (Math.max(...shares) < 2 * Math.min(...shares)) return null;
+  const bestShare = bestCount / best.length;
+  const otherShare = otherCount / others.length;
+  if (Math.max(bestShare, otherShare) < 2 * Math.min(bestShare, otherShare)) return null;
   if (
     !isDifferenceSignificant(tagged.map(getTotal), untagged.map(getTotal), TAG_SIGNIFICANCE_LEVEL)
   ) {
     return null;
   }
-  const subject = bestCount === 0 ? 'None was' : `${bestCount} ${bestCount === 1 ? 'was' : 'were'}`;
+  const countText = `${bestShare < otherShare ? 'Only ' : ''}${bestCount}`;
+  const subject = bestCount === 0 ? 'None was' : `${countText} ${bestCount === 1 ? 'was' : 'were'}`;
   return `${subject} tagged ${tag.label}, against ${otherCount || 'none'} of the other ${others.length}.`;
 }
 

@@ -3,7 +3,7 @@ import { formatMonthDay } from '../dateFormat';
 import { describeEffect, type TagFinding } from '../findings';
 import { formatClockTime, formatDurationInWords } from '../format';
 import type { Locale } from '../locale';
-import { formatMetric, getDisplayedDifference, getTone, METRICS, type Tone } from '../metrics';
+import { formatMetric, getDisplayedDifference, getTone, METRICS } from '../metrics';
 import type { DayTypeComparison } from './dayTypes';
 import { describeChange } from './phrases';
 import { describeOnsetRegularity, type Regularity } from './regularity';
@@ -34,11 +34,10 @@ export interface FocusInput {
 export function suggestFocus(input: FocusInput): Focus {
   return (
     suggestChangeFocus(input) ??
-    suggestTagFocus(input, 'negative') ??
+    suggestTagFocus(input) ??
     suggestDurationFocus(input) ??
     suggestWeekendFocus(input) ??
-    suggestSteadierOnset(input) ??
-    suggestTagFocus(input, 'positive') ?? {
+    suggestSteadierOnset(input) ?? {
       action: 'Keep to your regular bedtime',
       reason: `${describeOnsetRegularity(input.regularity, input.locale)}.`,
     }
@@ -58,15 +57,16 @@ function suggestChangeFocus({ ongoingChange, locale }: FocusInput): Focus | null
   };
 }
 
-function suggestTagFocus({ findings }: FocusInput, tone: Tone): Focus | null {
+/** A favourable finding gives no action, because the tag can be alcohol or a sleeping pill. */
+function suggestTagFocus({ findings }: FocusInput): Focus | null {
   const finding = findings.find(
     ({ strength, metric, difference }) =>
-      strength === 'strong' && getTone(metric, difference) === tone,
+      strength === 'strong' && getTone(metric, difference) === 'negative',
   );
   if (!finding) return null;
   const { tagLabel, taggedNightCount } = finding;
   return {
-    action: `Try ${tone === 'negative' ? 'fewer' : 'more'} “${tagLabel}” nights, if you can`,
+    action: `Try fewer “${tagLabel}” nights, if you can`,
     reason: `The ${taggedNightCount} nights with this tag went with ${describeEffect(finding)}.`,
   };
 }

@@ -37,15 +37,16 @@ export function measureRegularity(
   };
 }
 
-/** "You fell asleep within 30 minutes of 23:10 on 22 of 29 nights". */
+/** "On 22 of 29 nights you fell asleep within 30 minutes of 23:10". */
 export function describeOnsetRegularity(regularity: Regularity, locale: Locale): string {
   const { onsetField, onset, nightCount } = regularity;
-  return `You ${ONSET_VERBS[onsetField]} ${describeSpread(onset, locale)} of ${nightCount} nights`;
+  return `On ${onset.regularNightCount || 'none'} of ${nightCount} nights you ${ONSET_VERBS[onsetField]} ${describeRegularRange(onset, locale)}`;
 }
 
 export function describeRegularity(regularity: Regularity, locale: Locale): string {
-  const verb = WAKE_LABELS[regularity.onsetField].toLowerCase();
-  return `${describeOnsetRegularity(regularity, locale)}, and ${verb} ${describeSpread(regularity.wake, locale)}.`;
+  const { onsetField, wake } = regularity;
+  const verb = WAKE_LABELS[onsetField].toLowerCase();
+  return `${describeOnsetRegularity(regularity, locale)}, and on ${wake.regularNightCount || 'none'} you ${verb} ${describeRegularRange(wake, locale)}.`;
 }
 
 function measureSpread(field: OnsetField, times: readonly number[]): TimeSpread {
@@ -57,6 +58,6 @@ function measureSpread(field: OnsetField, times: readonly number[]): TimeSpread 
   return { median, offsets, regularNightCount };
 }
 
-function describeSpread({ median, regularNightCount }: TimeSpread, locale: Locale): string {
-  return `within ${REGULAR_RANGE_MIN} minutes of ${formatClockTime(median, locale)} on ${regularNightCount}`;
+function describeRegularRange({ median }: TimeSpread, locale: Locale): string {
+  return `within ${REGULAR_RANGE_MIN} minutes of ${formatClockTime(median, locale)}`;
 }

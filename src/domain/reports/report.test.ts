@@ -116,3 +116,10 @@ test('the short summary compares the duration', () => {
     'Across 14 nights, you typically slept 7h 16m, 16 minutes more than in January.',
   );
 });
+
+test('the short summary names the change that leads the headline', () => {
+  const current = repeatMetrics(14, { onsetMinutesFromMidnight: -24 });
+  expect(createReport(current, repeatMetrics(14)).shortSummary).toBe(
+    'Across 14 nights, you typically slept 7h 00m, and fell asleep 36 minutes later than in January.',
+  );
+});

@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit/array';
 import { capitalize, formatClockTime, formatCount, formatList, formatSentence } from '../format';
 import type { Locale } from '../locale';
-import { METRICS, type MetricField } from '../metrics';
+import { listMetricNames, METRICS, type MetricField } from '../metrics';
 import { describeComparisonPeriod, getPreviousPeriod, type CalendarPeriod } from '../periods';
 import type { FieldPair, PeriodSummary } from './periodSummary';
 import { describeChange, describeDuration, describeMinutesChange, ONSET_VERBS } from './phrases';
@@ -11,7 +11,7 @@ export interface ReportText {
   /** The headline's first part, or null when the period is not compared. */
   shortHeadline: string | null;
   summary: string;
-  /** One sentence on the duration. */
+  /** One sentence with the duration and the change that leads the headline. */
   shortSummary: string;
 }
 
@@ -34,11 +34,11 @@ interface Change {
 /** The headline words for an increase and a decrease. */
 const HEADLINE_WORDS: Partial<Record<MetricField, [string, string]>> = {
   totalSleepMin: ['longer nights', 'shorter nights'],
-  timeInBedMin: ['longer in bed', 'less time in bed'],
+  timeInBedMin: ['longer nights', 'shorter nights'],
   deepMin: ['more deep sleep', 'less deep sleep'],
   onsetMinutesFromMidnight: ['later starts', 'earlier starts'],
   bedtimeMinutesFromMidnight: ['later bedtimes', 'earlier bedtimes'],
-  awakenings: ['more waking', 'less waking'],
+  awakenings: ['more awakenings', 'fewer awakenings'],
 };
 
 export function writeInsufficientText(
@@ -60,13 +60,13 @@ export function writeReportText(input: ReportTextInput): ReportText {
   const { period, fieldPair, changes, locale } = input;
   const opening = describeTypicalNight(input);
   const previousName = describeComparisonPeriod(getPreviousPeriod(period, locale));
-  const shortSummary = describeTypicalDuration(input, previousName);
+  const durationText = `${describeBasis(input)}, you typically ${describeMedianDuration(input)}`;
   if (changes[fieldPair.durationField] === undefined) {
     return {
       headline: `Your ${period.kind} at a glance`,
       shortHeadline: null,
       summary: `${opening} The ${period.kind} before has too few nights to compare.`,
-      shortSummary,
+      shortSummary: `${durationText}.`,
     };
   }
 
@@ -79,7 +79,7 @@ export function writeReportText(input: ReportTextInput): ReportText {
     (change) => getRelativeSize(change) >= 1,
   );
   moved.sort((a, b) => getRelativeSize(b) - getRelativeSize(a));
-  const steadyNouns = formatList(steady.map(({ field }) => getSteadyNoun(field)));
+  const steadyNouns = listMetricNames(steady.map(({ field }) => field));
 
   const [largest] = moved;
   if (!largest) {
@@ -87,16 +87,25 @@ export function writeReportText(input: ReportTextInput): ReportText {
     const headline = isScattered ? 'Varied times' : `A steady ${period.kind}`;
     const verb = steady.length === 1 ? 'was' : 'were';
     const comparison = formatSentence(`${steadyNouns} ${verb} much the same as ${previousName}`);
-    return { headline, shortHeadline: headline, summary: `${opening} ${comparison}`, shortSummary };
+    return {
+      headline,
+      shortHeadline: headline,
+      summary: `${opening} ${comparison}`,
+      shortSummary: `${durationText}, much the same as ${previousName}.`,
+    };
   }
   const actions = formatList(moved.map(({ field, amount }) => describeChange(field, amount)));
   const sentences = [opening, formatSentence(`you ${actions} than ${previousName}`)];
   if (steady.length > 0) sentences.push(formatSentence(`${steadyNouns} held steady`));
+  const largestText =
+    largest.field === fieldPair.durationField
+      ? describeMinutesChange(largest.field, largest.amount)
+      : `and ${describeChange(largest.field, largest.amount)}`;
   return {
     headline: capitalize(moved.slice(0, 2).map(getHeadlineWords).join(', ')),
     shortHeadline: capitalize(getHeadlineWords(largest)),
     summary: sentences.join(' '),
-    shortSummary,
+    shortSummary: `${durationText}, ${largestText} than ${previousName}.`,
   };
 }
 
@@ -109,16 +118,6 @@ function describeTypicalNight(input: ReportTextInput): string {
       ? `${describeMedianDuration(input)}, and ${verb} at widely varying times`
       : `${verb} at ${formatClockTime(median, locale)} and ${describeMedianDuration(input)}`;
   return `${describeBasis(input)}, you typically ${actions}.`;
-}
-
-function describeTypicalDuration(input: ReportTextInput, previousName: string): string {
-  const field = input.fieldPair.durationField;
-  const statement = `${describeBasis(input)}, you typically ${describeMedianDuration(input)}`;
-  const amount = input.changes[field];
-  if (amount === undefined) return `${statement}.`;
-  return getRelativeSize({ field, amount }) < 1
-    ? `${statement}, much the same as ${previousName}.`
-    : `${statement}, ${describeMinutesChange(field, amount)} than ${previousName}.`;
 }
 
 /** "Across 29 nights", "Across 15 nights with a watch". */
@@ -134,10 +133,6 @@ function describeMedianDuration({ summary, fieldPair }: ReportTextInput): string
 
 function getHeadlineWords({ field, amount }: Change): string {
   return HEADLINE_WORDS[field]?.[amount > 0 ? 0 : 1] ?? '';
-}
-
-function getSteadyNoun(field: MetricField): string {
-  return field === 'totalSleepMin' ? 'total sleep' : METRICS[field].noun;
 }
 
 function getRelativeSize({ field, amount }: Change): number {

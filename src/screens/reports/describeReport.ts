@@ -1,4 +1,4 @@
-import { formatMonthDay, isSameYear } from '@/domain/dateFormat';
+import { formatMonthDayRange, isSameYear } from '@/domain/dateFormat';
 import { formatCount } from '@/domain/format';
 import type { Locale } from '@/domain/locale';
 import { formatPeriod, getPeriod, type CalendarPeriod, type PeriodKind } from '@/domain/periods';
@@ -17,14 +17,14 @@ export function describeReport({ period, nightCount }: Report): string {
   return `${REPORT_NAMES[period.kind]} report · ${formatCount(nightCount, 'night')}`;
 }
 
-/** As `formatPeriod`, but a week that ends in the current year has no year: "Jan 3 – Jan 9". */
+/** As `formatPeriod`, but a week that ends in the current year has no year: "Jan 3 – 9". */
 export function formatShortPeriod(period: CalendarPeriod, today: DateKey, locale: Locale): string {
   return period.kind === 'week' && isSameYear(period.end, today)
-    ? `${formatMonthDay(period.start, locale)} – ${formatMonthDay(period.end, locale)}`
+    ? formatMonthDayRange(period, locale)
     : formatPeriod(period, locale);
 }
 
-/** "Last week · Jan 3 – Jan 9", or "Weekly report · …" for an earlier week. */
+/** "Last week · Jan 3 – 9", or "Weekly report · …" for an earlier week. */
 export function describeLatestPeriod(
   period: CalendarPeriod,
   today: DateKey,

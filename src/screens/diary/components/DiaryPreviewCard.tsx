@@ -9,8 +9,7 @@ import { useColor } from '@/components/ui/useColor';
 import { formatDateRange, formatMonthDay } from '@/domain/dateFormat';
 import { BAR_LABEL_OFFSETS, BAR_START_MINUTE, createBarPath } from '@/domain/diary/diaryBar';
 import type { DiaryBar } from '@/domain/diary/diaryBar';
-import { formatRecordedCount } from '@/domain/diary/diaryHtml';
-import { formatShortClockTime } from '@/domain/format';
+import { formatNightShare, formatShortClockTime } from '@/domain/format';
 import { countDates, MINUTES_PER_DAY, type DateRange } from '@/domain/time';
 import type { DiaryPreview } from '@/services/diary.service';
 import { useLocale } from '@/stores/session/SessionContext';
@@ -33,7 +32,7 @@ export function DiaryPreviewCard({ range, preview }: DiaryPreviewCardProps): Rea
   const { nightCount, rows } = preview;
   const dateCount = countDates(range);
   const height = rows.length * ROW_HEIGHT;
-  const countText = formatRecordedCount(nightCount, dateCount);
+  const countText = formatNightShare(nightCount, dateCount);
   const dateLabels = rows.map(({ date }, index) => ({
     fraction: (index + 0.5) / rows.length,
     label: formatMonthDay(date, locale),

@@ -15,7 +15,7 @@ import {
 import { capitalize } from '@/domain/format';
 import { MIN_FINDING_NIGHTS, type GroupComparison } from '@/domain/groupComparison';
 import type { Locale } from '@/domain/locale';
-import { formatMetric, METRICS } from '@/domain/metrics';
+import { formatMetric, listMetricNames, METRICS } from '@/domain/metrics';
 import { listValues } from '@/domain/statistics';
 import type { TagOverview } from '@/services/findings.service';
 import { useLocale } from '@/stores/session/SessionContext';
@@ -59,7 +59,7 @@ function LeadingCard(props: { overview: TagOverview; comparison: GroupComparison
         <Heading className="shrink">
           {strength
             ? capitalize(describeShortEffect(comparison))
-            : `No clear difference in ${METRICS[metric].label.toLowerCase()}`}
+            : `No clear difference in ${listMetricNames([metric])}`}
         </Heading>
         {strength && <StrengthBadge strength={strength} />}
       </View>
@@ -70,7 +70,7 @@ function LeadingCard(props: { overview: TagOverview; comparison: GroupComparison
       />
       <AppText variant="detail">{describeBasis(comparison)}</AppText>
       <AppText variant="caption" color="muted">
-        {`Each dot is a night. This shows what went with ${overview.tag.label}, not what it caused.`}
+        {`${describeDots(overview, comparison)} This shows what went with ${overview.tag.label}, not what it caused.`}
       </AppText>
     </Card>
   );
@@ -92,6 +92,19 @@ function listUncomparedMetrics(
       description: `Measured on ${counts}. Needs ${MIN_FINDING_NIGHTS} of each.`,
     };
   });
+}
+
+/** Accounts for the recent nights that the comparison's counts omit. */
+function describeDots(overview: TagOverview, comparison: GroupComparison): string {
+  const sinceFirstUseCount = overview.taggedNightCount + overview.untaggedNightCount;
+  const comparedCount = comparison.taggedNightCount + comparison.untaggedNightCount;
+  const words = [
+    'Each dot is a night',
+    comparedCount < sinceFirstUseCount &&
+      `with a record of ${listMetricNames([comparison.metric])}`,
+    sinceFirstUseCount < overview.recentNightCount && 'since the first one you tagged',
+  ];
+  return `${words.filter(Boolean).join(' ')}.`;
 }
 
 function describeMedians(comparison: GroupComparison, locale: Locale): string {

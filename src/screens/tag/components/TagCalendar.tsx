@@ -65,7 +65,7 @@ function DayToggle(props: TagDay & { tagId: string; isFuture: boolean }): ReactE
           'aspect-square w-[90%] max-w-11 items-center justify-center rounded-full',
           isCounted && (isTagged ? 'bg-accent' : 'bg-default'),
           !isCounted && isTagged && 'border-2 border-accent',
-          !isCounted && !isTagged && !isFuture && 'border border-separator',
+          !isCounted && !isTagged && !isFuture && 'border border-muted/40',
         )}
       >
         <AppText

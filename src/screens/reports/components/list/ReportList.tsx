@@ -9,6 +9,7 @@ import { SCREEN_PADDING, ScreenFrame } from '@/layouts/Screen.layout';
 import { listReportPeriods } from '@/services/report.service';
 import { findLatestReport } from '@/services/reportList.service';
 import { useJournalQuery } from '@/stores/session/useJournalQuery';
+import { REPORT_NAMES } from '../../describeReport';
 import { HabitList } from './HabitList';
 import { LatestReportCard } from './LatestReportCard';
 import { NextReportNotice } from './NextReportNotice';
@@ -33,6 +34,7 @@ export function ReportList(): ReactElement {
   const allPeriods = useJournalQuery(listReportPeriods, kinds, areRowsMounted ? limit : 0);
   const isFirstRowRepeated = filter === 'all' && !!latest && isEqual(latest.period, allPeriods[0]);
   const periods = isFirstRowRepeated ? allPeriods.slice(1) : allPeriods;
+  const isFilterShown = filter !== 'all' || periods.length > 0;
 
   function selectFilter(nextFilter: Filter): void {
     setFilter(nextFilter);
@@ -53,25 +55,31 @@ export function ReportList(): ReactElement {
         onEndReached={areRowsMounted ? () => setLimit(allPeriods.length + PAGE_SIZE) : null}
         ListHeaderComponent={
           <View className="gap-4 pb-4">
-            {latest && <LatestReportCard report={latest} />}
+            {latest ? (
+              <LatestReportCard report={latest} />
+            ) : (
+              <NextReportNotice kind="week" title="Your next report" />
+            )}
             <Deferred>
               <HabitList />
-              <SegmentedControl
-                accessibilityLabel="Period"
-                options={FILTER_OPTIONS}
-                value={filter}
-                onChange={selectFilter}
-              />
+              {isFilterShown && (
+                <SegmentedControl
+                  accessibilityLabel="Period"
+                  options={FILTER_OPTIONS}
+                  value={filter}
+                  onChange={selectFilter}
+                />
+              )}
             </Deferred>
           </View>
         }
         ListEmptyComponent={
-          areRowsMounted ? (
+          filter === 'all' ? null : (
             <NextReportNotice
-              kind={filter === 'all' ? null : filter}
-              hasReport={isFirstRowRepeated}
+              kind={filter}
+              title={`No ${REPORT_NAMES[filter].toLowerCase()} report yet`}
             />
-          ) : null
+          )
         }
         contentContainerStyle={{ padding: SCREEN_PADDING }}
       />

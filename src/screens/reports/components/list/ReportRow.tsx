@@ -4,7 +4,7 @@ import { MiniBarChart } from '@/components/charts/MiniBarChart';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/List';
 import { VirtualListItem, type ListPosition } from '@/components/ui/VirtualListItem';
-import { formatCount } from '@/domain/format';
+import { formatNightShare } from '@/domain/format';
 import type { CalendarPeriod } from '@/domain/periods';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { getReportPreview } from '@/services/reportList.service';
@@ -28,10 +28,13 @@ export function ReportRow({
   const period = { kind, start, end };
   const navigation = useRootNavigation();
   const { width, fontScale } = useWindowDimensions();
-  const { nightCount, description, bars } = useJournalQuery(getReportPreview, period);
+  const { nightCount, measuredNightCount, description, bars } = useJournalQuery(
+    getReportPreview,
+    period,
+  );
   const title = formatShortPeriod(period, useDates().today, useLocale());
-  const countText = formatCount(nightCount, 'night');
-  const hasChart = nightCount > 0 && width / fontScale >= MIN_SCALED_WIDTH;
+  const countText = formatNightShare(measuredNightCount, nightCount);
+  const hasChart = measuredNightCount > 0 && width / fontScale >= MIN_SCALED_WIDTH;
 
   return (
     <VirtualListItem isFirst={isFirst} isLast={isLast}>

@@ -87,7 +87,7 @@ function Offer(): ReactElement {
         <EmptyState
           icon={Store}
           title="The store isn’t available"
-          message="Reports can’t be bought right now. Your nights keep adding up, so they will be ready when you unlock them."
+          message="Reports can’t be bought right now. They’ll cover all your nights, whenever you unlock them."
         />
       )}
     </Card>

@@ -24,7 +24,7 @@ export function TagSection(props: { results: TagResult[]; kind: PeriodKind }): R
       {results.length === 0 ? (
         <Card>
           <AppText variant="detail" color="muted">
-            {`No night in this ${kind} has a tag. Add notes to see what your habits go with.`}
+            {`No night in this ${kind} has a tag. Tag your nights to see what your habits go with.`}
           </AppText>
         </Card>
       ) : (

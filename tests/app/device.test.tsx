@@ -75,12 +75,12 @@ describe('the privacy-policy link of Health Connect', () => {
 
   test('opens the Privacy screen', async () => {
     await openLink(await launchWithNights());
-    app.expectText('What is read');
+    app.expectText('What is read and kept');
   });
 
   test('opens the Privacy screen before Onboarding', async () => {
     await openLink(await app.launchApp(app.createInstallation()));
-    app.expectText('What is read');
+    app.expectText('What is read and kept');
   });
 
   test('in the permission dialog leaves Today beneath the Privacy screen', async () => {

@@ -48,7 +48,7 @@ export function compareGroups(
   return comparison ?? (inBedField ? compareField(tagged, untagged, inBedField) : null);
 }
 
-export function getDayType({ id }: NightSummary): DayType {
+function getDayType({ id }: NightSummary): DayType {
   return isWeekend(id) ? 'weekend' : 'weekday';
 }
 

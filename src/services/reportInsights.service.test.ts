@@ -1,8 +1,8 @@
 import { describeDayTypes } from '@/domain/reports/dayTypes';
 import { explainLowScore } from '@/domain/reports/nightRanking';
 import { describeRatings } from '@/domain/reports/ratings';
-import { isWeekend, listDates, MINUTE_MS, toDayNumber } from '@/domain/time';
-import { createPhoneSleep, createWatchSleep } from '../../tests/logic/samples';
+import { isWeekend, listDates, toDayNumber } from '@/domain/time';
+import { createPhoneSleep, createWatchSleep, delaySamples } from '../../tests/logic/samples';
 import { TestPhone } from '../../tests/logic/TestPhone';
 import { setNightExcluded } from './nightEdit.service';
 import { saveNote } from './note.service';
@@ -14,11 +14,7 @@ const TWO_MONTHS = { start: '2026-01-01', end: '2026-02-28' };
 const TAGGED_DATES = listDates(FEBRUARY).filter((_, index) => index % 3 === 0);
 
 function createSleep(date, sleepMin = 420, delayMin = 0) {
-  return createWatchSleep(date, sleepMin).map((sample) => ({
-    ...sample,
-    start: sample.start + delayMin * MINUTE_MS,
-    end: sample.end + delayMin * MINUTE_MS,
-  }));
+  return delaySamples(createWatchSleep(date, sleepMin), delayMin);
 }
 
 async function createPhone(createSamples, range = TWO_MONTHS) {

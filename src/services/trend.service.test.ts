@@ -1,6 +1,6 @@
-import { HOUR_MS, listDates, shiftDate } from '@/domain/time';
+import { listDates, shiftDate } from '@/domain/time';
 import { getRecentPeriod } from '@/domain/trendPeriods';
-import { createPhoneSleep, createWatchSleep } from '../../tests/logic/samples';
+import { createPhoneSleep, createWatchSleep, delaySamples } from '../../tests/logic/samples';
 import { listRecentDates, TestPhone, TODAY } from '../../tests/logic/TestPhone';
 import { getReport } from './report.service';
 import { findBatchedTrend, getTrend } from './trend.service';
@@ -54,14 +54,9 @@ test('a month has the median and the night count of its report', async () => {
 test('rotating shifts have no change in sleep onset, as in their report', async () => {
   const phone = new TestPhone();
   phone.setSamples(
-    createNights('2026-01-01', 59, (id, index) => {
-      const delayMs = (index % 2) * 8 * HOUR_MS;
-      return createWatchSleep(id).map((sample) => ({
-        ...sample,
-        start: sample.start + delayMs,
-        end: sample.end + delayMs,
-      }));
-    }),
+    createNights('2026-01-01', 59, (id, index) =>
+      delaySamples(createWatchSleep(id), (index % 2) * 480),
+    ),
   );
   await phone.sync();
   expect(getTrend(phone.view, 'onsetMinutesFromMidnight', FEBRUARY)).toMatchObject({

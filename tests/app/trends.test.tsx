@@ -1,8 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { HOUR_MS } from '@/domain/time';
-import { createPhoneSleep, createWatchSleep } from '../logic/samples';
+import { createPhoneSleep, createWatchSleep, delaySamples } from '../logic/samples';
 import { getPastDate, listRecentDates, TODAY } from '../logic/TestPhone';
 import * as app from './driver';
 
@@ -135,13 +134,7 @@ describe('the chart of nights', () => {
   });
 
   test('gives the weekday and weekend times of a day sleeper', async () => {
-    const shift = (time: number) => time + 10 * HOUR_MS;
-    await openTrends(
-      app
-        .createNights(8)
-        .slice(0, -2)
-        .map((sample) => ({ ...sample, start: shift(sample.start), end: shift(sample.end) })),
-    );
+    await openTrends(delaySamples(app.createNights(8).slice(0, -2), 600));
     await select('Fell asleep');
     app.expectLabel('Weekends, 9:00 AM, Woke up 4:00 PM, 2 nights');
   });
@@ -151,6 +144,16 @@ test('one weekend night gives no figure for weekends', async () => {
   await openTrends(app.createNights(3));
   await select('Fell asleep');
   app.expectNoText('Weekends');
+});
+
+test('rotating shifts are told that no time is typical', async () => {
+  await openTrends(
+    listRecentDates(7).flatMap((id, index) =>
+      delaySamples(createWatchSleep(id), (index % 2) * 480),
+    ),
+  );
+  await select('Fell asleep');
+  app.expectText(/Your times varied too widely for one to be typical$/);
 });
 
 describe('the chart of weeks', () => {

@@ -56,6 +56,15 @@ export function createPhoneSleep(nightId: DateKey): SleepSample[] {
   return [{ ...source, stage: 'inBed', start, end: start + 480 * MINUTE_MS }];
 }
 
+export function delaySamples(samples: SleepSample[], delayMin: number): SleepSample[] {
+  const delayMs = delayMin * MINUTE_MS;
+  return samples.map((sample) => ({
+    ...sample,
+    start: sample.start + delayMs,
+    end: sample.end + delayMs,
+  }));
+}
+
 /** Returns a heart sample at 03:00 UTC on `nightId`. */
 export function createHeartSample(nightId: DateKey, bpm: number): HeartSample {
   return { time: Date.parse(`${nightId}T03:00Z`), bpm };

@@ -10,12 +10,12 @@ const BAR_RADIUS = 3;
 interface MiniBarChartProps {
   /** One bar for each value, from 0 to the largest. Null leaves a gap. */
   values: readonly (number | null)[];
-  width?: number;
-  height?: number;
+  width: number;
+  height: number;
 }
 
 /** A decorative chart for a list row, whose text states the figures. It is one SVG path. */
-export function MiniBarChart({ values, width = 84, height = 32 }: MiniBarChartProps): ReactElement {
+export function MiniBarChart({ values, width, height }: MiniBarChartProps): ReactElement {
   const maxValue = Math.max(...values.map((value) => value ?? 0));
   const columnWidth = width / values.length;
   const barWidth = columnWidth * BAR_WIDTH_FRACTION;

@@ -20,7 +20,7 @@ export function formatTrendDate(date: DateKey, period: TrendPeriod, locale: Loca
 }
 
 /** "11:05 PM – 6:50 AM". */
-export function formatSpan({ start, end }: ClockSpan, locale: Locale): string {
+function formatSpan({ start, end }: ClockSpan, locale: Locale): string {
   return `${formatClockTime(start, locale)} – ${formatClockTime(end, locale)}`;
 }
 

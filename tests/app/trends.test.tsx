@@ -153,7 +153,7 @@ test('rotating shifts are told that no time is typical', async () => {
     ),
   );
   await select('Fell asleep');
-  app.expectText(/Your times varied too widely for one to be typical$/);
+  app.expectText('Your times varied too widely for one to be typical');
 });
 
 describe('the chart of weeks', () => {

@@ -8,7 +8,7 @@ import { hasNight, type DiaryEntry, type MeasuredEntry } from './diaryEntry';
 /** A date's bar starts at 18:00 on the day before, in minutes from the date's midnight. */
 export const BAR_START_MINUTE = -360;
 /** The labelled positions of a bar, in minutes from its start. */
-export const BAR_LABEL_OFFSETS = [0, 360, 720, 1080, 1440];
+export const BAR_LABEL_OFFSETS = [360, 720, 1080];
 
 /** Ranges of minutes from the bar's start, in 0..1440. */
 export interface DiaryBar {

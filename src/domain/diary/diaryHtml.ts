@@ -22,7 +22,7 @@ const FIGURE_COLUMNS: { field: FigureField; heading: string; widthPt: number }[]
   { field: 'bedMinute', heading: 'Bedtime', widthPt: 40 },
   { field: 'onsetMinute', heading: 'Fell<br>asleep', widthPt: 40 },
   { field: 'latencyMin', heading: 'To fall<br>asleep', widthPt: 31 },
-  { field: 'awakenings', heading: 'Awakenings', widthPt: 46 },
+  { field: 'awakenings', heading: 'Awak-<br>enings', widthPt: 31 },
   { field: 'awakeMin', heading: 'Time<br>awake', widthPt: 31 },
   { field: 'upMinute', heading: 'Got up', widthPt: 40 },
   { field: 'timeInBedMin', heading: 'Time<br>in bed', widthPt: 35 },
@@ -32,7 +32,7 @@ const GRID_PATH = [0, 1, 2, 3, 4, 5, 6, 7, 8].map((index) => `M${index * 180} 0v
 
 const FOOTER = `<footer>
 <p>${renderKey('asleep')} Asleep, naps included &emsp; ${renderKey('in-bed')} In bed, awake or with sleep not measured &emsp; ${NOT_MEASURED} Not measured</p>
-<p>Each bar covers the evening before its date and that day, in local time. Where no bedtime was recorded, “Got up” is the time of waking. Figures at the top are medians, without partial and left-out nights. From a consumer device and the user’s own entries; not a diagnosis.</p>
+<p>Each bar covers 24 hours from the evening before its date, in local time. Where no bedtime was recorded, “Got up” is the time of waking. Figures at the top are medians, without partial and left-out nights. From a consumer device and the user’s own entries; not a diagnosis.</p>
 </footer>`;
 
 /** Returns the printable diary. `rows` has one item for each date of `options.range`. */

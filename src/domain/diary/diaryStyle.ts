@@ -22,8 +22,6 @@ tbody tr:first-child td { padding-top: 6pt; }
 .bar svg { display: block; width: 100%; height: 16pt; }
 .axis { position: relative; height: 9pt; }
 .axis span { position: absolute; transform: translateX(-50%); white-space: nowrap; }
-.axis span:first-child { transform: none; }
-.axis span:last-child { transform: translateX(-100%); }
 .grid { stroke: #d4d4d8; vector-effect: non-scaling-stroke; }
 .in-bed { fill: #c4c4cc; }
 .asleep { fill: #312e81; }

@@ -37,7 +37,7 @@ export function DiaryPreviewCard({ range, preview }: DiaryPreviewCardProps): Rea
     fraction: (index + 0.5) / rows.length,
     label: formatMonthDay(date, locale),
   }));
-  const timeLabels = BAR_LABEL_OFFSETS.slice(1, -1).map((offset) => ({
+  const timeLabels = BAR_LABEL_OFFSETS.map((offset) => ({
     fraction: offset / MINUTES_PER_DAY,
     label: formatShortClockTime(BAR_START_MINUTE + offset, locale),
   }));

@@ -26,13 +26,18 @@ export function TrendHeadline({ trend }: { trend: TrendOverview }): ReactElement
     <View accessible>
       <AppText variant="hero">{formatMetric(field, summary.median, locale)}</AppText>
       <AppText variant="detail" color="muted">
-        {[formatMedianBasis(summary), timesText].filter(Boolean).join('\n')}
+        {formatMedianBasis(summary)}
       </AppText>
       {change && (
         <AppText variant="detail" color={TONE_COLORS[getChangeTone(field, change.difference)]}>
           {change.difference === 0
             ? `The same as ${change.periodName}`
             : `${formatChange(field, change.difference)} than ${change.periodName}`}
+        </AppText>
+      )}
+      {timesText && (
+        <AppText variant="detail" color="muted">
+          {timesText}
         </AppText>
       )}
     </View>

@@ -9,7 +9,7 @@ describe('Today', () => {
   test('shows time in bed for a phone-only night', async () => {
     await app.launchApp(app.createOnboarded(createPhoneSleep(TODAY)));
     app.expectLabel('Time in bed, 8h 00m, No usual yet');
-    app.expectText('A watch would add deep sleep and awakenings.');
+    app.expectText('Deep sleep and awakenings need a watch.');
   });
 
   test('offers the newest night when last night is missing', async () => {
@@ -164,7 +164,7 @@ describe('a user who sleeps from 08:30 to 15:30', () => {
   test('starts an experiment with the sleep that is about to begin', async () => {
     await launchAt('08:00');
     await app.press('Try it');
-    app.expectText('Have you done it since you woke?');
+    app.expectText('Done it since you woke?');
   });
 
   test('chooses between the latest and the next sleep in the note sheet', async () => {

@@ -29,7 +29,7 @@ export function NoteCard({ title, note, onEdit }: NoteCardProps): ReactElement {
 
   return (
     <Card>
-      <View className="-my-2 -mr-2 flex-row items-center">
+      <View className="-mt-2 -mr-2 -mb-1 flex-row items-center">
         <Heading className="flex-1">{title}</Heading>
         <IconButton icon={Pencil} accessibilityLabel={`Edit ${noteName}`} onPress={onEdit} />
         <IconButton

@@ -1,8 +1,8 @@
 import type { Comparison } from '@/domain/baseline';
 import { formatLongDate } from '@/domain/dateFormat';
-import { formatDuration } from '@/domain/format';
+import { capitalize, formatDuration } from '@/domain/format';
 import type { Locale } from '@/domain/locale';
-import { formatChange, formatMetric } from '@/domain/metrics';
+import { formatChange, formatMetric, getDirectionWord } from '@/domain/metrics';
 import type { NightSummary } from '@/domain/nights/types';
 import type { CalendarDay } from '@/services/night.service';
 
@@ -16,16 +16,32 @@ export function formatNightDuration({ metrics }: NightSummary): string {
 /** "Usual 7h 05m". */
 export function formatUsual(comparison: Comparison | null, locale: Locale): string {
   if (!comparison) return 'No usual yet';
-  return `Usual ${formatMetric(comparison.field, comparison.baseline.median, locale)}`;
+  return `Usual ${formatMedian(comparison, locale)}`;
 }
 
 /** "53m less than your usual 7h 05m". */
 export function describeComparison(comparison: Comparison | null, locale: Locale): string {
   if (!comparison) return 'No usual yet';
-  const { field, baseline, displayedDifference } = comparison;
+  const { field, displayedDifference } = comparison;
   if (displayedDifference === 0) return 'The same as usual';
-  const usual = formatMetric(field, baseline.median, locale);
-  return `${formatChange(field, displayedDifference)} than your usual ${usual}`;
+  const usual = `your usual ${formatMedian(comparison, locale)}`;
+  if (!hasFractionalMedian(comparison)) {
+    return `${formatChange(field, displayedDifference)} than ${usual}`;
+  }
+  if (Math.abs(displayedDifference) < 1) return `Within ${usual}`;
+  return `${capitalize(getDirectionWord(field, displayedDifference))} than ${usual}`;
+}
+
+/** A median of 2.5 awakenings reads "2 or 3". */
+function formatMedian(comparison: Comparison, locale: Locale): string {
+  const { median } = comparison.baseline;
+  return hasFractionalMedian(comparison)
+    ? `${Math.floor(median)} or ${Math.ceil(median)}`
+    : formatMetric(comparison.field, median, locale);
+}
+
+function hasFractionalMedian({ field, baseline }: Comparison): boolean {
+  return field === 'awakenings' && !Number.isInteger(baseline.median);
 }
 
 /** The spoken summary of one day of a calendar. */

@@ -1,6 +1,7 @@
 import { MIN_BASELINE_NIGHTS } from '@/domain/baseline';
-import { formatDuration } from '@/domain/format';
-import { isCounted } from '@/domain/nights/types';
+import { formatDuration, formatSentence } from '@/domain/format';
+import { listMetricNames, type MetricField } from '@/domain/metrics';
+import { isCounted, type Night } from '@/domain/nights/types';
 import type { NightReview } from '@/services/night.service';
 
 /** "6h 12m" and "asleep · usually 7h 05m", of the duration that the reading compares. */
@@ -30,6 +31,13 @@ export function listCardNotes(review: NightReview): string[] {
   if (!score && isCounted(night)) notes.push(describeScoreStart(baselineProgress));
   if (night.isExcluded) notes.push('Left out of your usual');
   return notes;
+}
+
+/** "Deep sleep and awakenings need a watch." `fields` includes deep sleep. */
+export function describeMissingMetrics(night: Night, fields: readonly MetricField[]): string {
+  const verb = fields.length > 1 ? 'need' : 'needs';
+  const device = night.source === 'watch' ? 'a watch with sleep stages' : 'a watch';
+  return formatSentence(`${listMetricNames(fields)} ${verb} ${device}`);
 }
 
 function describeScoreStart(baselineProgress: number): string {

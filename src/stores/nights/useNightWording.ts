@@ -26,12 +26,12 @@ const DAY_SLEEPER_WORDING: NightWording = {
   lastNight: {
     name: 'Latest sleep',
     noteTitle: 'Note on your latest sleep',
-    experimentQuestion: 'Did you do it before you slept?',
+    experimentQuestion: 'Did you before sleeping?',
   },
   tonight: {
     name: 'Next sleep',
     noteTitle: 'Note for your next sleep',
-    experimentQuestion: 'Have you done it since you woke?',
+    experimentQuestion: 'Done it since you woke?',
   },
   missingNightTitle: 'No sleep recorded today.',
 };

@@ -37,7 +37,7 @@ export function NightSummaryCard({ detail }: { detail: NightDetail }): ReactElem
       >
         <NightScoreRing size={72} review={detail} />
         <View className="flex-1">
-          <AppText variant="display">{duration}</AppText>
+          <AppText variant="display">{duration.replace('in bed', 'in\u00A0bed')}</AppText>
           <AppText variant="detail" color={status ? 'warning' : 'muted'}>
             {caption}
           </AppText>

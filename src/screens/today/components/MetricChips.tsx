@@ -17,10 +17,11 @@ import { TONE_COLORS } from '@/components/ui/toneColors';
 import { describeComparison, formatUsual } from '@/components/nights/nightText';
 import { useColor } from '@/components/ui/useColor';
 import type { Comparison } from '@/domain/baseline';
-import { formatMetric, listMetricNames, METRICS } from '@/domain/metrics';
+import { formatMetric, METRICS } from '@/domain/metrics';
 import { useOpenNight } from '@/navigation/useOpenNight';
 import type { NightReview } from '@/services/night.service';
 import { useLocale } from '@/stores/session/SessionContext';
+import { describeMissingMetrics } from '../nightCardText';
 import { findShownMetric, type ShownMetric } from '../shownMetric';
 
 const CHIPS = [
@@ -52,8 +53,7 @@ export function MetricChips({ review }: { review: NightReview }): ReactElement {
       </TileGrid>
       {missingFields.length > 0 && (
         <AppText variant="caption" color="muted" className="text-center">
-          {review.night.source === 'watch' ? 'A watch with sleep stages' : 'A watch'} would add{' '}
-          {listMetricNames(missingFields)}.
+          {describeMissingMetrics(review.night, missingFields)}
         </AppText>
       )}
     </View>

@@ -41,12 +41,8 @@ export function areTimesScattered({ lowerQuartile, upperQuartile }: Quartiles): 
 
 /** Two-sided Mann-Whitney U test of `a` against `b`. */
 export function isDifferenceSignificant(a: number[], b: number[], significance: number): boolean {
-  return Math.abs(getRankZScore(a, b)) > probit(1 - significance / 2);
-}
-
-/** Returns the Mann-Whitney z, which is positive when `a` tends to exceed `b`. */
-export function getRankZScore(a: number[], b: number[]): number {
-  return toZScore(wilcoxonRankSum(a, b), a.length, b.length);
+  const zScore = toZScore(wilcoxonRankSum(a, b), a.length, b.length);
+  return Math.abs(zScore) > probit(1 - significance / 2);
 }
 
 /** The plain normal approximation of U, from the first sample's `rankSum` in the pooled samples. */

@@ -67,7 +67,7 @@ describe('"I’m up"', () => {
     expect(phone.getNight(TODAY).metrics.timeInBedMin).toBe(420);
   });
 
-  test("leaves a watch's record of the same night in place", async () => {
+  test("keeps a watch's record of the same night", async () => {
     const phone = await TestPhone.createWithNights([TODAY]);
     finishBedtime(phone.journal, parseUtcTime('09 23:00'), phone.clock);
     expect(phone.getNight(TODAY).source).toBe('watch');

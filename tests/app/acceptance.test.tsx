@@ -21,7 +21,7 @@ function createNightWithDeepSleep(nightId: string, deepMin: number): SleepSample
   ];
 }
 
-async function openFebruaryReport(adapters: app.TestServices) {
+async function openFebruaryReport(adapters: app.TestAdapters) {
   adapters.billing.entitlement = adapters.billing.createEntitlement('lifetime');
   await app.launchApp(adapters);
   await app.openTab('Reports');
@@ -112,7 +112,7 @@ test('custom range: a range without nights says so', async () => {
   app.expectText('No nights in this range.');
 });
 
-test('locked reports: the paywall gives way to the list after a yearly purchase', async () => {
+test('locked reports: the list replaces the paywall after a yearly purchase', async () => {
   await app.launchApp(app.createOnboarded(app.createNights(20)));
   await app.openTab('Reports');
   app.expectText('7 days free, then $14.99 a year');

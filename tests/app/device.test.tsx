@@ -48,7 +48,7 @@ test('Settings names a reminder as soon as its permission is granted', async () 
 });
 
 describe('a remount in the same process', () => {
-  test('lets no earlier sync write after an erase', async () => {
+  test('prevents an earlier sync from writing after an erase', async () => {
     const adapters = app.createOnboarded(app.createNights(10));
     adapters.health.delayMs = 5000;
     await app.launchApp(adapters);
@@ -68,7 +68,7 @@ describe('a remount in the same process', () => {
 });
 
 describe('the privacy-policy link of Health Connect', () => {
-  async function openLink({ device }: app.TestServices) {
+  async function openLink({ device }: app.TestAdapters) {
     act(() => device.requestPrivacyPolicy());
     await app.advanceTime();
   }

@@ -13,7 +13,7 @@ import { openSupportedJournal } from '../../dev/openSupportedJournal';
 import { createWatchSleep } from '../logic/samples';
 import { listRecentDates, TODAY } from '../logic/TestPhone';
 
-export type TestServices = FakeAdapters<FakeClock>;
+export type TestAdapters = FakeAdapters<FakeClock>;
 type Name = string | RegExp;
 
 const controls: Controls = { RefreshControl, DateTimePicker: (props) => <View {...props} /> };
@@ -38,7 +38,7 @@ export function createNights(count: number): SleepSample[] {
 }
 
 /** Returns a fresh installation at 08:00 UTC on `TODAY`, Tuesday 10 March 2026. */
-export function createInstallation(sleepSamples: SleepSample[] = []): TestServices {
+export function createInstallation(sleepSamples: SleepSample[] = []): TestAdapters {
   const clock = new FakeClock(Date.parse(`${TODAY}T08:00Z`));
   return createFakeAdapters(clock, { sleepSamples, heartSamples: [] });
 }
@@ -59,14 +59,14 @@ export async function advanceTime(durationMs = 100) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function launchApp(adapters: TestServices): Promise<TestServices> {
+export async function launchApp(adapters: TestAdapters): Promise<TestAdapters> {
   // The app keeps one session per adapters object, so a copy stands for a new process.
   render(<App adapters={{ ...adapters }} controls={controls} />);
   await advanceTime();
   return adapters;
 }
 
-export async function relaunchApp(adapters: TestServices) {
+export async function relaunchApp(adapters: TestAdapters) {
   screen.unmount();
   await launchApp(adapters);
 }

@@ -12,7 +12,7 @@ function launchWithExperiment(name, nightCount = 30) {
   return app.launchApp(adapters);
 }
 
-async function advanceClock({ clock }: app.TestServices, durationMs: number) {
+async function advanceClock({ clock }: app.TestAdapters, durationMs: number) {
   clock.time += durationMs;
   await app.returnToForeground();
 }

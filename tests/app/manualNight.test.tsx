@@ -196,7 +196,7 @@ describe('a manual night', () => {
     app.expectText('No sleep recorded last night.');
   });
 
-  test('gives way to a watch night that arrives later, and can be chosen again', async () => {
+  test('is superseded by a watch night that arrives later, and can be chosen again', async () => {
     const { health } = await launchAsManualUser();
     await app.press(SAVE);
     health.setData({ sleepSamples: createWatchSleep(TODAY, 420), heartSamples: [] });

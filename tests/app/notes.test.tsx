@@ -8,7 +8,7 @@ import * as app from './driver';
 
 const TOMORROW = '2026-03-11';
 
-function readDraft({ storage }: app.TestServices, nightId: string) {
+function readDraft({ storage }: app.TestAdapters, nightId: string) {
   return getNoteDraft(openSupportedJournal(storage), nightId);
 }
 
@@ -18,7 +18,7 @@ async function openNoteSheet(notes = []) {
   return adapters;
 }
 
-async function addNextNight({ clock, health }: app.TestServices) {
+async function addNextNight({ clock, health }: app.TestAdapters) {
   const sleepSamples = [...app.createNights(10), ...createWatchSleep(TOMORROW, 420)];
   health.setData({ sleepSamples, heartSamples: [] });
   clock.time = Date.parse(`${TODAY}T08:00Z`) + DAY_MS;

@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@/domain/time';
 import * as app from './driver';
 
 async function openReports(
-  configure: (adapters: app.TestServices) => void = () => {},
+  configure: (adapters: app.TestAdapters) => void = () => {},
   nightCount = 45,
 ) {
   const notes = [{ nightId: '2026-02-10', tagLabels: ['Coffee'] }];
@@ -13,7 +13,7 @@ async function openReports(
   return adapters;
 }
 
-function grantYearly({ billing }: app.TestServices) {
+function grantYearly({ billing }: app.TestAdapters) {
   billing.entitlement = billing.createEntitlement('yearly');
 }
 

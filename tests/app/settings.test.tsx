@@ -22,7 +22,7 @@ async function exportJournal() {
   return adapters;
 }
 
-function offerFile({ files }: app.TestServices, text: string) {
+function offerFile({ files }: app.TestAdapters, text: string) {
   files.chooseBytes = async () => new TextEncoder().encode(text);
 }
 

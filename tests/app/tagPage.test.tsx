@@ -55,7 +55,7 @@ describe('a free user', () => {
     app.expectText(/^A comparison needs 2 more nights with this tag\./);
   });
 
-  test('is led to the paywall in place of the comparison', async () => {
+  test('sees a link to the paywall instead of the comparison', async () => {
     await openCoffeePage({});
     app.expectNoText(/less sleep|Clear pattern/);
     await app.press('See it with Reports');

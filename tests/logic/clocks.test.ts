@@ -108,7 +108,7 @@ test("29 February is a night of February's report", async () => {
   expect(getReport(view, getPeriod('month', '2028-02-29', view.locale)).nightCount).toBe(29);
 });
 
-test('a phone unused for three months catches up on every night and report', async () => {
+test('a phone unused for three months gets every night and report', async () => {
   const phone = await TestPhone.createWithNights([TODAY]);
   const nightIds = listDates({ start: TODAY, end: '2026-06-10' });
   phone.advanceDays(92);

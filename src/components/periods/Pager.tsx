@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePlayHaptic } from '@/stores/session/SessionContext';
-import { Heading } from '../ui/AppText';
+import { Heading, SINGLE_LINE_FONT_SCALE } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { useAnnouncement } from '../ui/useAnnouncement';
 
@@ -51,7 +51,11 @@ export function Pager<Page>(props: PagerProps<Page>): ReactElement {
 export function PagerTitle({ children }: { children: string }): ReactElement {
   useAnnouncement(children);
   return (
-    <Heading variant="subheading" className="shrink text-center">
+    <Heading
+      variant="subheading"
+      maxFontSizeMultiplier={SINGLE_LINE_FONT_SCALE}
+      className="shrink text-center"
+    >
       {children}
     </Heading>
   );

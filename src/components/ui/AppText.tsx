@@ -6,6 +6,8 @@ import { keepFiguresTogether } from './keepFiguresTogether';
 export const MAX_FONT_SCALE = 2;
 /** The limit for text inside a shape of fixed size, such as a ring or a chart axis. */
 export const FIXED_SHAPE_FONT_SCALE = 1.15;
+/** The limit for text that shares one line with controls, such as a pager's title or a row of tabs. */
+export const SINGLE_LINE_FONT_SCALE = 1.3;
 
 /** The size of typed text. It sets no line height, which misplaces the caret on iOS. */
 export const INPUT_TEXT_CLASSES = 'text-[16px]';

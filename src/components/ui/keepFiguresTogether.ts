@@ -1,6 +1,6 @@
 const MONTH = '(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]*';
 const FIGURE = new RegExp(
-  `\\dh? (?:\\d\\dm|minutes?\\b|bpm|[AP]M\\b|${MONTH}\\b)|\\b${MONTH} \\d`,
+  `\\dh? (?:\\d\\dm|(?:minute|night)s?\\b|bpm|[AP]M\\b|${MONTH}\\b)|\\b${MONTH} \\d`,
   'g',
 );
 

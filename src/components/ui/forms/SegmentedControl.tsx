@@ -1,7 +1,7 @@
 import { Tabs } from 'heroui-native/tabs';
 import type { ReactElement } from 'react';
 import { usePlayHaptic } from '@/stores/session/SessionContext';
-import { AppText } from '../AppText';
+import { AppText, SINGLE_LINE_FONT_SCALE } from '../AppText';
 import type { SelectProps } from './selectProps';
 
 /** HeroUI's tabs as a radio group. They scroll when large text needs more than the width. */
@@ -35,6 +35,7 @@ export function SegmentedControl<Value extends string>(props: SelectProps<Value>
             >
               <AppText
                 variant="detail"
+                maxFontSizeMultiplier={SINGLE_LINE_FONT_SCALE}
                 color={value === props.value ? 'foreground' : 'muted'}
                 className="font-medium"
               >

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getNightStatus } from '@/components/nights/nightStatus';
 import { formatNightDuration } from '@/components/nights/nightText';
-import { AppText } from '@/components/ui/AppText';
+import { AppText, SINGLE_LINE_FONT_SCALE } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -37,7 +37,9 @@ export function NightSummaryCard({ detail }: { detail: NightDetail }): ReactElem
       >
         <NightScoreRing size={72} review={detail} />
         <View className="flex-1">
-          <AppText variant="display">{duration.replace('in bed', 'in\u00A0bed')}</AppText>
+          <AppText variant="display" maxFontSizeMultiplier={SINGLE_LINE_FONT_SCALE}>
+            {duration.replace('in bed', 'in\u00A0bed')}
+          </AppText>
           <AppText variant="detail" color={status ? 'warning' : 'muted'}>
             {caption}
           </AppText>

@@ -1,15 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { STAGE_COLORS } from '@/components/nights/stageColors';
-import { AppText } from '@/components/ui/AppText';
+import { AppText, SINGLE_LINE_FONT_SCALE } from '@/components/ui/AppText';
 import { useColor } from '@/components/ui/useColor';
 import { formatDuration } from '@/domain/format';
 import { listStageShares, type StageShare } from '@/domain/nightBreakdown';
 import type { Night, Segment } from '@/domain/nights/types';
 import { getStageLabel } from '@/domain/stageLabel';
-
-/** The text grows less than elsewhere, because a row's three columns have to fit side by side. */
-const ROW_FONT_SCALE = 1.3;
 
 interface StageSharesProps {
   night: Night;
@@ -41,7 +38,7 @@ function StageRow({ label, share }: { label: string; share: StageShare }): React
       className="flex-row items-center gap-2"
     >
       <View className="size-2.5 rounded-full" style={{ backgroundColor }} />
-      <AppText variant="detail" maxFontSizeMultiplier={ROW_FONT_SCALE} className="w-15">
+      <AppText variant="detail" maxFontSizeMultiplier={SINGLE_LINE_FONT_SCALE} className="w-15">
         {label}
       </AppText>
       <View className="h-1.5 flex-1 rounded-full bg-default">
@@ -52,7 +49,7 @@ function StageRow({ label, share }: { label: string; share: StageShare }): React
       </View>
       <AppText
         variant="detail"
-        maxFontSizeMultiplier={ROW_FONT_SCALE}
+        maxFontSizeMultiplier={SINGLE_LINE_FONT_SCALE}
         className="min-w-17 text-right font-semibold tabular-nums"
       >
         {duration}
@@ -60,7 +57,7 @@ function StageRow({ label, share }: { label: string; share: StageShare }): React
       <AppText
         variant="caption"
         color="muted"
-        maxFontSizeMultiplier={ROW_FONT_SCALE}
+        maxFontSizeMultiplier={SINGLE_LINE_FONT_SCALE}
         className="min-w-10 text-right tabular-nums"
       >
         {share.percent}%

@@ -27,7 +27,7 @@ export interface ExperimentReview extends Experiment {
   /** Its nights up to `endNightId`, oldest first, future ones too. */
   nights: ExperimentNight[];
   avoidedTag: Tag | undefined;
-  /** Null while it runs, so that nobody stops at a lucky moment. */
+  /** Null while it runs, because stopping on an interim result would bias the test. */
   result: ExperimentResult | null;
 }
 

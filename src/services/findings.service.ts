@@ -9,6 +9,7 @@ import {
 } from '@/domain/findings';
 import { isCounted } from '@/domain/nights/types';
 import { listDates, shiftDate, type DateKey, type DateRange } from '@/domain/time';
+import type { Journal } from './journal/journal';
 import type { JournalView } from './journal/view';
 import { attachTagIds } from './note.service';
 import { listTags } from './tag.service';
@@ -30,7 +31,7 @@ export interface TagDay {
 
 /** Returns the live comparison of every tag, by its leading finding and then by use. */
 export function listLiveTagResults(view: JournalView): TagResult[] {
-  const nights = listRecentNights(view);
+  const nights = listLiveNights(view.journal, view.today);
   return sortTagResults(
     listTags(view.journal).map((tag) => compareTag(listNightsSinceFirstUse(nights, tag), tag)),
   );
@@ -40,7 +41,7 @@ export function listLiveTagResults(view: JournalView): TagResult[] {
 export function findTagOverview(view: JournalView, tagId: string): TagOverview | undefined {
   const tag = view.journal.tables.tags.getRow(tagId);
   if (!tag) return undefined;
-  const recentNights = listRecentNights(view);
+  const recentNights = listLiveNights(view.journal, view.today);
   const nights = listNightsSinceFirstUse(recentNights, tag);
   const [taggedNights, untaggedNights] = splitByTag(nights, tag);
   const recentNightCount = recentNights.length;
@@ -58,9 +59,9 @@ export function listTagDays({ journal }: JournalView, tagId: string, range: Date
   });
 }
 
-/** Returns the last 90 counted nights, oldest first. */
-function listRecentNights({ journal, today }: JournalView): TaggedNight[] {
-  const tomorrow = shiftDate(today, 1);
-  const nights = journal.nights.listCountedNightsBefore(tomorrow, 'timeInBedMin', LIVE_NIGHT_COUNT);
+/** Returns the last 90 counted nights up to `lastNightId`, oldest first. */
+export function listLiveNights(journal: Journal, lastNightId: DateKey): TaggedNight[] {
+  const nextId = shiftDate(lastNightId, 1);
+  const nights = journal.nights.listCountedNightsBefore(nextId, 'timeInBedMin', LIVE_NIGHT_COUNT);
   return attachTagIds(journal, nights.reverse());
 }

@@ -1,18 +1,18 @@
 import { keyBy } from 'es-toolkit/array';
 import { compareLikeWithLike, getBaselineProgress, type Comparison } from '@/domain/baseline';
-import { findLiveTagFindings, LIVE_NIGHT_COUNT, type TagFinding } from '@/domain/findings';
+import { findLiveTagFindings } from '@/domain/findings';
 import { METRIC_FIELDS, type Metrics } from '@/domain/metrics';
 import type { Night, Timeline } from '@/domain/nights/types';
-import type { Tag } from '@/domain/notes';
 import { writeReading, type Reading } from '@/domain/reading/writeReading';
 import type { HeartSample } from '@/domain/nights/heart';
 import { getUsualScore, scoreNight, scoreNights, type Score } from '@/domain/score';
 import { getEarlierDate, listDates, shiftDate, type DateKey, type DateRange } from '@/domain/time';
 import { findActiveChange } from './change.service';
 import { findExperimentOnNight } from './experiment.service';
-import { getBaselineSource, type Journal } from './journal/journal';
+import { listLiveNights } from './findings.service';
+import { getBaselineSource } from './journal/journal';
 import type { JournalView } from './journal/view';
-import { attachTagIds, getNote, type NoteWithTags } from './note.service';
+import { getNote, type NoteWithTags } from './note.service';
 
 /** A night with everything that derives from it. */
 export interface NightReview {
@@ -57,7 +57,7 @@ export function reviewNight({ journal, locale }: JournalView, night: Night): Nig
     night,
     baselineSource,
     tags,
-    findings: listRecentFindings(journal, night.id, tags),
+    findings: tags.length > 0 ? findLiveTagFindings(listLiveNights(journal, night.id), tags) : [],
     change: findActiveChange(journal, night.id),
     experiment: findExperimentOnNight(journal, shiftDate(night.id, 1)) ?? null,
     locale,
@@ -109,16 +109,4 @@ export function listScoredNights({ journal, today }: JournalView, range: DateRan
 export function listCalendarDays(view: JournalView, range: DateRange): CalendarDay[] {
   const nightsById = keyBy(listScoredNights(view, range), ({ night }) => night.id);
   return listDates(range).map((date) => ({ date, scoredNight: nightsById[date] }));
-}
-
-/** Returns the findings of `tags` over the 90 counted nights that end with `nightId`. */
-function listRecentFindings(
-  journal: Journal,
-  nightId: DateKey,
-  tags: readonly Tag[],
-): TagFinding[] {
-  if (tags.length === 0) return [];
-  const nextId = shiftDate(nightId, 1);
-  const nights = journal.nights.listCountedNightsBefore(nextId, 'timeInBedMin', LIVE_NIGHT_COUNT);
-  return findLiveTagFindings(attachTagIds(journal, nights.reverse()), tags);
 }

@@ -2,7 +2,7 @@ import { findTagFindings, type TagFinding } from '@/domain/findings';
 import { getPreviousPeriod, listCompletedPeriods } from '@/domain/periods';
 import type { CalendarPeriod, PeriodKind } from '@/domain/periods';
 import { buildReport, type Report } from '@/domain/reports/report';
-import { processInBatches } from '@/lib/scheduling';
+import { yieldToUi } from '@/lib/scheduling';
 import type { JournalView } from './journal/view';
 import { attachTagIds } from './note.service';
 import { listTags } from './tag.service';
@@ -38,11 +38,12 @@ export async function findBatchedReport(
   period: CalendarPeriod,
 ): Promise<Report | null> {
   if (period.kind !== 'year') return null;
-  // The repository keeps the nights that it reads, so `getReport` reads none.
-  await processInBatches([period, getPreviousPeriod(period, view.locale)], 1, (years) => {
-    for (const year of years) view.journal.nights.listNights(year);
-  });
-  return getReport(view, period);
+  const { journal, locale } = view;
+  const nights = journal.nights.listCountedNights(period);
+  await yieldToUi();
+  const previousNights = journal.nights.listCountedNights(getPreviousPeriod(period, locale));
+  await yieldToUi();
+  return buildReport(period, nights, previousNights, locale);
 }
 
 export function getReportWithFindings(

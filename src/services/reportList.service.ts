@@ -38,7 +38,7 @@ export function findLatestReport(view: JournalView): Report | undefined {
   return period && getReport(view, period);
 }
 
-/** The row of a year names its best month, which spares it the read of the year before. */
+/** The row of a year names its best month, so it does not read the year before. */
 export function getReportPreview(view: JournalView, period: CalendarPeriod): ReportPreview {
   const nights = view.journal.nights.listCountedNights(period);
   const minNightCount = MIN_REPORT_NIGHTS[period.kind];

@@ -29,10 +29,12 @@ export function listTagsByRecentUse({ journal }: JournalView, end: DateKey): Tag
   );
   const usages = listTags(journal).map((tag) => ({
     tag,
-    useCount: usedIds.filter((ids) => ids.includes(tag.id)).length,
+    taggedNightCount: usedIds.filter((ids) => ids.includes(tag.id)).length,
     lastUseIndex: usedIds.findLastIndex((ids) => ids.includes(tag.id)),
   }));
-  return orderBy(usages, ['useCount', 'lastUseIndex'], ['desc', 'desc']).map(({ tag }) => tag);
+  return orderBy(usages, ['taggedNightCount', 'lastUseIndex'], ['desc', 'desc']).map(
+    ({ tag }) => tag,
+  );
 }
 
 /** Returns the tag with `label`, and creates it when there is none. */

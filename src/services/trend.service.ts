@@ -95,10 +95,15 @@ function readWeek(view: JournalView, field: MetricField, dates: DateRange): Tren
 }
 
 function getOverview(view: JournalView, trend: Trend, bands: Band[]): TrendOverview {
-  return { ...trend, bands, dayTypes: summarizeDayTypes(trend), change: findChange(view, trend) };
+  return {
+    ...trend,
+    bands,
+    dayTypes: summarizeDayTypes(trend),
+    change: findTrendChange(view, trend),
+  };
 }
 
-function findChange(view: JournalView, { field, period, summary }: Trend): TrendChange | null {
+function findTrendChange(view: JournalView, { field, period, summary }: Trend): TrendChange | null {
   const previous = getComparisonPeriod(period, view.locale);
   if (!previous || !summary || summary.nightCount < previous.minNightCount) return null;
   const previousNights = view.journal.nights.listCountedNights(previous);

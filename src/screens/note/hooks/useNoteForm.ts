@@ -29,7 +29,7 @@ export interface NoteForm {
   hasChanges: boolean;
   /** True when `selectNight(nextId)` would discard typed text. */
   wouldLoseText: (nextId: DateKey) => boolean;
-  /** Loads the note of `nextId`. The draft keeps its new tags, and its text when neither note has any. */
+  /** Loads the note of `nextId`. The draft keeps its new tags, and its text when both notes have none. */
   selectNight: (nextId: DateKey) => void;
   /** Selects the tag named in `newLabel`, new or existing. Returns false for an invalid label. */
   submitNewTag: () => boolean;
